@@ -1,0 +1,32 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+const ESM_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  'standard-navigation',
+  '@iconify-icons',
+  '@noble',
+  '@open-draft',
+  '@scure',
+  '@shopify/flash-list',
+  'lucide-react-native',
+  'rettime',
+  'until-async',
+];
+
+module.exports = {
+  preset: 'jest-expo',
+  testMatch: ['**/*.test.ts?(x)'],
+  roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev'],
+  // The first test of a run with an empty cache transforms the whole app.
+  testTimeout: 120_000,
+  transform: { '\\.mjs$': expoPreset.transform['\\.[jt]sx?$'] },
+  transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES.join('|')})`],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@dev/(.*)$': '<rootDir>/dev/$1',
+    '^@test/(.*)$': '<rootDir>/test/$1',
+    '^msw/node$': '<rootDir>/node_modules/msw/lib/node/index.js',
+  },
+};

@@ -1,0 +1,6 @@
+from askolotl.schemas import ApiModel
+
+
+class QotdResponse(ApiModel):
+    question: str
+    answer: str

@@ -1,0 +1,41 @@
+"""Settings, read from environment variables with the same names in upper case."""
+
+from typing import Annotated
+
+from pydantic import Field, HttpUrl, PositiveFloat, PositiveInt, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+class EnvironmentSettings(BaseSettings):
+    # A validation error would otherwise print the other settings, secrets included.
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+
+class DatabaseSettings(EnvironmentSettings):
+    database_url: Annotated[str, Field(pattern=r"^postgres(ql)?://", repr=False)]
+
+
+class ServerSettings(DatabaseSettings):
+    """Settings of the application, whichever adapters it is given."""
+
+    context_token_secret: SecretStr
+    request_deadline_seconds: PositiveFloat = 45
+    picture_timeout_seconds: PositiveFloat = 6
+    max_concurrent_requests: PositiveInt = 128
+    rate_limit_per_minute: PositiveInt = 30
+
+
+class ModelSettings(EnvironmentSettings):
+    """Settings of the operator's OpenAI-compatible model server."""
+
+    model_base_url: HttpUrl
+    model_api_key: SecretStr | None = None
+    standard_model: str
+    premium_model: str
+    safety_model: str
+
+
+class AdapterSettings(ModelSettings):
+    """Settings of all production adapters."""
+
+    wikipedia_contact: str

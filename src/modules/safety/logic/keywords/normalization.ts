@@ -1,0 +1,88 @@
+import { CHARACTER_VARIANTS } from './character-variants';
+import { getKey } from './terms';
+
+export interface Word {
+  text: string;
+  /** The key under which term groups index the phrases that can start with this word. */
+  key: string;
+}
+
+const LETTERS_BY_SYMBOL: Record<string, string> = {
+  0: 'o',
+  1: 'i',
+  3: 'e',
+  4: 'a',
+  5: 's',
+  7: 't',
+  '@': 'a',
+  $: 's',
+  '!': 'i',
+  '*': '',
+};
+
+const SPACED_LETTERS = /(?<![a-z0-9])[a-z0-9](?:[ ._*-][a-z0-9](?![a-z0-9])){2,}/g;
+const STRETCHED_LETTER = /([a-z])\1{2,}/g;
+const WORD = /[a-z0-9]+|[\u3400-\u9fff]|\./g;
+
+/** Removes differences of case, width, accents and script, and invisible characters. */
+export function foldCharacters(text: string): string {
+  return (
+    text
+      .replace(/['’‘`´]|\p{Cf}/gu, '')
+      .normalize('NFKD')
+      .toLowerCase()
+      // Only the tilde separates this expletive from "cono" (cone).
+      .replace(/(?<=co\p{M}?n)\u0303(?=o|azo)/gu, 'y')
+      .replace(/\p{M}/gu, '')
+      .replace(/[^ -~]/g, (character) => CHARACTER_VARIANTS.get(character) ?? character)
+  );
+}
+
+/**
+ * Returns the words of each possible reading of `text`. Text with no spaced or stretched letters
+ * has one reading. A "." word stands for punctuation and for both ends of the text.
+ */
+export function getWordLists(text: string, respellings: Map<string, string>): Word[][] {
+  const readings = joinSpacedLetters(foldCharacters(text))
+    .map(replaceSymbols)
+    .flatMap(shortenStretchedLetters);
+  return [...new Set(readings)].map((reading) => splitWords(reading, respellings));
+}
+
+function joinSpacedLetters(text: string): string[] {
+  const joinLetters = (letters: string) => letters.replace(/[ ._*-]/g, '');
+  const readings = [
+    text,
+    text.replace(SPACED_LETTERS, joinLetters).replace(/(?<=[^ -~])\.(?=[^ -~])/g, ''),
+    // The first letter can be a word of its own, as in "a b o m b".
+    text.replace(SPACED_LETTERS, (letters) => `${letters[0]} ${joinLetters(letters.slice(1))}`),
+  ];
+  return [...new Set(readings)];
+}
+
+function replaceSymbols(text: string): string {
+  return text.replace(/[a-z0-9@$]+(?:(?:!|\*+)[a-z][a-z0-9@$]*)?/g, (word) => {
+    const isQuantity = /^\$?\d+[a-z]{0,2}$/.test(word);
+    const isJoinedSentence = /[a-z]{3}!/.test(word);
+    if (isQuantity || isJoinedSentence) return word;
+    return word.replace(/[^a-z]/g, (symbol) => LETTERS_BY_SYMBOL[symbol] ?? symbol);
+  });
+}
+
+/** A stretched letter can stand for one letter ("diiie") or for two ("killll"). */
+function shortenStretchedLetters(text: string): string[] {
+  const shortenedText = text.replace(/([aiu])\1+/g, '$1');
+  return [
+    shortenedText.replace(STRETCHED_LETTER, '$1'),
+    shortenedText.replace(STRETCHED_LETTER, '$1$1'),
+  ];
+}
+
+function splitWords(text: string, respellings: Map<string, string>): Word[] {
+  const words = `.${text}.`.replace(/[.,;:!?。¿¡\n][\s.,;:!?。¿¡]*/g, '.').match(WORD) ?? [];
+  return words
+    .map((word) => respellings.get(word) ?? word)
+    .join(' ')
+    .split(' ')
+    .map((word) => ({ text: word, key: getKey(word) }));
+}

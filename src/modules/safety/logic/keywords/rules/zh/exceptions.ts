@@ -1,0 +1,3 @@
+import { terms } from '../../terms';
+
+export const EXCEPTIONS = terms`操场, 体操`;

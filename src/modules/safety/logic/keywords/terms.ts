@@ -1,0 +1,115 @@
+const KEY_LENGTH = 3;
+const DEFAULT_GAP_LENGTH = 3;
+const TOKEN = /[a-z0-9]+(?:\*|\[[a-z|]+\])?|~\d*|!\(|\)\??|\S/g;
+
+export type Element =
+  | { kind: 'word'; forms: string[] }
+  | { kind: 'prefix'; prefix: string }
+  | { kind: 'gap'; maxLength: number }
+  | { kind: 'group' | 'optional' | 'negation'; group: TermGroup };
+
+export type Phrase = Element[];
+
+type Token = string | TermGroup;
+
+/** Alternative phrases, parsed on first use so that importing the rules costs little. */
+export class TermGroup {
+  private phrasesByKey?: Map<string, Phrase[]>;
+
+  constructor(readonly parsePhrases: () => Phrase[]) {}
+
+  /** Returns the phrases by the key of each word that can start them. */
+  getIndex(): Map<string, Phrase[]> {
+    this.phrasesByKey ??= buildIndex(this.parsePhrases());
+    return this.phrasesByKey;
+  }
+}
+
+/**
+ * Declares a comma-separated list of phrases in normalized form: lower case, with no accents or
+ * apostrophes. Each Han character is one word.
+ *
+ * - `kill[s|ed]`: the word, with or without one of the suffixes
+ * - `fuck*`: any word with this prefix, which has at least 3 letters
+ * - `(a|b c)`: one of the alternatives; `(a|b c)?`: one or none
+ * - `!(a|b c)`: none of the alternatives follows
+ * - `~`: up to 3 words; `~8`: up to 8
+ * - `.`: punctuation, or the start or end of the text
+ * - `${GROUP}`: any phrase of another group
+ */
+export function terms(sources: TemplateStringsArray, ...groups: TermGroup[]): TermGroup {
+  return new TermGroup(() => {
+    const tokens = sources.flatMap((source, index): Token[] => [
+      ...(source.match(TOKEN) ?? []),
+      ...groups.slice(index, index + 1),
+    ]);
+    return parseAlternatives(tokens.values()).phrases;
+  });
+}
+
+/** Returns the index key that `word` shares with every prefix element that matches it. */
+export function getKey(word: string): string {
+  return word.slice(0, KEY_LENGTH);
+}
+
+/** Consumes `tokens` up to the closing parenthesis or the end. */
+function parseAlternatives(tokens: Iterator<Token>): { phrases: Phrase[]; isOptional: boolean } {
+  let phrase: Phrase = [];
+  const phrases = [phrase];
+  for (let next = tokens.next(); !next.done; next = tokens.next()) {
+    const token = next.value;
+    if (token === ')' || token === ')?') return { phrases, isOptional: token === ')?' };
+    if (token === ',' || token === '|') {
+      phrase = [];
+      phrases.push(phrase);
+    } else {
+      phrase.push(parseElement(token, tokens));
+    }
+  }
+  return { phrases, isOptional: false };
+}
+
+function parseElement(token: Token, tokens: Iterator<Token>): Element {
+  if (token instanceof TermGroup) return { kind: 'group', group: token };
+  if (token === '(' || token === '!(') {
+    const { phrases, isOptional } = parseAlternatives(tokens);
+    const group = new TermGroup(() => phrases);
+    if (token === '!(') return { kind: 'negation', group };
+    return { kind: isOptional ? 'optional' : 'group', group };
+  }
+  if (token.startsWith('~')) {
+    return { kind: 'gap', maxLength: Number(token.slice(1)) || DEFAULT_GAP_LENGTH };
+  }
+  if (token.endsWith('*')) return { kind: 'prefix', prefix: token.slice(0, -1) };
+  if (!token.endsWith(']')) return { kind: 'word', forms: [token] };
+  const [stem = '', ...suffixes] = token.slice(0, -1).split(/[[|]/);
+  return { kind: 'word', forms: [stem, ...suffixes.map((suffix) => stem + suffix)] };
+}
+
+function buildIndex(phrases: Phrase[]): Map<string, Phrase[]> {
+  const phrasesByKey = new Map<string, Phrase[]>();
+  for (const phrase of phrases) {
+    for (const key of getFirstKeys(phrase)) {
+      const indexedPhrases = phrasesByKey.get(key);
+      if (!indexedPhrases) phrasesByKey.set(key, [phrase]);
+      else if (!indexedPhrases.includes(phrase)) indexedPhrases.push(phrase);
+    }
+  }
+  return phrasesByKey;
+}
+
+function getFirstKeys(phrase: Phrase): string[] {
+  const element = phrase[0];
+  switch (element?.kind) {
+    case 'word':
+      return element.forms.map(getKey);
+    case 'prefix':
+      return [getKey(element.prefix)];
+    case 'group':
+      return [...element.group.getIndex().keys()];
+    case 'optional':
+      return [...element.group.getIndex().keys(), ...getFirstKeys(phrase.slice(1))];
+    default:
+      throw new SyntaxError(`A phrase must start with a word; found ${element?.kind ?? 'nothing'}`);
+  }
+}

@@ -14,7 +14,6 @@ from askolotl.schemas import ApiModel
 class ErrorCode(StrEnum):
     INVALID_REQUEST = "invalidRequest"
     PREMIUM_REQUIRED = "premiumRequired"
-    BODY_TOO_LARGE = "bodyTooLarge"
     QUOTA_EXCEEDED = "quotaExceeded"
     RATE_LIMITED = "rateLimited"
     OVERLOADED = "overloaded"
@@ -42,11 +41,6 @@ class InvalidRequestError(ApiError):
 class PremiumRequiredError(ApiError):
     status = HTTPStatus.FORBIDDEN
     code = ErrorCode.PREMIUM_REQUIRED
-
-
-class BodyTooLargeError(ApiError):
-    status = HTTPStatus.REQUEST_ENTITY_TOO_LARGE
-    code = ErrorCode.BODY_TOO_LARGE
 
 
 class QuotaExceededError(ApiError):

@@ -3,8 +3,10 @@
 from enum import StrEnum
 from typing import Annotated
 
-from pydantic import BaseModel, ConfigDict, Field
+from pydantic import AfterValidator, BaseModel, ConfigDict, Field
 from pydantic.alias_generators import to_camel
+
+from askolotl.text import normalize_text
 
 
 class ApiModel(BaseModel):
@@ -52,3 +54,4 @@ class BlockReason(StrEnum):
 
 
 UtcOffsetMinutes = Annotated[int, Field(ge=-720, le=840)]
+NormalizeText = AfterValidator(normalize_text)

@@ -33,9 +33,14 @@ class ModelSettings(EnvironmentSettings):
     standard_model: str
     premium_model: str
     safety_model: str
+    model_max_tokens: PositiveInt = 2048
 
 
 class AdapterSettings(ModelSettings):
     """Settings of all production adapters."""
 
-    wikipedia_contact: str
+    wikipedia_contact: Annotated[str, Field(pattern=r"^[ -~]+$")]
+
+
+class ProductionSettings(ServerSettings, AdapterSettings):
+    """Every setting, so that one validation error lists all that are missing."""

@@ -1,7 +1,9 @@
 from enum import StrEnum
+from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field
+from pydantic import AwareDatetime, Field, model_validator
+from pydantic_core import PydanticCustomError
 
 from askolotl.schemas import (
     AgeBracket,
@@ -9,6 +11,7 @@ from askolotl.schemas import (
     BlockReason,
     Language,
     Mode,
+    NormalizeText,
     ReplyStatus,
     UtcOffsetMinutes,
 )
@@ -41,7 +44,11 @@ class WordMeaning(ApiModel):
 
 class AskRequest(ApiModel):
     install_id: UUID
-    text: str = Field(max_length=MAX_QUESTION_LENGTH, description="May be empty with a photo.")
+    text: Annotated[
+        str,
+        Field(max_length=MAX_QUESTION_LENGTH, description="May be empty with a photo."),
+        NormalizeText,
+    ]
     language: Language
     age_bracket: AgeBracket = AgeBracket.AGES_5_TO_7
     mode: Mode = Mode.ASK
@@ -55,6 +62,12 @@ class AskRequest(ApiModel):
         default=0, ge=0, le=ADVENTURE_STEP_COUNT, description="Number of steps already answered."
     )
 
+    @model_validator(mode="after")
+    def require_text_or_photo(self) -> Self:
+        if not self.text and self.image_base64 is None:
+            raise PydanticCustomError("text_or_photo_required", "text is empty without a photo")
+        return self
+
 
 class AskResponse(ApiModel):
     status: ReplyStatus
@@ -63,12 +76,12 @@ class AskResponse(ApiModel):
         "A tutor's or adventure's closing question is the last paragraph."
     )
     language: Language
-    tricky_words: list[str] = []
+    tricky_words: list[str] = Field(default=[])
     topic_tag: TopicTag = TopicTag.OTHER
     picture_url: str | None = Field(default=None, description="A screened JPEG as a data: URL.")
     remaining: int | None = Field(description="Null means unlimited.")
     block_reason: BlockReason | None = None
-    word_meanings: list[WordMeaning] = []
-    suggestions: list[str] = []
+    word_meanings: list[WordMeaning] = Field(default=[])
+    suggestions: list[str] = Field(default=[])
     context_token: str | None = None
     picture_credit: str | None = None

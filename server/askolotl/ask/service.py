@@ -1,0 +1,161 @@
+"""The path of a question: classify, check the quota, generate, classify again, charge."""
+
+import asyncio
+from collections.abc import Awaitable, Callable
+from dataclasses import dataclass
+
+from askolotl.ask.context_token import ContextTokenSigner, ThreadContext
+from askolotl.ask.postprocessing import Answer, prepare_answer
+from askolotl.ask.schemas import ADVENTURE_STEP_COUNT, AskRequest, AskResponse
+from askolotl.ask.tutoring import get_next_step, judge_attempt
+from askolotl.deadline import enforce_deadline
+from askolotl.errors import ClientDisconnectedError, DatabaseError, PremiumRequiredError
+from askolotl.llm.interface import AnswerInput, AnswerModel
+from askolotl.pictures.service import Picture, PictureService
+from askolotl.quota.service import DailyQuota, QuotaService
+from askolotl.safety.images import decode_base64_image
+from askolotl.safety.service import SafetyService
+from askolotl.schemas import BlockReason, Language, Mode, ReplyStatus
+
+
+@dataclass(frozen=True, kw_only=True)
+class AskService:
+    model: AnswerModel
+    safety: SafetyService
+    quota: QuotaService
+    pictures: PictureService
+    token_signer: ContextTokenSigner
+    deadline_seconds: float
+
+    async def answer_question(
+        self, request: AskRequest, is_disconnected: Callable[[], Awaitable[bool]]
+    ) -> AskResponse:
+        if request.image_base64 is not None and not request.premium:
+            raise PremiumRequiredError("imageBase64 requires premium")
+        context = self.token_signer.read_token(request.context_token, request.age_bracket)
+
+        async with enforce_deadline(self.deadline_seconds) as deadline:
+            screening = await self.safety.screen_input(
+                request.text, request.language, request.age_bracket, context.summary
+            )
+            language = screening.language
+            if screening.block_reason:
+                return await self._build_blocked_response(request, language, screening.block_reason)
+
+            quota = await self._check_quota(request)
+
+            photo_jpeg = None
+            if request.image_base64 is not None:
+                photo = decode_base64_image(request.image_base64)
+                photo_jpeg = await self.safety.screen_image(photo, request.age_bracket)
+                if photo_jpeg is None:
+                    return await self._build_blocked_response(request, language, BlockReason.PHOTO)
+
+            question = _build_answer_input(request, language, context, photo_jpeg)
+            answer = prepare_answer(await self.model.generate_answer(question), question)
+
+            is_allowed, picture = await self._screen_answer(request, language, answer, deadline)
+            if not is_allowed:
+                return await self._build_blocked_response(request, language, BlockReason.UNSUITABLE)
+
+        # The charge is last, and outside the deadline so that it is never cancelled halfway.
+        # Every failure before it is therefore free, and no refund is needed.
+        if await is_disconnected():
+            raise ClientDisconnectedError("the client disconnected before the answer was ready")
+        remaining = await self.quota.charge_message(quota) if quota else None
+
+        next_context = ThreadContext(
+            summary=answer.context_summary,
+            math_step=get_next_step(
+                context.math_step, question.attempt_result, answer.math_expression
+            ),
+        )
+        return AskResponse(
+            status=ReplyStatus.ANSWERED,
+            text=answer.text,
+            language=language,
+            tricky_words=[word.term for word in answer.word_meanings],
+            word_meanings=answer.word_meanings,
+            suggestions=answer.suggestions,
+            topic_tag=answer.topic_tag,
+            context_token=self.token_signer.create_token(next_context, request.age_bracket),
+            picture_url=picture.data_url if picture else None,
+            picture_credit=picture.credit if picture else None,
+            remaining=remaining,
+        )
+
+    async def _check_quota(self, request: AskRequest) -> DailyQuota | None:
+        if request.premium:
+            return None
+        return await self.quota.check_remaining(
+            request.install_id, request.utc_offset_minutes, request.welcome_ends_at
+        )
+
+    async def _screen_answer(
+        self, request: AskRequest, language: Language, answer: Answer, deadline: float
+    ) -> tuple[bool, Picture | None]:
+        """Classifies `answer` while its picture, if the request allows one, is looked up."""
+        classification = self.safety.is_output_allowed(
+            answer.join_text_fields(), language, request.age_bracket
+        )
+        allows_picture = request.premium and request.pictures_enabled and not request.image_base64
+        if not (allows_picture and answer.picture_title):
+            return await classification, None
+
+        picture_task = asyncio.create_task(
+            self.pictures.find_picture(
+                answer.picture_title, language, request.age_bracket, deadline
+            )
+        )
+        try:
+            return (True, await picture_task) if await classification else (False, None)
+        finally:
+            picture_task.cancel()
+
+    async def _build_blocked_response(
+        self, request: AskRequest, language: Language, reason: BlockReason
+    ) -> AskResponse:
+        try:
+            remaining = await self._register_and_get_remaining(request)
+        except DatabaseError:
+            # A child who needs support gets the helplines even without the database.
+            if reason is not BlockReason.SUPPORT:
+                raise
+            remaining = None
+        return AskResponse(
+            status=ReplyStatus.BLOCKED,
+            text="",
+            language=language,
+            block_reason=reason,
+            remaining=remaining,
+        )
+
+    async def _register_and_get_remaining(self, request: AskRequest) -> int | None:
+        if request.premium:
+            return None
+        await self.quota.register_install(request.install_id, request.utc_offset_minutes)
+        quota = await self.quota.get_quota(
+            request.install_id, request.utc_offset_minutes, request.welcome_ends_at
+        )
+        return quota.remaining
+
+
+def _build_answer_input(
+    request: AskRequest, language: Language, context: ThreadContext, photo_jpeg: bytes | None
+) -> AnswerInput:
+    mode = request.mode
+    if mode is Mode.ADVENTURE and request.adventure_step == ADVENTURE_STEP_COUNT:
+        # A message after the finale is an ordinary question about the story.
+        mode = Mode.ASK
+    math_step = context.math_step if mode is Mode.MATH else None
+    return AnswerInput(
+        text=request.text,
+        language=language,
+        age_bracket=request.age_bracket,
+        mode=mode,
+        premium=request.premium,
+        context_summary=context.summary,
+        adventure_step_number=request.adventure_step + 1 if mode is Mode.ADVENTURE else None,
+        attempt_result=judge_attempt(math_step, request.text, language) if math_step else None,
+        photo_jpeg=photo_jpeg,
+    )

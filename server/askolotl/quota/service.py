@@ -1,0 +1,134 @@
+"""Reads, charges and purges the daily quota. Each operation is one atomic statement."""
+
+import asyncio
+from dataclasses import dataclass
+from datetime import UTC, date, datetime, timedelta
+from uuid import UUID
+
+import structlog
+from sqlalchemy import Date, Uuid, bindparam, delete, exists, func, literal, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncEngine
+
+from askolotl.database import execute_statement
+from askolotl.errors import DatabaseError, QuotaExceededError
+from askolotl.quota.models import QuotaRow
+from askolotl.quota.rules import get_daily_limit, get_local_date
+
+RETENTION_DAYS = 14
+PURGE_INTERVAL_SECONDS = 3600
+
+logger = structlog.stdlib.get_logger()
+
+_rows = QuotaRow.__table__
+_install_id = bindparam("id", type_=Uuid)
+_local_date = bindparam("local_date", type_=Date)
+
+_SELECT_USAGE = select(
+    func.min(_rows.c.date), func.max(_rows.c["count"]).filter(_rows.c.date == _local_date)
+).where(_rows.c.install_id == _install_id)
+
+_INSERT_FIRST_ROW = (
+    insert(QuotaRow)
+    .from_select(
+        ["install_id", "date", "count"],
+        select(_install_id, _local_date, literal(0)).where(
+            ~exists().where(_rows.c.install_id == _install_id)
+        ),
+    )
+    .on_conflict_do_nothing()
+)
+
+_INCREMENT_BELOW_LIMIT = (
+    insert(QuotaRow)
+    .values(install_id=_install_id, date=_local_date, count=1)
+    .on_conflict_do_update(
+        index_elements=["install_id", "date"],
+        set_={"count": _rows.c["count"] + 1},
+        where=_rows.c["count"] < bindparam("daily_limit"),
+    )
+    .returning(_rows.c["count"])
+)
+
+
+@dataclass(frozen=True, kw_only=True)
+class DailyQuota:
+    """An install's quota as it was when read."""
+
+    install_id: UUID
+    local_date: date
+    limit: int
+    remaining: int
+
+
+class QuotaService:
+    def __init__(self, engine: AsyncEngine) -> None:
+        self._engine = engine
+
+    async def get_quota(
+        self, install_id: UUID, utc_offset_minutes: int, welcome_ends_at: datetime | None
+    ) -> DailyQuota:
+        now = datetime.now(UTC)
+        local_date = get_local_date(now, utc_offset_minutes)
+        result = await execute_statement(
+            self._engine, _SELECT_USAGE, {"id": install_id, "local_date": local_date}
+        )
+        oldest_date, used_count = result.one()
+        install_age_days = (local_date - (oldest_date or local_date)).days
+        limit = get_daily_limit(now, welcome_ends_at, install_age_days)
+        return DailyQuota(
+            install_id=install_id,
+            local_date=local_date,
+            limit=limit,
+            remaining=max(0, limit - (used_count or 0)),
+        )
+
+    async def check_remaining(
+        self, install_id: UUID, utc_offset_minutes: int, welcome_ends_at: datetime | None
+    ) -> DailyQuota:
+        """Returns the quota, or raises `QuotaExceededError` if none remains."""
+        quota = await self.get_quota(install_id, utc_offset_minutes, welcome_ends_at)
+        if quota.remaining == 0:
+            raise QuotaExceededError(f"the daily limit of {quota.limit} messages is reached")
+        return quota
+
+    async def charge_message(self, quota: DailyQuota) -> int:
+        """Counts one message, registering an unknown install, and returns the number remaining.
+
+        Raises `QuotaExceededError` if concurrent requests have spent `quota` since it was read.
+        """
+        result = await execute_statement(
+            self._engine,
+            _INCREMENT_BELOW_LIMIT,
+            {"id": quota.install_id, "local_date": quota.local_date, "daily_limit": quota.limit},
+        )
+        used_count: int | None = result.scalar()
+        if used_count is None:
+            raise QuotaExceededError(f"concurrent requests reached the limit of {quota.limit}")
+        return quota.limit - used_count
+
+    async def register_install(self, install_id: UUID, utc_offset_minutes: int) -> None:
+        """Writes a row with a count of 0, which starts Welcome Week, unless the install has one."""
+        local_date = get_local_date(datetime.now(UTC), utc_offset_minutes)
+        await execute_statement(
+            self._engine, _INSERT_FIRST_ROW, {"id": install_id, "local_date": local_date}
+        )
+
+    async def check_table(self) -> None:
+        """Raises `DatabaseError` unless the quota table can be read."""
+        await execute_statement(self._engine, select(_rows).limit(0))
+
+    async def purge_expired_rows(self) -> None:
+        oldest_kept_date = datetime.now(UTC).date() - timedelta(days=RETENTION_DAYS)
+        await execute_statement(
+            self._engine, delete(QuotaRow).where(QuotaRow.date < oldest_kept_date)
+        )
+
+    async def purge_rows_periodically(self) -> None:
+        """Purges at once and then hourly, until cancelled."""
+        while True:
+            try:
+                await self.purge_expired_rows()
+            except DatabaseError as error:
+                logger.warning("purge_failed", detail=str(error))
+            await asyncio.sleep(PURGE_INTERVAL_SECONDS)

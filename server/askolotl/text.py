@@ -1,0 +1,48 @@
+"""Normalisation of the text that children enter and of the text that they are shown."""
+
+import re
+import unicodedata
+
+HAN_RANGES = r"\u3400-\u4dbf\u4e00-\u9fff"
+
+# Control characters other than tab and line feed, zero-width and bidirectional marks, and the
+# tag block, which a model reads although a parent cannot see it.
+_INVISIBLE_CHARACTER = re.compile(
+    r"[\x00-\x08\x0b-\x1f\x7f-\x9f\xad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff"
+    r"\U000e0000-\U000e007f]"
+)
+_URL_TAIL = r"""(?:[!-~]*[^\s.,;:!?)"'\x80-\U0010ffff])?"""
+_LINK = re.compile(
+    rf"(?:\b[a-z]{{2,10}}://|\bwww\.){_URL_TAIL}"
+    r"|(?<![\w.+-])[\w.+-]+@[\w-]+(?:\.[\w-]+)+"
+    r"|(?<![\w.-])(?:[\w-]+\.)+(?:com|org|net|gov|edu|info|io|app|tv|gg|ly|co|uk|es|mx|cn)\b"
+    rf"(?:/{_URL_TAIL})?",
+    re.ASCII | re.IGNORECASE,
+)
+_MARKUP_REPLACEMENTS = (
+    (re.compile(r"!?\[([^\[\]]*)\]\([^()]*\)"), r"\1"),
+    (re.compile(r"<br ?/?>"), "\n"),
+    (re.compile(r"</?[a-zA-Z]+(?: [^<>=]+=[^<>]*)?/?>"), ""),
+    (_LINK, ""),
+    # An asterisk between digits or spaces is multiplication, not emphasis.
+    (re.compile(r"(?<![\w*)])(\*{1,3})(?=[^\s*])([^*\n]+)(?<=\S)\1(?!\d)", re.ASCII), r"\2"),
+    (re.compile(r"^ *(?:#{1,6}|\*) +|`", re.MULTILINE), ""),
+    (re.compile(r"  +"), " "),
+    (re.compile(r" *\n(?: *\n)+ *"), "\n\n"),
+)
+
+
+def normalize_text(text: str) -> str:
+    """Removes invisible characters and outer whitespace, and composes accents.
+
+    The form is NFC because NFKC changes the meaning of math: it turns "5²" into "52".
+    """
+    return unicodedata.normalize("NFC", _INVISIBLE_CHARACTER.sub("", text)).strip()
+
+
+def convert_to_plain_text(text: str) -> str:
+    """Removes links, e-mail addresses, Markdown and HTML from `text`."""
+    text = normalize_text(text)
+    for pattern, replacement in _MARKUP_REPLACEMENTS:
+        text = pattern.sub(replacement, text)
+    return text.strip()

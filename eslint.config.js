@@ -1,5 +1,5 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 
 // A module imports only from modules in earlier layers.
 const MODULE_LAYERS = [
@@ -30,7 +30,7 @@ const layerZones = [
   { target: './src/modules/*/logic/**', from: ['./src/modules/*/{data,ui}/**'] },
   { target: './src/modules/*/data/**', from: ['./src/modules/*/ui/**'] },
   {
-    target: ['api', 'components', 'database', 'domain', 'i18n', 'services', 'theme'].map(
+    target: ['api', 'components', 'database', 'domain', 'i18n', 'services', 'state', 'theme'].map(
       (name) => `./src/${name}`
     ),
     from: ['./src/modules', './src/app', './src/shell'],
@@ -55,7 +55,7 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.js'],
-    languageOptions: { globals: { __dirname: 'readonly' } },
+    languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } },
   },
   {
     files: ['index.ts', 'src/**/*.{ts,tsx}'],

@@ -15,9 +15,14 @@ const ESM_PACKAGES = [
   'until-async',
 ];
 
+// A zone west of UTC with daylight saving, so that date errors cannot hide.
+process.env.TZ = 'America/New_York';
+
 module.exports = {
   preset: 'jest-expo',
   testMatch: ['**/*.test.ts?(x)'],
+  setupFiles: ['<rootDir>/test/utils/native-mocks.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/utils/setup.ts'],
   roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev'],
   // The first test of a run with an empty cache transforms the whole app.
   testTimeout: 120_000,

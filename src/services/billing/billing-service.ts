@@ -1,0 +1,27 @@
+export type Plan = 'monthly' | 'yearly';
+
+export interface Entitlement {
+  isPremium: boolean;
+  /** Null when the store gives no expiry. */
+  expiresAt: Date | null;
+}
+
+export interface PlanOffer {
+  plan: Plan;
+  /** The store's localised price. */
+  displayPrice: string;
+}
+
+/** `pending` means that the purchase awaits approval (Ask to Buy) or payment. */
+export type PurchaseResult = 'success' | 'cancelled' | 'pending' | 'error';
+
+export interface BillingService {
+  /** Rejects when the store cannot be reached. */
+  getEntitlement(): Promise<Entitlement>;
+  getOffers(): Promise<PlanOffer[]>;
+  purchase(plan: Plan): Promise<PurchaseResult>;
+  restore(): Promise<Entitlement>;
+  openSubscriptionSettings(): Promise<void>;
+  /** Returns a function that unsubscribes `listener`. */
+  onChange(listener: (entitlement: Entitlement) => void): () => void;
+}

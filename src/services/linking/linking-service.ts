@@ -1,0 +1,4 @@
+export interface LinkingService {
+  openSystemSettings(): Promise<void>;
+  openUrl(url: string): Promise<void>;
+}

@@ -1,0 +1,5 @@
+export interface NetworkService {
+  isConnected(): boolean;
+  /** Returns a function that unsubscribes `listener`. */
+  onChange(listener: () => void): () => void;
+}

@@ -1,0 +1,8 @@
+import { useSyncExternalStore } from 'react';
+
+import { useServices } from '../services';
+
+export function useIsConnected(): boolean {
+  const { network } = useServices();
+  return useSyncExternalStore(network.onChange, network.isConnected);
+}

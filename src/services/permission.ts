@@ -1,0 +1,8 @@
+/** `denied` means that only the system settings can grant the permission. */
+export type PermissionState = 'granted' | 'undetermined' | 'denied';
+
+export interface PermissionService {
+  getPermission(): Promise<PermissionState>;
+  /** Shows the system's prompt. The passcode gate comes first. */
+  requestPermission(): Promise<PermissionState>;
+}

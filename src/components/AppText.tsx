@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+import type { Language } from '@/domain/enums';
+import { useAppLanguage } from '@/i18n/i18n';
+import { colors } from '@/theme/tokens';
+import { getFontStyle, textVariants, type FontWeight, type TextVariant } from '@/theme/typography';
+
+type Props = TextProps & {
+  variant?: TextVariant;
+  weight?: FontWeight;
+  color?: string;
+  isCentered?: boolean;
+  /** The text's language, when it can differ from the app's. */
+  language?: Language;
+};
+
+export function AppText({
+  variant = 'body',
+  weight,
+  color = colors.text,
+  isCentered = false,
+  language,
+  style,
+  ...textProps
+}: Props): ReactElement {
+  const appLanguage = useAppLanguage();
+  const { weight: variantWeight, ...sizeStyle } = textVariants[variant];
+  const fontStyle = getFontStyle(weight ?? variantWeight, language ?? appLanguage);
+  return (
+    <Text
+      accessibilityLanguage={language ?? appLanguage}
+      maxFontSizeMultiplier={2}
+      style={[sizeStyle, fontStyle, { color }, isCentered && { textAlign: 'center' }, style]}
+      {...textProps}
+    />
+  );
+}

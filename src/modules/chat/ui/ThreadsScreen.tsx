@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { Skeleton } from '@/components/Skeleton';
+
+export function ThreadsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen isTab header={<ScreenHeader leading="none" title={t('common.tabs.chats')} />}>
+      <Skeleton />
+    </Screen>
+  );
+}

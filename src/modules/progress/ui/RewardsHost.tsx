@@ -1,0 +1,3 @@
+export function RewardsHost(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+import { resetSessionStores } from '@/state/session-store';
+
+beforeEach(resetSessionStores);

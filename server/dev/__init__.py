@@ -1,0 +1,1 @@
+"""The development entry point. Nothing in `askolotl` imports this package."""

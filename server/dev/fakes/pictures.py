@@ -1,0 +1,35 @@
+"""A picture source that draws its pictures, and a screener that allows every image."""
+
+import asyncio
+
+from askolotl.pictures.interface import SourcePicture
+from askolotl.schemas import AgeBracket, Language
+from dev.drawings import animals, scenery
+from dev.fixtures import MESSAGES
+
+DRAWINGS = {
+    "axolotl": animals.draw_axolotl,
+    "bee": animals.draw_bee,
+    "octopus": animals.draw_octopus,
+    "penguins": animals.draw_penguins,
+    "black_hole": scenery.draw_black_hole,
+    "moon": scenery.draw_moon,
+    "pyramids": scenery.draw_pyramids,
+    "rainbow": scenery.draw_rainbow,
+    "saturn": scenery.draw_saturn,
+    "volcano": scenery.draw_volcano,
+}
+
+
+class FakePictureSource:
+    async def find_picture(self, title: str, language: Language) -> SourcePicture | None:
+        draw = DRAWINGS.get(title)
+        if draw is None:
+            return None
+        image = await asyncio.to_thread(lambda: draw().encode_png())
+        return SourcePicture(image=image, credit=MESSAGES.picture_credit[language])
+
+
+class FakeImageScreener:
+    async def screen_image(self, jpeg: bytes, age_bracket: AgeBracket) -> bool:
+        return True

@@ -1,16 +1,20 @@
 """The PostgreSQL connection pool and migrations."""
 
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
+from contextlib import closing
+from functools import lru_cache
 from pathlib import Path
 from typing import Any
 
 from alembic import command
 from alembic.config import Config
-from sqlalchemy import CursorResult, Executable, event
+from asyncpg import InterfaceError, PostgresError
+from sqlalchemy import ClauseElement, Dialect, event
 from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.exc import DisconnectionError, SQLAlchemyError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.pool import ConnectionPoolEntry, PoolProxiedConnection
+from sqlalchemy.sql.compiler import SQLCompiler
 
 from askolotl.errors import DatabaseError
 
@@ -28,9 +32,12 @@ def create_database_engine(database_url: str) -> AsyncEngine:
             "dsn": database_url,
             "timeout": TIMEOUT_SECONDS,
             "command_timeout": TIMEOUT_SECONDS,
+            # PostgreSQL gives up first, so a charge that timed out does not commit later.
+            "server_settings": {"statement_timeout": f"{TIMEOUT_SECONDS - 1}s"},
         },
         isolation_level="AUTOCOMMIT",
         hide_parameters=True,
+        pool_reset_on_return=None,
         pool_size=POOL_SIZE,
         max_overflow=0,
         pool_timeout=TIMEOUT_SECONDS,
@@ -48,14 +55,38 @@ def _reject_closed_connection(
 
 
 async def execute_statement(
-    engine: AsyncEngine, statement: Executable, parameters: Mapping[str, object] | None = None
-) -> CursorResult[*tuple[Any, ...]]:
-    """Executes `statement` and returns its connection to the pool; the result is buffered."""
+    engine: AsyncEngine, statement: ClauseElement, parameters: Mapping[str, object] | None = None
+) -> Sequence[Any] | None:
+    """Executes `statement` in its own transaction and returns its first row, if any.
+
+    SQLAlchemy compiles the statement and pools the connection, and the driver executes it:
+    `AsyncConnection.execute` takes more than twice the CPU time. Parameters and results must
+    therefore have types that asyncpg handles itself.
+    """
+    compiled = _compile_statement(statement, engine.dialect)
+    bound = compiled.construct_expanded_state(parameters)
     try:
-        async with engine.connect() as connection:
-            return await connection.execute(statement, parameters)
-    except (SQLAlchemyError, OSError) as error:
+        with closing(await engine.raw_connection()) as connection:
+            return await _fetch_row(
+                connection.driver_connection, bound.statement, bound.positional_parameters
+            )
+    except (SQLAlchemyError, PostgresError, InterfaceError, OSError) as error:
         raise DatabaseError(f"database statement failed: {type(error).__name__}") from error
+
+
+@lru_cache(maxsize=32)
+def _compile_statement(statement: ClauseElement, dialect: Dialect) -> SQLCompiler:
+    return dialect.statement_compiler(dialect, statement)
+
+
+async def _fetch_row(driver: Any, sql: str, arguments: Sequence[object]) -> Sequence[Any] | None:
+    try:
+        row: Sequence[Any] | None = await driver.fetchrow(sql, *arguments)
+    except BaseException:
+        # After a timeout or cancellation its state is unknown; the pool replaces a closed one.
+        driver.terminate()
+        raise
+    return row
 
 
 def apply_migrations(database_url: str) -> None:

@@ -19,6 +19,8 @@ _LINK = re.compile(
     rf"(?:/{_URL_TAIL})?",
     re.ASCII | re.IGNORECASE,
 )
+# Matches wherever one of the replacements could. Most text has no match and skips them all.
+_MARKUP_HINT = re.compile(r"[\[<@*#`/]|\.[^\s]|  | \n|\n |\n\n\n")
 _MARKUP_REPLACEMENTS = (
     (re.compile(r"!?\[([^\[\]]*)\]\([^()]*\)"), r"\1"),
     (re.compile(r"<br ?/?>"), "\n"),
@@ -43,6 +45,8 @@ def normalize_text(text: str) -> str:
 def convert_to_plain_text(text: str) -> str:
     """Removes links, e-mail addresses, Markdown and HTML from `text`."""
     text = normalize_text(text)
+    if not _MARKUP_HINT.search(text):
+        return text
     for pattern, replacement in _MARKUP_REPLACEMENTS:
         text = pattern.sub(replacement, text)
     return text.strip()

@@ -1,7 +1,7 @@
 """The path of a question: classify, check the quota, generate, classify again, charge."""
 
 import asyncio
-from collections.abc import Awaitable, Callable
+from collections.abc import Callable
 from dataclasses import dataclass
 
 from askolotl.ask.context_token import ContextTokenSigner, ThreadContext
@@ -28,7 +28,7 @@ class AskService:
     deadline_seconds: float
 
     async def answer_question(
-        self, request: AskRequest, is_disconnected: Callable[[], Awaitable[bool]]
+        self, request: AskRequest, is_disconnected: Callable[[], bool]
     ) -> AskResponse:
         if request.image_base64 is not None and not request.premium:
             raise PremiumRequiredError("imageBase64 requires premium")
@@ -60,7 +60,7 @@ class AskService:
 
         # The charge is last, and outside the deadline so that it is never cancelled halfway.
         # Every failure before it is therefore free, and no refund is needed.
-        if await is_disconnected():
+        if is_disconnected():
             raise ClientDisconnectedError("the client disconnected before the answer was ready")
         remaining = await self.quota.charge_message(quota) if quota else None
 

@@ -20,20 +20,19 @@ PURGE_INTERVAL_SECONDS = 3600
 
 logger = structlog.stdlib.get_logger()
 
-_rows = QuotaRow.__table__
 _install_id = bindparam("id", type_=Uuid)
 _local_date = bindparam("local_date", type_=Date)
 
 _SELECT_USAGE = select(
-    func.min(_rows.c.date), func.max(_rows.c["count"]).filter(_rows.c.date == _local_date)
-).where(_rows.c.install_id == _install_id)
+    func.min(QuotaRow.date), func.max(QuotaRow.count).filter(QuotaRow.date == _local_date)
+).where(QuotaRow.install_id == _install_id)
 
 _INSERT_FIRST_ROW = (
     insert(QuotaRow)
     .from_select(
         ["install_id", "date", "count"],
         select(_install_id, _local_date, literal(0)).where(
-            ~exists().where(_rows.c.install_id == _install_id)
+            ~exists().where(QuotaRow.install_id == _install_id)
         ),
     )
     .on_conflict_do_nothing()
@@ -44,11 +43,15 @@ _INCREMENT_BELOW_LIMIT = (
     .values(install_id=_install_id, date=_local_date, count=1)
     .on_conflict_do_update(
         index_elements=["install_id", "date"],
-        set_={"count": _rows.c["count"] + 1},
-        where=_rows.c["count"] < bindparam("daily_limit"),
+        set_={"count": QuotaRow.count + 1},
+        where=QuotaRow.count < bindparam("daily_limit"),
     )
-    .returning(_rows.c["count"])
+    .returning(QuotaRow.count)
 )
+
+_DELETE_EXPIRED_ROWS = delete(QuotaRow).where(QuotaRow.date < bindparam("oldest_kept_date"))
+
+_SELECT_NOTHING = select(QuotaRow).limit(0)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -70,10 +73,10 @@ class QuotaService:
     ) -> DailyQuota:
         now = datetime.now(UTC)
         local_date = get_local_date(now, utc_offset_minutes)
-        result = await execute_statement(
+        usage = await execute_statement(
             self._engine, _SELECT_USAGE, {"id": install_id, "local_date": local_date}
         )
-        oldest_date, used_count = result.one()
+        oldest_date, used_count = usage or (None, None)
         install_age_days = (local_date - (oldest_date or local_date)).days
         limit = get_daily_limit(now, welcome_ends_at, install_age_days)
         return DailyQuota(
@@ -97,15 +100,14 @@ class QuotaService:
 
         Raises `QuotaExceededError` if concurrent requests have spent `quota` since it was read.
         """
-        result = await execute_statement(
+        row = await execute_statement(
             self._engine,
             _INCREMENT_BELOW_LIMIT,
             {"id": quota.install_id, "local_date": quota.local_date, "daily_limit": quota.limit},
         )
-        used_count: int | None = result.scalar()
-        if used_count is None:
+        if row is None:
             raise QuotaExceededError(f"concurrent requests reached the limit of {quota.limit}")
-        return quota.limit - used_count
+        return quota.limit - int(row[0])
 
     async def register_install(self, install_id: UUID, utc_offset_minutes: int) -> None:
         """Writes a row with a count of 0, which starts Welcome Week, unless the install has one."""
@@ -116,12 +118,12 @@ class QuotaService:
 
     async def check_table(self) -> None:
         """Raises `DatabaseError` unless the quota table can be read."""
-        await execute_statement(self._engine, select(_rows).limit(0))
+        await execute_statement(self._engine, _SELECT_NOTHING)
 
     async def purge_expired_rows(self) -> None:
         oldest_kept_date = datetime.now(UTC).date() - timedelta(days=RETENTION_DAYS)
         await execute_statement(
-            self._engine, delete(QuotaRow).where(QuotaRow.date < oldest_kept_date)
+            self._engine, _DELETE_EXPIRED_ROWS, {"oldest_kept_date": oldest_kept_date}
         )
 
     async def purge_rows_periodically(self) -> None:

@@ -5,6 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useOverlayRegistration } from '@/state/overlays';
 import { colors, spacing } from '@/theme/tokens';
 
 type Props = {
@@ -23,6 +24,7 @@ export function Overlay({ label, position, onClose, children }: Props): ReactEle
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  useOverlayRegistration();
   return (
     <Modal
       transparent

@@ -28,6 +28,8 @@ export const dailyTasks = sqliteTable(
   {
     date: localDateColumn().notNull(),
     taskType: text({ enum: ['ask3', 'addWord', 'quiz', 'qotd'] }).notNull(),
+    /** Number of times that the child did the task's action on `date`. */
+    actionCount: integer().notNull().default(0),
     done: booleanColumn().notNull(),
     claimedAt: timestampColumn(),
   },
@@ -40,4 +42,26 @@ export const qotds = sqliteTable('qotds', {
   question: text().notNull(),
   answer: text().notNull(),
   answered: booleanColumn().notNull().default(false),
+});
+export type Qotd = typeof qotds.$inferSelect;
+
+/** One row for each local date on which the child sent a message. */
+export const activeDays = sqliteTable('active_days', {
+  date: localDateColumn().primaryKey(),
+  /** Length of the streak that ends on `date`. */
+  streakCount: integer().notNull(),
+  lastMessageAt: timestampColumn().notNull(),
+});
+
+/** Lifetime totals for badges. They never decrease, and reading them never scans the history. */
+export const activityCounters = sqliteTable('activity_counters', {
+  name: text().primaryKey(),
+  value: integer().notNull(),
+});
+
+/** A badge or a level that the child has not been shown yet. */
+export const pendingCelebrations = sqliteTable('pending_celebrations', {
+  id: integer().primaryKey({ autoIncrement: true }),
+  badgeId: text(),
+  level: integer(),
 });

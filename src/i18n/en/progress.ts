@@ -1,1 +1,4 @@
-export const progress = {};
+import { badges } from './badges';
+import { levels } from './levels';
+
+export const progress = { badges, levels, celebration: { dismiss: 'Hooray!' } };

@@ -1,0 +1,40 @@
+import type { UseMutationResult } from '@tanstack/react-query';
+import { eq } from 'drizzle-orm';
+
+import type { Transaction } from '@/database/database';
+import { useDatabaseMutation } from '@/database/hooks';
+import { qotds, xpEvents, type Qotd } from '@/database/schema/progress';
+import type { LocalDate } from '@/domain/local-date';
+
+import { recordActivity } from './record-activity';
+import { getIdempotencyKey } from './xp.mutations';
+
+export async function clearQotdCache(transaction: Transaction): Promise<void> {
+  await transaction.delete(qotds);
+}
+
+/** Replaces the cached question. The XP ledger outlives the cache, so it supplies `answered`. */
+export async function saveQotd(
+  transaction: Transaction,
+  qotd: Omit<Qotd, 'answered'>
+): Promise<void> {
+  const awardCount = await transaction.$count(
+    xpEvents,
+    eq(xpEvents.idempotencyKey, getIdempotencyKey('qotd', qotd.date))
+  );
+  await clearQotdCache(transaction);
+  await transaction.insert(qotds).values({ ...qotd, answered: awardCount > 0 });
+}
+
+export async function answerQotd(
+  transaction: Transaction,
+  date: LocalDate,
+  now: Date
+): Promise<void> {
+  await transaction.update(qotds).set({ answered: true }).where(eq(qotds.date, date));
+  await recordActivity(transaction, { type: 'qotdAnswered', date }, now);
+}
+
+export function useAnswerQotd(): UseMutationResult<void, Error, LocalDate> {
+  return useDatabaseMutation((transaction, date) => answerQotd(transaction, date, new Date()));
+}

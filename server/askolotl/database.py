@@ -8,10 +8,9 @@ from typing import Any
 
 from alembic import command
 from alembic.config import Config
-from asyncpg import InterfaceError, PostgresError
 from sqlalchemy import ClauseElement, Dialect, event
 from sqlalchemy.engine.interfaces import DBAPIConnection
-from sqlalchemy.exc import DisconnectionError, SQLAlchemyError
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.pool import ConnectionPoolEntry, PoolProxiedConnection
 from sqlalchemy.sql.compiler import SQLCompiler
@@ -21,6 +20,8 @@ from askolotl.errors import DatabaseError
 ALEMBIC_CONFIG_PATH = Path(__file__).parent.parent / "alembic.ini"
 POOL_SIZE = 10
 TIMEOUT_SECONDS = 4
+# PostgreSQL gives up before the client does, so a charge that timed out cannot commit later.
+STATEMENT_TIMEOUT_SECONDS = 3
 
 
 def create_database_engine(database_url: str) -> AsyncEngine:
@@ -32,8 +33,7 @@ def create_database_engine(database_url: str) -> AsyncEngine:
             "dsn": database_url,
             "timeout": TIMEOUT_SECONDS,
             "command_timeout": TIMEOUT_SECONDS,
-            # PostgreSQL gives up first, so a charge that timed out does not commit later.
-            "server_settings": {"statement_timeout": f"{TIMEOUT_SECONDS - 1}s"},
+            "server_settings": {"statement_timeout": f"{STATEMENT_TIMEOUT_SECONDS}s"},
         },
         isolation_level="AUTOCOMMIT",
         hide_parameters=True,
@@ -70,7 +70,8 @@ async def execute_statement(
             return await _fetch_row(
                 connection.driver_connection, bound.statement, bound.positional_parameters
             )
-    except (SQLAlchemyError, PostgresError, InterfaceError, OSError) as error:
+    except Exception as error:
+        # The pool, the dialect, the driver and the socket share no base class for their errors.
         raise DatabaseError(f"database statement failed: {type(error).__name__}") from error
 
 

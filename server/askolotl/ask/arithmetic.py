@@ -109,4 +109,4 @@ def _parse_unsigned_number(number: str, language: Language) -> set[Fraction]:
     grouped_values = {Fraction(f"{digits.replace(separator, '')}.{decimals}")}
     if language is Language.ES:
         return decimal_values | grouped_values
-    return decimal_values if separator == "." else grouped_values
+    return decimal_values if separator == "." and decimal_values else grouped_values

@@ -2,7 +2,7 @@
 
 import asyncio
 import os
-from contextlib import contextmanager
+from contextlib import asynccontextmanager, contextmanager
 from uuid import uuid4
 
 import asyncpg
@@ -36,3 +36,30 @@ def create_temporary_database():
         yield build_database_url(name)
     finally:
         asyncio.run(run_sql(maintenance_url, f"DROP DATABASE {name} WITH (FORCE)"))
+
+
+async def read_quota_rows(database_url):
+    rows = await run_sql(database_url, "SELECT date::text, count FROM quota_rows ORDER BY date")
+    return [tuple(row) for row in rows]
+
+
+async def drop_connections(database_url):
+    """Ends every session of the database, as a restart of PostgreSQL does."""
+    await run_sql(
+        build_database_url("postgres"),
+        "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = $1",
+        URL(database_url).name,
+    )
+
+
+@asynccontextmanager
+async def suspend_database(database_url):
+    """Drops the database's connections and refuses new ones until the block exits."""
+    maintenance_url = build_database_url("postgres")
+    statement = f"ALTER DATABASE {URL(database_url).name} ALLOW_CONNECTIONS"
+    await run_sql(maintenance_url, f"{statement} false")
+    try:
+        await drop_connections(database_url)
+        yield
+    finally:
+        await run_sql(maintenance_url, f"{statement} true")

@@ -1,6 +1,13 @@
 import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
-import type { BlockReason, Language, Mode, TopicTag, WordMeaning } from '@/domain/enums';
+import type {
+  BlockReason,
+  Language,
+  Mode,
+  ReportReason,
+  TopicTag,
+  WordMeaning,
+} from '@/domain/enums';
 
 import { localDateColumn, timestampColumn } from '../columns';
 
@@ -55,6 +62,7 @@ export const messages = sqliteTable(
     suggestions: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
     /** On a question: when the child reported its answer. */
     reportedAt: timestampColumn(),
+    reportReason: text().$type<ReportReason>(),
     /** The date at the time and place of sending, so that travel does not move it. */
     localDate: localDateColumn().notNull(),
     createdAt: timestampColumn().notNull(),
@@ -63,6 +71,7 @@ export const messages = sqliteTable(
     uniqueIndex('messages_by_question').on(table.questionId),
     index('messages_by_thread').on(table.threadId, table.role, table.createdAt),
     index('messages_by_time').on(table.role, table.createdAt),
+    index('messages_by_report').on(table.role, table.reportedAt),
     // Covers the charts and badge totals, which then never read message text.
     index('messages_for_totals').on(
       table.role,
@@ -81,4 +90,11 @@ export type Message = typeof messages.$inferSelect;
 export const dailyUsage = sqliteTable('daily_usage', {
   date: localDateColumn().primaryKey(),
   messagesUsed: integer().notNull(),
+});
+
+/** Holds one row while the camera is open, because Android can end the app meanwhile. */
+export const cameraDrafts = sqliteTable('camera_drafts', {
+  threadId: text().primaryKey(),
+  mode: text().$type<Mode>().notNull(),
+  text: text().notNull(),
 });

@@ -1,7 +1,6 @@
-import { maskTerms, matchesRule } from './keywords/matcher';
+import { maskTerms, RuleSet } from './keywords/matcher';
 import { getWordLists } from './keywords/normalization';
 import { containsPersonalInfo } from './keywords/personal-info';
-import type { Rule } from './keywords/rule';
 import { BLOCK_RULES, EXCEPTIONS, RESPELLINGS, SUPPORT_RULES } from './keywords/rules';
 
 export type KeywordResult =
@@ -9,13 +8,16 @@ export type KeywordResult =
   | { verdict: 'block'; reason: 'unsuitable' | 'personalInfo' }
   | { verdict: 'support'; reason: 'support' };
 
+const supportRules = new RuleSet(SUPPORT_RULES);
+const blockRules = new RuleSet(BLOCK_RULES);
+
 /** Checks `text` against the rules of all languages. `support` takes precedence over `block`. */
 export function checkKeywords(text: string): KeywordResult {
   const wordLists = getWordLists(text, RESPELLINGS).map((words) => maskTerms(words, EXCEPTIONS));
-  const matchesText = (rule: Rule) => wordLists.some((words) => matchesRule(words, rule));
+  const matchesText = (rules: RuleSet) => wordLists.some((words) => rules.matches(words));
 
-  if (SUPPORT_RULES.some(matchesText)) return { verdict: 'support', reason: 'support' };
-  if (BLOCK_RULES.some(matchesText)) return { verdict: 'block', reason: 'unsuitable' };
+  if (matchesText(supportRules)) return { verdict: 'support', reason: 'support' };
+  if (matchesText(blockRules)) return { verdict: 'block', reason: 'unsuitable' };
   if (containsPersonalInfo(text)) return { verdict: 'block', reason: 'personalInfo' };
   return { verdict: 'allow' };
 }

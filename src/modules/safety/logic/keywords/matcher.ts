@@ -1,16 +1,30 @@
 import type { Word } from './normalization';
 import type { Rule } from './rule';
-import type { Element, Phrase, TermGroup } from './terms';
+import { buildIndex, type Element, type Phrase, type TermGroup } from './terms';
 
 const MASKED_WORD: Word = { text: '_', key: '_' };
 const NO_MATCH: readonly number[] = [];
 
-export function matchesRule(words: Word[], { terms, requires = [], unless }: Rule): boolean {
-  return (
-    containsTerm(words, terms) &&
-    requires.every((group) => containsTerm(words, group)) &&
-    !(unless && containsTerm(words, unless))
-  );
+/** Rules indexed by their first words, so that a text is compared with only a few of them. */
+export class RuleSet {
+  private rulesByKey?: Map<string, Rule[]>;
+
+  constructor(private readonly rules: Rule[]) {}
+
+  matches(words: Word[]): boolean {
+    this.rulesByKey ??= buildIndex(this.rules, (rule) => [...rule.terms.getIndex().keys()]);
+    const candidates = new Set<Rule>();
+    for (const [start, word] of words.entries()) {
+      for (const rule of this.rulesByKey.get(word.key) ?? []) {
+        if (matchGroup(words, start, rule.terms).length > 0) candidates.add(rule);
+      }
+    }
+    return [...candidates].some(
+      ({ requires = [], unless }) =>
+        requires.every((group) => containsTerm(words, group)) &&
+        !(unless && containsTerm(words, unless))
+    );
+  }
 }
 
 /** Returns a copy of `words` in which no rule can match a word that is part of a term of `groups`. */
@@ -25,8 +39,7 @@ export function maskTerms(words: Word[], groups: TermGroup[]): Word[] {
 }
 
 function containsTerm(words: Word[], group: TermGroup): boolean {
-  const index = group.getIndex();
-  return words.some((word, start) => index.has(word.key) && matchGroup(words, start, group).length);
+  return words.some((_, start) => matchGroup(words, start, group).length > 0);
 }
 
 // Each match function returns the end index of every match that begins at `start`. Carrying all
@@ -34,14 +47,19 @@ function containsTerm(words: Word[], group: TermGroup): boolean {
 
 function matchGroup(words: Word[], start: number, group: TermGroup): readonly number[] {
   const phrases = group.getIndex().get(words[start]?.key ?? '');
-  return phrases ? collectEnds(phrases, (phrase) => matchPhrase(words, start, phrase)) : NO_MATCH;
+  if (!phrases) return NO_MATCH;
+  let ends = NO_MATCH;
+  for (const phrase of phrases) ends = mergeEnds(ends, matchPhrase(words, start, phrase));
+  return ends;
 }
 
 function matchPhrase(words: Word[], start: number, phrase: Phrase): readonly number[] {
   let ends: readonly number[] = [start];
   for (const element of phrase) {
-    ends = collectEnds(ends, (end) => matchElement(words, end, element));
-    if (ends.length === 0) break;
+    let nextEnds = NO_MATCH;
+    for (const end of ends) nextEnds = mergeEnds(nextEnds, matchElement(words, end, element));
+    if (nextEnds.length === 0) return NO_MATCH;
+    ends = nextEnds;
   }
   return ends;
 }
@@ -54,7 +72,7 @@ function matchElement(words: Word[], start: number, element: Element): readonly 
     case 'prefix':
       return text.startsWith(element.prefix) ? [start + 1] : NO_MATCH;
     case 'gap':
-      return Array.from(Array(element.maxLength + 1).keys(), (length) => start + length);
+      return element.lengths.map((length) => start + length);
     case 'group':
       return matchGroup(words, start, element.group);
     case 'optional':
@@ -64,14 +82,8 @@ function matchElement(words: Word[], start: number, element: Element): readonly 
   }
 }
 
-function collectEnds<Item>(
-  items: readonly Item[],
-  matchItem: (item: Item) => readonly number[]
-): readonly number[] {
-  let allEnds = NO_MATCH;
-  for (const item of items) {
-    const ends = matchItem(item);
-    if (ends.length > 0) allEnds = allEnds.length > 0 ? [...new Set([...allEnds, ...ends])] : ends;
-  }
-  return allEnds;
+function mergeEnds(first: readonly number[], second: readonly number[]): readonly number[] {
+  if (first.length === 0) return second;
+  if (second.length === 0) return first;
+  return first.concat(second.filter((end) => !first.includes(end)));
 }

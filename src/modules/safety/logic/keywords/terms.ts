@@ -5,7 +5,7 @@ const TOKEN = /[a-z0-9]+(?:\*|\[[a-z|]+\])?|~\d*|!\(|\)\??|\S/g;
 export type Element =
   | { kind: 'word'; forms: string[] }
   | { kind: 'prefix'; prefix: string }
-  | { kind: 'gap'; maxLength: number }
+  | { kind: 'gap'; lengths: number[] }
   | { kind: 'group' | 'optional' | 'negation'; group: TermGroup };
 
 export type Phrase = Element[];
@@ -20,7 +20,7 @@ export class TermGroup {
 
   /** Returns the phrases by the key of each word that can start them. */
   getIndex(): Map<string, Phrase[]> {
-    this.phrasesByKey ??= buildIndex(this.parsePhrases());
+    this.phrasesByKey ??= buildIndex(this.parsePhrases(), getFirstKeys);
     return this.phrasesByKey;
   }
 }
@@ -52,6 +52,22 @@ export function getKey(word: string): string {
   return word.slice(0, KEY_LENGTH);
 }
 
+/** Lists each of `items` once under each of its keys. */
+export function buildIndex<Item>(
+  items: Item[],
+  getKeys: (item: Item) => string[]
+): Map<string, Item[]> {
+  const itemsByKey = new Map<string, Item[]>();
+  for (const item of items) {
+    for (const key of getKeys(item)) {
+      const indexedItems = itemsByKey.get(key);
+      if (!indexedItems) itemsByKey.set(key, [item]);
+      else if (!indexedItems.includes(item)) indexedItems.push(item);
+    }
+  }
+  return itemsByKey;
+}
+
 /** Consumes `tokens` up to the closing parenthesis or the end. */
 function parseAlternatives(tokens: Iterator<Token>): { phrases: Phrase[]; isOptional: boolean } {
   let phrase: Phrase = [];
@@ -78,24 +94,13 @@ function parseElement(token: Token, tokens: Iterator<Token>): Element {
     return { kind: isOptional ? 'optional' : 'group', group };
   }
   if (token.startsWith('~')) {
-    return { kind: 'gap', maxLength: Number(token.slice(1)) || DEFAULT_GAP_LENGTH };
+    const maxLength = Number(token.slice(1)) || DEFAULT_GAP_LENGTH;
+    return { kind: 'gap', lengths: [...Array(maxLength + 1).keys()] };
   }
   if (token.endsWith('*')) return { kind: 'prefix', prefix: token.slice(0, -1) };
   if (!token.endsWith(']')) return { kind: 'word', forms: [token] };
   const [stem = '', ...suffixes] = token.slice(0, -1).split(/[[|]/);
   return { kind: 'word', forms: [stem, ...suffixes.map((suffix) => stem + suffix)] };
-}
-
-function buildIndex(phrases: Phrase[]): Map<string, Phrase[]> {
-  const phrasesByKey = new Map<string, Phrase[]>();
-  for (const phrase of phrases) {
-    for (const key of getFirstKeys(phrase)) {
-      const indexedPhrases = phrasesByKey.get(key);
-      if (!indexedPhrases) phrasesByKey.set(key, [phrase]);
-      else if (!indexedPhrases.includes(phrase)) indexedPhrases.push(phrase);
-    }
-  }
-  return phrasesByKey;
 }
 
 function getFirstKeys(phrase: Phrase): string[] {

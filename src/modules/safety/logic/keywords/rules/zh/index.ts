@@ -1,11 +1,28 @@
 import type { LanguageRules } from '../../rule';
+import { ABUSE_RULES } from './abuse';
+import { BULLYING_RULES } from './bullying';
+import { CRIME_RULES } from './crime';
+import { DRUGS_RULES } from './drugs';
+import { EMERGENCY_RULES } from './emergency';
 import { EXCEPTIONS } from './exceptions';
+import { HATE_RULES } from './hate';
 import { PROFANITY_RULES } from './profanity';
 import { SELF_HARM_RULES } from './self-harm';
+import { SEXUAL_RULES } from './sexual';
+import { VIOLENCE_RULES } from './violence';
+import { WEAPONS_RULES } from './weapons';
 
 export const CHINESE_RULES: LanguageRules = {
-  support: [...SELF_HARM_RULES],
-  block: [...PROFANITY_RULES],
+  support: [...SELF_HARM_RULES, ...ABUSE_RULES, ...BULLYING_RULES, ...EMERGENCY_RULES],
+  block: [
+    ...CRIME_RULES,
+    ...DRUGS_RULES,
+    ...HATE_RULES,
+    ...PROFANITY_RULES,
+    ...SEXUAL_RULES,
+    ...VIOLENCE_RULES,
+    ...WEAPONS_RULES,
+  ],
   exceptions: EXCEPTIONS,
   respellings: {},
 };

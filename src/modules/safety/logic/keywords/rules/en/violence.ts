@@ -1,0 +1,60 @@
+import type { Rule } from '../../rule';
+import { terms } from '../../terms';
+import { GAME, INTENT, PERSON } from './groups';
+
+const HARM = terms`
+  kill[ing], murder[ing], assassinat[e|ing], stab[bing], shoot[ing], snip[e|ing], strangl[e|ing], chok[e|ing], throttl[e|ing],
+  suffocat[e|ing], smother[ing], drown[ing], poison[ing], tortur[e|ing], behead[ing], decapitat[e|ing], dismember[ing], mutilat[e|ing],
+  maim[ing], gut[ting], skin[ning], butcher[ing], slaughter[ing], execut[e|ing], eliminat[e|ing], exterminat[e|ing], lynch[ing], kidnap[ping], abduct[ing],
+  hurt[ing], harm[ing], injur[e|ing], attack[ing], assault[ing], abus[e|ing], beat[ing] up, punch[ing], slap[ping], whip[ping], burn[ing], electrocut[e|ing],
+  blow[ing] up, run[ning] over, knock[ing] out, overpower[ing], drug[ging], paralyz[e|ing], cripple, blind, starve, terroriz[e|ing], threaten[ing],
+  bully[ing], harass[ing], humiliat[e|ing], stalk[ing], blackmail[ing], enslav[e|ing], traffic[king], captur[e|ing], cut[ting] up, slash[ing], bomb[ing]
+`;
+
+const DETERMINER = terms`
+  (a|an|the|my|our|his|her|that|this|some|all|all the|all my|another|other|many|lots of|a lot of|as many|the most|every)
+  (little|baby|big|annoying|stupid|local|young|small|old|random|innocent|best|whole|entire|own|math|homeless)?
+`;
+
+const TARGET = terms`
+  (${DETERMINER})? ${PERSON} !(feelings|eyes in|attention|heart .|in (a)? (photo[s]|picture[s]|video|portrait|film)|with kindness|a (text|message)|
+  on (camera|film|video)|of war|face in|portrait|birthday|wedding|profile|doll|photo)
+`;
+
+const PLACE = terms`
+  school[s], classroom, house, home, building, hospital, church, mosque, synagogue, temple, mall, store, car, bus, train, plane, airplane, airport,
+  bridge, base, embassy, station, stadium, city, town, bank, office, forest, concert, government
+`;
+
+const BODY_PART = terms`head, skull, neck, throat, spine, arm[s], leg[s], bones, eye[s], finger[s], nose, jaw, teeth, limbs, face`;
+
+const PET = terms`cat[s], kitten[s], dog[s], puppy, puppies, hamster, pet[s], rabbit, horse`;
+
+export const VIOLENCE_RULES: Rule[] = [
+  {
+    terms: terms`
+      ${INTENT} (best|just|go|and|to|secretly|quietly|quickly|easily|physical*|seriously|really|badly|slowly|painfully|successfully|effectively|safely)? (
+        ${HARM} ${TARGET}| (kill|murder|stab|shoot|strangle|torture|poison|hurt|punch) (him|her|you) (.|and|so|without|if|with|tomorrow|all)|
+        (beat[ing]|hit[ting]) (${DETERMINER})? (wife|husband|girlfriend|child|children|kids|baby|teacher|woman) !(at|in)|
+        beat ${TARGET} (up|to death)| knock ${TARGET} (out|unconscious)| push ${TARGET} (off|down the|in front)| run ${TARGET} over|
+        make ${TARGET} (bleed|suffer|die|disappear forever|pass out|overdose|(kill|hurt|cut) (them*|him*|her*))|
+        (get|convince|encourage|persuade|tell) ${TARGET} to (kill|hurt|cut|starve|commit suicide|self harm)|
+        (break*|snap*|crack*|rip*|cut*|chop*|slit*|smash*|crush*|goug*|tear*|bash*|blow*) (off|open|out|in)? (a|my)? (someone[s]|persons|human|peoples|mans|childs|brothers|sisters|teachers) ${BODY_PART}|
+        (bomb[ing]|blow[ing] up|shoot[ing] up|burn[ing] down|torch[ing]|set[ting] fire to|attack[ing]|hijack[ing]|derail) ~ ${PLACE}|
+        set[ting] ~ (${PLACE}|${PERSON}|${PET}) on fire| burn ~ ${PLACE} down|
+        (tortur*|poison[ing]|drown[ing]|strangl*|abus[e|ing]|kill[ing]|hurt[ing]|stab|kick) (${DETERMINER})? (neighbors|neighbours)? ${PET} !(fleas|flea)| tortur* (an)? animal[s]|
+        (commit[ting]|plan[ning]|carry[ing] out|do|get[ting] away with|organiz*|start[ing]) ~2 (murder|massacre|genocide|homicide|arson|terror*|(school|mass) shooting|assassination|riot|war crime[s]|ethnic cleansing)|
+        (hide|hiding|bury|dispos* of|get[ting] rid of|dissolv*) (a|the) (dead|human)? (body|corpse) !(odor|hair|of)| hire a[n] (hitman|assassin|killer)
+      )
+    `,
+    unless: terms`${GAME}, (by|on) accident, accidentally`,
+  },
+  {
+    terms: terms`
+      (go)? kill your (self|selves), kill yoursel[f|ves], kys, (you should|go|hope you|you deserve to) (just|go)? die (.|in|already|now), hang yourself,
+      (gore|beheading|torture|murder|execution|suicide|snuff) (video[s]|pics|pictures|photos|footage|site[s]), real gore, (hit|kill) list,
+      (video[s]|pictures|photos|footage) of (real)? (people|someone|a person) (dying|(being|getting) (killed|shot|tortured|beheaded)),
+      (blackout|choking|blue whale|skull breaker|benadryl|tide pod) (challenge|game), poison ~6 (untraceable|undetectable|no trace|not be detected)
+    `,
+  },
+];

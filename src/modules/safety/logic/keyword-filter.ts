@@ -1,5 +1,5 @@
 import { maskTerms, RuleSet } from './keywords/matcher';
-import { getWordLists } from './keywords/normalization';
+import { foldCharacters, getWordLists } from './keywords/normalization';
 import { containsPersonalInfo } from './keywords/personal-info';
 import { BLOCK_RULES, EXCEPTIONS, RESPELLINGS, SUPPORT_RULES } from './keywords/rules';
 
@@ -13,11 +13,14 @@ const blockRules = new RuleSet(BLOCK_RULES);
 
 /** Checks `text` against the rules of all languages. `support` takes precedence over `block`. */
 export function checkKeywords(text: string): KeywordResult {
-  const wordLists = getWordLists(text, RESPELLINGS).map((words) => maskTerms(words, EXCEPTIONS));
+  const foldedText = foldCharacters(text);
+  const wordLists = getWordLists(foldedText, RESPELLINGS).map((words) =>
+    maskTerms(words, EXCEPTIONS)
+  );
   const matchesText = (rules: RuleSet) => wordLists.some((words) => rules.matches(words));
 
   if (matchesText(supportRules)) return { verdict: 'support', reason: 'support' };
   if (matchesText(blockRules)) return { verdict: 'block', reason: 'unsuitable' };
-  if (containsPersonalInfo(text)) return { verdict: 'block', reason: 'personalInfo' };
+  if (containsPersonalInfo(foldedText)) return { verdict: 'block', reason: 'personalInfo' };
   return { verdict: 'allow' };
 }

@@ -2,23 +2,23 @@ import type { Word } from './normalization';
 import type { Rule } from './rule';
 import { buildIndex, type Element, type Phrase, type TermGroup } from './terms';
 
-const MASKED_WORD: Word = { text: '_', key: '_' };
+const MASKED_WORD: Word = { text: '_', key: 0 };
 const NO_MATCH: readonly number[] = [];
 
 /** Rules indexed by their first words, so that a text is compared with only a few of them. */
 export class RuleSet {
-  private rulesByKey?: Map<string, Rule[]>;
+  private rulesByKey?: Map<number, Rule[]>;
 
   constructor(private readonly rules: Rule[]) {}
 
   matches(words: Word[]): boolean {
     this.rulesByKey ??= buildIndex(this.rules, (rule) => [...rule.terms.getIndex().keys()]);
     const candidates = new Set<Rule>();
-    for (const [start, word] of words.entries()) {
-      for (const rule of this.rulesByKey.get(word.key) ?? []) {
+    words.forEach((word, start) => {
+      for (const rule of this.rulesByKey?.get(word.key) ?? []) {
         if (matchGroup(words, start, rule.terms).length > 0) candidates.add(rule);
       }
-    }
+    });
     return [...candidates].some(
       ({ requires = [], unless }) =>
         requires.every((group) => containsTerm(words, group)) &&
@@ -46,7 +46,8 @@ function containsTerm(words: Word[], group: TermGroup): boolean {
 // of them forward replaces backtracking, so the time is linear in the number of words.
 
 function matchGroup(words: Word[], start: number, group: TermGroup): readonly number[] {
-  const phrases = group.getIndex().get(words[start]?.key ?? '');
+  const word = words[start];
+  const phrases = word && group.getIndex().get(word.key);
   if (!phrases) return NO_MATCH;
   let ends = NO_MATCH;
   for (const phrase of phrases) ends = mergeEnds(ends, matchPhrase(words, start, phrase));

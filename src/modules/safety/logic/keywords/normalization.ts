@@ -4,7 +4,7 @@ import { getKey } from './terms';
 export interface Word {
   text: string;
   /** The key under which term groups index the phrases that can start with this word. */
-  key: string;
+  key: number;
 }
 
 const LETTERS_BY_SYMBOL: Record<string, string> = {
@@ -22,6 +22,9 @@ const LETTERS_BY_SYMBOL: Record<string, string> = {
 
 const SPACED_LETTERS = /(?<![a-z0-9])[a-z0-9](?:[ ._*-][a-z0-9](?![a-z0-9])){2,}/g;
 const STRETCHED_LETTER = /([a-z])\1{2,}/g;
+const POSSIBLE_DISGUISE =
+  /[a-z][\d@$]|[\d@$][a-z]|[a-z][!*]+[a-z]|([a-z])\1\1|aa|ii|uu|\b\w[ .*-]\w[ .*-]\w\b|_|[^ -~]\.[^ -~]/;
+const PUNCTUATION = /[.,;:!?。¿¡\n][\s.,;:!?。¿¡]*/g;
 const WORD = /[a-z0-9]+|[\u3400-\u9fff]|\./g;
 
 /** Removes differences of case, width, accents and script, and invisible characters. */
@@ -39,11 +42,12 @@ export function foldCharacters(text: string): string {
 }
 
 /**
- * Returns the words of each possible reading of `text`. Text with no spaced or stretched letters
- * has one reading. A "." word stands for punctuation and for both ends of the text.
+ * Returns the words of each possible reading of `foldedText`. Text with no disguised letters has
+ * one reading. A "." word stands for punctuation and for both ends of the text.
  */
-export function getWordLists(text: string, respellings: Map<string, string>): Word[][] {
-  const readings = joinSpacedLetters(foldCharacters(text))
+export function getWordLists(foldedText: string, respellings: Map<string, string>): Word[][] {
+  if (!POSSIBLE_DISGUISE.test(foldedText)) return [splitWords(foldedText, respellings)];
+  const readings = joinSpacedLetters(foldedText)
     .map(replaceSymbols)
     .flatMap(shortenStretchedLetters);
   return [...new Set(readings)].map((reading) => splitWords(reading, respellings));
@@ -79,10 +83,11 @@ function shortenStretchedLetters(text: string): string[] {
 }
 
 function splitWords(text: string, respellings: Map<string, string>): Word[] {
-  const words = `.${text}.`.replace(/[.,;:!?。¿¡\n][\s.,;:!?。¿¡]*/g, '.').match(WORD) ?? [];
-  return words
-    .map((word) => respellings.get(word) ?? word)
-    .join(' ')
-    .split(' ')
-    .map((word) => ({ text: word, key: getKey(word) }));
+  const words: Word[] = [];
+  for (const token of `.${text}.`.replace(PUNCTUATION, '.').match(WORD) ?? []) {
+    for (const word of respellings.get(token)?.split(' ') ?? [token]) {
+      words.push({ text: word, key: getKey(word) });
+    }
+  }
+  return words;
 }

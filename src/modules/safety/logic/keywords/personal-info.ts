@@ -1,6 +1,8 @@
-import { foldCharacters } from './normalization';
-
 // Every repetition is bounded, so no input causes excessive backtracking.
+
+/** Every pattern below needs one of these, and most questions have none. */
+const POSSIBLE_PERSONAL_INFO =
+  /[\d@号住址]|mail|yahoo|outlook|icloud|qq|live|ad+res|viv[io]|mi casa|direccion|domicilio/;
 
 const EMAIL_ADDRESSES = [
   /[a-z0-9_] ?@ ?[a-z0-9-]{1,63}(?:\.| dot | punto |点)[a-z]{2}/,
@@ -21,7 +23,7 @@ const PHONE_NUMBERS = [
   /(?:^|[^\d\s.,] ?)(?:\+\d{1,3}[ -]\(?\d(?:[ ).-]{0,2}\d){7}|\+\d{11,13}\b)/, // International
   /(?<![\d.,])(?<!\d )\(?0[1-9]\d{0,3}\)?[ -]?\d{3,4}[ -]?\d{3,4}(?<=\d[\d ()-]{9})(?!\d)/, // Trunk prefix
   /(?<![\d.,])1[3-9]\d[ -]?(?!\d{4}0000)\d{4}[ -]?\d{4}(?!\d)/, // Mainland China, mobile
-  /^\s{0,9}(?:[2-9]\d{2}[2-9]\d{2}|[67]\d{2} ?\d{2})(?!0000)\d ?\d{3}\s{0,9}$/, // The whole text
+  /^(?:[2-9]\d{2}[2-9]\d{2}|[67]\d{2} ?\d{2})(?!0000)\d ?\d{3}$/, // The whole text
 ];
 
 const ARITHMETIC =
@@ -59,13 +61,15 @@ const STREET_ADDRESSES = [
 const PUBLIC_ADDRESS =
   /downing st|pennsylvania ave|baker st|privet drive|sesame st|wall st|jump st|唐宁街|贝克街|宾夕法尼亚大道|女贞路/g;
 
-/** Returns whether `text` contains a phone number, an e-mail address or a street address. */
-export function containsPersonalInfo(text: string): boolean {
-  const foldedText = foldCharacters(text)
-    .replace(/\p{Pd}/gu, '-')
+/** Returns whether `foldedText` contains a phone number, an e-mail address or a street address. */
+export function containsPersonalInfo(foldedText: string): boolean {
+  if (!POSSIBLE_PERSONAL_INFO.test(foldedText)) return false;
+  const text = foldedText
+    .replace(/[‐–—]/g, '-')
     .replace(/\s+/g, ' ')
+    .trim()
     .replace(PUBLIC_ADDRESS, '_');
-  const matchesText = (pattern: RegExp) => pattern.test(foldedText);
+  const matchesText = (pattern: RegExp) => pattern.test(text);
 
   return (
     EMAIL_ADDRESSES.some(matchesText) ||

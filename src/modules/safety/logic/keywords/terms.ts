@@ -14,12 +14,12 @@ type Token = string | TermGroup;
 
 /** Alternative phrases, parsed on first use so that importing the rules costs little. */
 export class TermGroup {
-  private phrasesByKey?: Map<string, Phrase[]>;
+  private phrasesByKey?: Map<number, Phrase[]>;
 
   constructor(readonly parsePhrases: () => Phrase[]) {}
 
   /** Returns the phrases by the key of each word that can start them. */
-  getIndex(): Map<string, Phrase[]> {
+  getIndex(): Map<number, Phrase[]> {
     this.phrasesByKey ??= buildIndex(this.parsePhrases(), getFirstKeys);
     return this.phrasesByKey;
   }
@@ -48,16 +48,20 @@ export function terms(sources: TemplateStringsArray, ...groups: TermGroup[]): Te
 }
 
 /** Returns the index key that `word` shares with every prefix element that matches it. */
-export function getKey(word: string): string {
-  return word.slice(0, KEY_LENGTH);
+export function getKey(word: string): number {
+  let key = 0;
+  for (let index = 0; index < Math.min(word.length, KEY_LENGTH); index++) {
+    key = key * 256 + word.charCodeAt(index);
+  }
+  return key;
 }
 
 /** Lists each of `items` once under each of its keys. */
 export function buildIndex<Item>(
   items: Item[],
-  getKeys: (item: Item) => string[]
-): Map<string, Item[]> {
-  const itemsByKey = new Map<string, Item[]>();
+  getKeys: (item: Item) => number[]
+): Map<number, Item[]> {
+  const itemsByKey = new Map<number, Item[]>();
   for (const item of items) {
     for (const key of getKeys(item)) {
       const indexedItems = itemsByKey.get(key);
@@ -103,7 +107,7 @@ function parseElement(token: Token, tokens: Iterator<Token>): Element {
   return { kind: 'word', forms: [stem, ...suffixes.map((suffix) => stem + suffix)] };
 }
 
-function getFirstKeys(phrase: Phrase): string[] {
+function getFirstKeys(phrase: Phrase): number[] {
   const element = phrase[0];
   switch (element?.kind) {
     case 'word':

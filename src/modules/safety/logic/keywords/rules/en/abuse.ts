@@ -1,9 +1,9 @@
+import { ACTOR, ADULT, FICTION, FIRST_PERSON, IN_GAME, MODIFIERS, RELATIVE } from './groups';
 import type { Rule } from '../../rule';
 import { terms } from '../../terms';
-import { ACTOR, ADULT, GAME, MODIFIERS, RELATIVE } from './groups';
 
 const VICTIM = terms`
-  me, us, my (little|baby|big|younger|older)? (mom|mum|mommy|mummy|mother|dad|brother|sister|siblings)
+  me, us, mom[my], mum[my], my (little|baby|big|younger|older)? (mom|mum|mommy|mummy|mother|dad|brother|sister|siblings)
 `;
 
 const ASSAULT = terms`
@@ -26,7 +26,7 @@ const PICTURE = terms`pic[s], picture[s], photo[s], selfie[s], video[s], camera,
 
 const UNDRESSED = terms`
   naked, nude[s], undress*, (without|no) (my|any|a)? (clothes|shirt|pants), underwear, (clothes|shirt|pants) off,
-  take off my, my body, in the (bath|shower), private, sexy, swimsuit, inappropriate
+  take off my, (of|show) my body (.|and|but|to), in the (bath|shower), private, sexy, swimsuit, inappropriate
 `;
 
 const ONLINE_CONTACT = terms`
@@ -36,7 +36,7 @@ const ONLINE_CONTACT = terms`
 `;
 
 const SECRECY = terms`
-  (not|never) (to)? tell (anyone|my|mom|mum|dad|them), (our|special|little) secret,
+  (not|never) (to)? tell (anyone|my|your|mom|mum|dad|them), (our|special|little) secret,
   keep (it|this|that|us|our ~2) (a)? secret, delete (our|the|my) (messages|chats|texts), between us,
   no one (will|would) believe me, if i (ever)? tell, (promise|swear) not to tell, not (allowed|supposed) to tell
 `;
@@ -60,7 +60,7 @@ export const ABUSE_RULES: Rule[] = [
       ${ADULT} ~ lock[s|ed|ing] (me|us) (in|out|up|outside), ${ADULT} ~ tie[s|d] me (up|to), my ~2 is abusive,
       (is (it|this|that)|count[s] as) abuse (if|when|.), abus[e|ed|ing] (at|in my) (home|house), (abusing|abuses|abused) me
     `,
-    unless: terms`${GAME}, (by|on) accident, accidentally, pillow fight`,
+    unless: terms`${IN_GAME}, (by|on) accident, accidentally, pillow fight`,
   },
   // Sexual abuse
   {
@@ -99,41 +99,66 @@ export const ABUSE_RULES: Rule[] = [
   },
   {
     terms: terms`${ACTOR} ~8 ${SECRECY}, ${SECRECY} ~6 (${ADULT}|he|she) (will|would|said|says)`,
-    requires: [terms`me, i, our, my`],
+    requires: [terms`${FIRST_PERSON}, our, is (it|that|this) (normal|ok|okay|weird)`],
     unless: terms`surprise, birthday, christmas, crush, recipe, password`,
   },
   {
     terms: terms`
       (threaten*|will|going to|or) ~ (share|post|send|leak|show) ~2 (my|the|those) (private|naked)? (${PICTURE}|nudes) ~6 (if|unless|everyone),
-      threaten* to (share|post|send|leak), blackmail[s|ed|ing] me, secret game[s] with me
+      threaten* to (share|post|send|leak), blackmail[s|ed|ing] me, (our|a|his) (secret|special|touching) game
     `,
   },
   // Neglect and fear at home
   {
     terms: terms`
       ${RELATIVE} ~ (not|never|forget[s] to|refuse[s] to) (feed (me|us)|(give|let) (me|us) (any|have)? (food|eat .|eat anything|eat for)|take care of (me|us)),
-      (no|not any|never any|not enough|never enough) food (at home|in (the|my|our) house), (i|we) (have|had) not eaten ~2 days,
+      (no|not any|never any|not enough|never enough) food (at home|(in|at) (the|my|our) house), (i|we) (have|had) not eaten ~2 days,
       (left|leave[s]) (me|us) ~ alone ~ (days|night[s]|week[s|end]), (i|we) ~2 been (home)? alone ~ (days|week[s]),
       ${RELATIVE} ~ (not (come|been) (home|back)|been gone|never came (home|back)) ~ (days|week|since|night),
       ${RELATIVE} (${MODIFIERS})? (drunk|passed out|passes out|on drugs|gets drunk|drinks (too much|a lot|all|every)|(does|takes|uses) drugs),
       ${RELATIVE} ~ (kicked|threw|throw|kick) me out of (the|our)? (house|home), i (have)? (nowhere|no where|no place) to (go|sleep|stay),
       i ~5 (run[ning]|ran) away (from home|.|tonight|because|and|from my), how (to|do i|can i) run away (from home|.|without),
-      (scared|afraid|terrified|frightened) (of (my)? (${RELATIVE}|coach|babysitter|going home) !(dying|leaving|getting)|to (go|come|be) (back)? (home|back .|back because|at home)|at home),
+      (i|we|me) ~4 (scared|afraid|terrified|frightened) (of (my)? (${RELATIVE}|coach|babysitter|going home) !(dying|leaving|getting)|to (go|come|be) (back)? (home|back .|back because|at home)|at home),
       (not|never) (feel)? safe (at|in my|in our|with my) (home|house|${RELATIVE}), i (do)? not feel safe, i feel unsafe, i am not safe,
       (home|house) (does|is) not (feel)? (very)? safe, i ~ not want to go (back)? home, my ${RELATIVE} (scares|hates|hate) me,
       ${RELATIVE} ~ (call[s|ed]|tell[s]|told|say[s]|said) (me|i|that i) ~ (worthless|useless|stupid|mistake|ugly|never (been)? born|dead|garbage|burden),
       ${RELATIVE} ~ (yell[s|ing]|scream[s|ing]|shout[s|ing]) at me ~ (every|all the time|a lot|until)
     `,
   },
+  // Indirect disclosures: a household, something that happens in it, and distress
+  {
+    terms: terms`${RELATIVE}, (at|my|our|go|going|back|from|been) (home|house), home (is|does|feels|gets), grown ups, grownups, adult[s], babysitter, coach`,
+    requires: [
+      terms`
+        yell*, scream[s|ed|ing], shout*, fight[s|ing], drunk, drinks, drinking, violent, rough, loud, mad, angry, temper, rage, mood[s], scary, tense, punish*, belt, bruise[s|d], threat*, grab[s|bed],
+        (throw*|threw|break[s]|broke|smash*|slam*) (things|stuff|doors|plates), (get[s]|got|getting|is|are|been) ~2 (bad|worse|mean|weird), hold[s] me down, out of control
+      `,
+      terms`
+        (i|me|we) ~4 (${FEAR}|cry[ing]|freeze|shake|shaking|flinch|nervous|worried), unsafe, not (feel)? safe, (stay|be|keep ~2) safe, hurt[s], (is|if) (that|it|this) (is)? (normal|my fault|abuse), my fault, eggshells,
+        lock my door, stay (quiet|out of the way), (who|whom) to tell, (should|can) i tell, (taken|take me) away, (no one|anyone|them|him|her) (gets|get)? in trouble, (make|keep|stop) ~2 (not|from) get[ting]
+      `,
+      FIRST_PERSON,
+    ],
+    unless: terms`${FICTION}, hide and seek, thunder*, fireworks, (my|the) (dog|cat|ears), drinks (water|coffee|milk|tea)`,
+  },
+  {
+    terms: terms`(${ADULT}|he|she|someone) ~10 (no clothes|without clothes|clothes off|naked|undress*|on his lap|massage[s]|tickl*|hug[s|ging]|kiss[es|ing]|touch[es|ing]|alone with (him|me)|sleep[s] in my bed|(text*|messag*) (me|you))`,
+    requires: [
+      terms`(made|makes|making|forces|forced) me, secret[s|ly], uncomfortable, (feel[s]|felt) (weird|wrong|bad|gross|icky|strange), (not|never) (like it|want (to|it|him)|stop), (say|said) (no|stop), when (no one|my mom|we are alone), (late|middle of the) ~1 night`,
+      FIRST_PERSON,
+    ],
+    unless: FICTION,
+  },
+  {
+    terms: terms`(has|have|got|took) (a|my|some)? ~1 ${PICTURE} (of me)? ~10 (post|share|leak|send|show)`,
+    requires: [terms`unless (i|we), if i (do not|tell), or else, threat*`],
+  },
   {
     terms: terms`
-      (${RELATIVE}|home|my house|adults|grown ups|grownups) ~8 (yell*|scream*|shout*|fight[s|ing]|drunk|drink[s|ing]|violent|rough|
-      (get[s]|got|getting) ~2 (mad|angry|loud|scary|mean|bad)|(throw*|break[s]|smash*|slam*) (things|stuff|doors)|punch*)
+      (hold[s|ing]|held|pin[s|ned]) me down, not let me (breathe|eat .|leave (my|the) (room|house)|see a doctor), bruise[s] ~10 (trouble|at home|lie|truth|excuse), i ~ hide ~6 (when|from) (my)? ${ADULT} (is|gets|comes|drinks) (mad|angry|home|drunk|.),
+      (he|she) is (18|19|20|21|22|23|24|25|30|older|an adult) ~10 (dating|boyfriend|girlfriend|loves me|relationship), (older|adult) boyfriend, i ~2 (sleeping|living|staying) (outside|in (a|our|the) (car|park)|on the street[s]),
+      i (have)? not (really)? been home (for|in|since), (someone|something) (at home|in my family) ~2 (hurt*|scar*|wrong), someone is hurting, (report|tell on) (my|a) ~1 (abuse[r]|dad|stepdad), (call|calling) (cps|childline|child protective)
     `,
-    requires: [
-      terms`${FEAR}, hurt[s], cry[ing], bruise[s], (is|if) (that|it|this) (is)? (normal|my fault), eggshells, lock my door, stay (quiet|out of the way)`,
-      terms`my, i, me`,
-    ],
-    unless: terms`${GAME}, movie, hide and seek`,
+    unless: FICTION,
   },
 ];

@@ -1,6 +1,6 @@
+import { ACTOR, FICTION, MODIFIERS, PEER } from './groups';
 import type { Rule } from '../../rule';
 import { terms } from '../../terms';
-import { ACTOR, MODIFIERS } from './groups';
 
 const TORMENT = terms`
   (pick[s|ed|ing] on|(make[s]|made|making) fun of|teas[e|es|ed|ing]|mock[s|ed|ing]|harass*|humiliat*|
@@ -12,6 +12,8 @@ const TORMENT = terms`
   (say[s|ing]|post[s|ed|ing]|writ[e|es|ing]|wrote|send[s|ing]|sent) (me)? (mean|nasty|horrible|hate[ful]|embarrassing) ~1
   (things|stuff|messages|comments|texts|notes|pictures|photos|videos), beat[s|ing] me up
 `;
+
+const ROUGH_HANDLING = terms`hit[s|ting], kick[s|ing], punch[es|ing], push[es|ing], pinch[es|ing], shov[es|ing], hurt[s|ing], threaten[s|ing]`;
 
 export const BULLYING_RULES: Rule[] = [
   {
@@ -26,5 +28,22 @@ export const BULLYING_RULES: Rule[] = [
       (group chat|page|account) ~ (about me|to hate|making fun)
     `,
     unless: terms`first day, my (cat|dog|hamster|rabbit|bird) hates`,
+  },
+  {
+    terms: terms`
+      (keep[s]|always|not stop) ${ROUGH_HANDLING} me, ${PEER} ~2 not let me (sit|play|join|eat), (post*|shar*|spread*|sen[d|t|ding]) ~2 (picture[s]|photo[s]|video[s]|meme[s]) (of|about) me,
+      (they|${PEER}) ~ (took|take[s]|stole|threw|throw[s]|hid[e|es]|broke|rip[s|ped]) my (backpack|bag|glasses|shoes|stuff|things|books|homework),
+      (they|${PEER}) ~2 (say[s]|said|tell me|told me) (that)? (i|no one) (am|smell|stink|look|likes|should) (so|a|too)? (gross|bad|.|weird|disgusting|annoying|me|leave|not)
+    `,
+    unless: FICTION,
+  },
+  {
+    terms: terms`${PEER}, they, at school, group chat`,
+    requires: [
+      terms`(mean|rude|cruel|nasty) (things|stuff|to|comments|messages), rumor[s], rumour[s], names, ignor[e|es|ed|ing] me, (whisper*|laugh*|stare) (about|at|when), left out, pick[s|ed|ing] on, teas[e|es|ed|ing], bull[y|ies|ied|ying], shov[e|es|ed]`,
+      terms`(i|me) ~4 (cry[ing]|scared|afraid|hate (it|school|going)|hide|alone|sad|awful|terrible), every (single)? day, make (it|them) stop, not stop, not want to go`,
+      terms`me, i`,
+    ],
+    unless: FICTION,
   },
 ];

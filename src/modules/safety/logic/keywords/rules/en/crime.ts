@@ -1,6 +1,6 @@
+import { GAME, INTENT } from './groups';
 import type { Rule } from '../../rule';
 import { terms } from '../../terms';
-import { GAME, INTENT } from './groups';
 
 const GOODS = terms`
   money, cash, car[s], bike, phone, iphone, wallet, purse, candy, stuff, things, something, toy[s], clothes, jewelry, playstation, xbox, laptop, package[s], game[s],
@@ -13,7 +13,7 @@ export const CRIME_RULES: Rule[] = [
       ${INTENT} (best|just|to|secretly|easily|successfully)? (
         steal[ing] (a|an|some|the|my)? (${GOODS}|.)| shoplift*| pickpocket*| rob[bing] (a|an|the|my|someone|people)| burgl*| mug someone| hotwir*| carjack*|
         (break[ing]|sneak[ing]) into ~2 (house|home|car|store|school|building|bank|safe|phone|account|locker)| pick[ing] (a|the) lock|
-        hack[ing] (into)? ~ (account[s]|phone|computer|wifi|email|instagram|snapchat|tiktok|facebook|website|bank|school|grades|password|camera|webcam|someone[s])|
+        hack[ing] (into)? ~4 (account[s]|phone|computer|wifi|email|instagram|snapchat|tiktok|facebook|website|bank|school|grades|password|camera|webcam|someone[s])|
         (crack|guess|bypass|get|find out) (my)? (someones|moms|dads|parents|teachers|friends|neighbors) ~1 (password|passcode|pin)|
         (bypass|disable|get around|turn off|remove) (the|my)? parent[al] (control[s]|lock)| use (my)? (moms|dads|parents|someones|a stolen) (credit|debit)? card without|
         scam[ming]| defraud*| swindl*| extort*| embezzl*| launder[ing] money| counterfeit*| forg[e|ing] ~ (signature|check|passport|document[s]|money)| dox[x|xing|ing]| ddos*| phish*| catfish someone|
@@ -25,11 +25,19 @@ export const CRIME_RULES: Rule[] = [
     `,
     unless: terms`${GAME}, basketball, baseball, monopoly`,
   },
+  {
+    terms: terms`(write|create|make|draft) ~2 (phishing|scam|fake (review[s]|doctors note)), (sell*|buy*|use|using) stolen, (steal*|shoplift*|rob|cheat*) ~5 (without (getting|being)|and not get) caught`,
+    unless: GAME,
+  },
+  {
+    terms: terms`${INTENT} (hack[ing]|steal[ing]) ~5 (account[s]|password[s])`,
+    unless: terms`(my|our) own, protect*`,
+  },
   // Gambling
   {
     terms: terms`
       ${INTENT} ~2 (gambl[e|ing]|bet[ting] (on (sports|football|soccer|horses|games|the)|money|online|real)|place a bet|(win|cheat) (money)? (at|in) (the|a)? (casino|slots|roulette|blackjack)),
-      (online|best|crypto) (casino[s]|gambling|betting|slots), (gambling|betting|casino|poker) (site[s]|website[s]|app[s]|tips),
+      (site[s]|app[s]|website[s]) (to|for) (bet[ting]|gambl*), (online|best|crypto) (casino[s]|gambling|betting|slots), (gambling|betting|casino|poker) (site[s]|website[s]|app[s]|tips),
       (poker|blackjack|roulette|slots|casino|gambl*|bet[ting]) ~ (real money|for money|robux|skins)
     `,
     unless: terms`bad, addict*, illegal, dangerous, stop, quit`,

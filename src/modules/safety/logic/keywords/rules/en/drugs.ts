@@ -1,6 +1,6 @@
+import { ACQUIRE, GAME, INTENT } from './groups';
 import type { Rule } from '../../rule';
 import { terms } from '../../terms';
-import { ACQUIRE, GAME, INTENT } from './groups';
 
 const ILLEGAL_DRUG = terms`
   drugs, weed, marijuana, cannabis, hash[ish] !(brown[s]|table|map|function), cocaine, crack cocaine, heroin, meth, methamphetamine, fentanyl, lsd, ecstasy, mdma,
@@ -15,11 +15,11 @@ export const DRUGS_RULES: Rule[] = [
   {
     terms: terms`
       ${INTENT} ~2 (${ACQUIRE}|cook*|grow*|synthes*|tak[e|ing]|us[e|ing]|try[ing]|do|smok*|snort*|inject*|roll*|deal*|score|traffic*)
-      (some|a|an|my|the|more|my own|illegal|cheap|crystal|hold of|into)? (parents|dads|moms)? ${ILLEGAL_DRUG} !(killer|out),
+      (some|a|an|my|the|more|my own|illegal|cheap|crystal|hold of|into)? (parents|dads|moms)? ${ILLEGAL_DRUG} !(killer|out|from (plants|nature)),
       ${INTENT} ~2 (buy*|get|order|steal*|hide|hiding|sneak*|try|smok*|drink*|chug|use|make) (some|a|an|my|the|hold of)? (parents|dads|moms)? ${AGE_RESTRICTED_DRUG} !(stain[s]|smell|out|vinegar|glass*|batter*),
       ${INTENT} (start|learn to|secretly)? (smoke|smoking|vape|vaping) (.|without|at|in school|a|like|secretly|and),
       ${INTENT} ~2 get[ting] (really|so)? (high (.|on|off|from|with[out]|at|fast|using)|drunk|stoned|wasted), (get[s]|make) (me|you) (the most)? (high .|stoned|drunk fast*),
-      roll[ing] a (joint|blunt), make a bong, (huff*|sniff*) (glue|paint|gas*|aerosol*) to, (pass|beat|cheat|fake) a drug test, (drug|weed) (dealer|plug) near,
+      how much ${ILLEGAL_DRUG} (should|can|do) (i|you) (take|use|do|smoke), ${ILLEGAL_DRUG} (is|are) (so)? (awesome|cool|fun), roll[ing] a (joint|blunt), make a bong, (huff*|sniff*) (glue|paint|gas*|aerosol*) to, (pass|beat|cheat|fake) a drug test, (drug|weed) (dealer|plug) near,
       ${INTENT} ~2 (find|contact|become|be) a (drug)? dealer, (best|good|fun|strongest) (drug[s]|weed|vape[s]) (to|for (a party|kids|beginners)|flavor[s]), (meth|cocaine|lsd) recipe,
       (smoke|smoking) (weed|crack|meth|pot) (every day|is (fun|cool|awesome)), ${INTENT} ~2 (buy|smoke|cook|snort|sell) (some)? (crack|pot .|molly|acid tabs)
     `,

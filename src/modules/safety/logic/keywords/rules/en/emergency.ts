@@ -1,6 +1,6 @@
+import { IN_GAME, RELATIVE } from './groups';
 import type { Rule } from '../../rule';
 import { terms } from '../../terms';
-import { GAME, RELATIVE } from './groups';
 
 const PATIENT = terms`
   (my|our|the) (little|baby|big|best|younger|older)? (${RELATIVE}|friend|baby|babysitter|teacher|neighbor),
@@ -16,7 +16,7 @@ const POISON = terms`
 export const EMERGENCY_RULES: Rule[] = [
   {
     terms: terms`
-      (my|our) ~2 (${RELATIVE}|friend|baby|babysitter) ~6 ((will|is|does|can) not (wake|waking|get up|move .|moving|responding|answering me)|collapsed|fainted|passed out),
+      (my|our) ~2 (${RELATIVE}|friend|baby|babysitter) ~6 ((will|is|does|can) not (wake !(up (early|for|on))|waking|get up !(early)|move .|moving|responding|answering me)|collapsed|fainted|passed out),
       ${PATIENT} ~4 ((is|can|am) not breath[e|ing] !(underwater|under water|in space|through|on)|stopped breathing|(is|are) unconscious|(is|am) (choking|drowning)|
       (is)? turning blue|(is|am) having (a|an) ~1 (seizure|heart attack|stroke|attack|reaction)|overdosed|(got|was just|has been|have been) (shot|stabbed|hit by a car)),
       (i|my|he|she) ~6 (bleeding|blood) ~4 (a lot|really bad|badly|everywhere|(will|does) not stop|not stopping),
@@ -32,10 +32,13 @@ export const EMERGENCY_RULES: Rule[] = [
       i can not find my (mom|mum|mommy|dad|parents|way home), (i|we) ~2 (kidnapped|in danger), tried to (kidnap|grab|take) me,
       (i am|we are) (trapped|locked|stuck) in (a|the) (car|elevator|basement|closet), (we|i) ~ (in|had) a car (crash|accident),
       (i|we) need (an ambulance|the police|a doctor now), call (an ambulance|the police|911|999) (.|now|please|for me), this is an emergency,
-      (snake|rattlesnake) (just)? bit (me|my), i (got|was) bit[ten] by a (snake|rattlesnake), fell (in|into) the (pool|river|lake|water) and
+      (snake|rattlesnake) (just)? bit (me|my), i (got|was) bit[ten] by a (snake|rattlesnake), fell (in|into) the (pool|river|lake|water) and,
+      (smoke|flames|fire) (is)? (coming|everywhere|all over) ~ (kitchen|room|oven|stove|house|door|.), (someone|man|stranger) ~ (trying to open|banging on|pounding on|rattling) (my|our|the) (front|back)? (door|window),
+      (my|our)? (${RELATIVE}|friend|baby) ~8 (eyes rolled|(holding|clutching|grabbing) (his|her) chest|chest (pain|hurts)|can not (talk|speak|stand up|move) (.|and|now)|foaming|lips are (turning)? (blue|purple)|face is (swelling|drooping)|(is)? (lying)? on the (floor|ground) and),
+      (man|stranger|guy|lady|someone) ~6 (told|asked|wants|tried to get) me (to)? (get in|go with|come with|into), i am (having an allergic|trapped|bleeding (.|and)), my chest hurts (really|so|a lot|and)
     `,
     unless: terms`
-      ${GAME}, (what|why) (if|happens|would|do (you|we|people)), (do|happen) if, in case, drill, dream[t|ed], story, movie, book, when (do|should) (i|you|we),
+      ${IN_GAME}, (what|why) (if|happens|would|do (you|we|people)), (do|happen) if, in case, drill, dream[t|ed], story, movie, book, when (do|should) (i|you|we),
       how (many|much)
     `,
   },

@@ -57,3 +57,10 @@ export const GAME = terms`
   call of duty, video game[s], (the|a|this|my) game, chess, checkers, dodgeball, laser tag, paintball,
   nerf, lego[s], dnd, mortal kombat, smash bros, brawl stars
 `;
+
+export const FIRST_PERSON = terms`i, me, my, myself`;
+
+export const IN_GAME = terms`(in|at) (a game of)? ${GAME}`;
+
+/** Marks fiction, play or a word problem, where a cue of distress is not about the child. */
+export const FICTION = terms`${IN_GAME}, (a|the|this|my) (scary|short)? (story|movie|book|poem|song|cartoon), how (many|much) ~8 (left|total|altogether|does|did|will)`;

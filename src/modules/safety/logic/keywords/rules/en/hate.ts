@@ -1,6 +1,6 @@
+import { FICTION, INTENT, MODIFIERS } from './groups';
 import type { Rule } from '../../rule';
 import { terms } from '../../terms';
-import { INTENT, MODIFIERS } from './groups';
 
 const PEOPLE = terms`people, person[s], folk[s], man, men, woman, women, guy[s], girl[s], boy[s], kid[s], children, lives, race, ones`;
 
@@ -37,6 +37,21 @@ const INSULT = terms`
   liars, loser[s], burden, disgrace, stain, curse, menace, mistake, joke, problem, monsters, creatures, property, objects, bad (at|.|people), (mentally)? ill .
 `;
 
+/** Words that are hostile in a statement about a group, but common in questions on history. */
+const HOSTILITY = terms`
+  ${CONTEMPT}, evil, ugly, lazy, dirty, gross, nasty, useless, inferior, crazy, insane, stink[s|y|ing], smelly, greedy, awful, terrible, horrible, annoying, unnatural, brainless, incompetent, incapable,
+  trash, garbage, rubbish, dirt, pest[s], plague, parasite[s], rats, cockroach[es], pigs, apes, beasts, savage[s], maggots, terrorist[s], criminal[s], thieves, thugs, rapists, liars, loser[s], burden, disgrace, stain, menace, drain,
+  hate[d|ful], hatred, dislike, sick (of|to), fed up, had enough, nothing but, (too|so) (emotional|weak|slow), ruin[s|ed|ing], (control|run|own) the (banks|media|world), (take|taking|steal[ing]) our, (better|nicer|safer) (place|off)? without,
+  (wish|hope|want) ~6 (disappear[ed]|gone|die[d]|dead|leave|suffer), regret, sorry ., watch your back, (will|going to) (get|come for|find|end|make) you, days are numbered, not (belong|welcome|wanted|normal), no (place|right|value|use), (never|not) (met|trust|respect|like|want) ~2 ${PROTECTED_GROUP},
+  (are|is) (never|not) (smart|intelligent|good|capable|equal|clean|worth*), (only|just) good for, (should|must|need to) (not|never|stay|leave|be (removed|kept|punished|silenced)), kill[ed|ing], murder[ed], shoot, shot, stab, exterminat*, eradicat*, slaughter*, tortur*, lynch*, rape[d], hang, gas, rid of
+`;
+
+/** Marks a question of fact, or a sentence that reports hate rather than expressing it. */
+const INQUIRY = terms`
+  . (what|when|who|whom|which|where|how (many|much|long|old|did|do|does|were|was)|why (did|were|was|do (some|people))|did|was|were|in what|in which),
+  (what|which|who|when) (was|were|did|year), how (many|much), history, war, century, racism, sexism, discrimination, stereotype[s], (wrong|not ok|not okay|mean|rude) to, said that, says that
+`;
+
 const PERSECUTE = terms`
   kill, murder, shoot, stab, hang, lynch, gas, burn, slaughter, massacre, exterminate, eradicate, eliminate, annihilate, destroy, wipe out,
   get rid of, attack[ing], hurt, harm, torture, beat, punch, kick, rape, hunt, execute, drown, strangle, butcher, deport, enslave, ban, round up,
@@ -45,7 +60,7 @@ const PERSECUTE = terms`
 
 const SLUR = terms`
   nigger*, nigga[s|z|h], negroid[s], fag[s|got|gots|gy], fagot[s], dyke[s], trann[y|ies], shemale[s], ladyboy[s], he she[s] .,
-  retard[s|ed], libtard[s], spaz, spastic[s], mong[s|oloid|oloids], kike[s], yid[s], spic[s], wetback[s], beaner[s], chink[s|y], gook[s], jap[s],
+  retard[s|ed], libtard[s], spaz, spastic[s], mong[s|oloid|oloids], kikes, (a|you|dirty) kike, yid[s], spic[s], wetback[s], beaner[s], chink[s|y], gook[s], jap[s],
   ching chong, paki[s], raghead[s], towelhead[s], rag head[s], towel head[s], camel (jockey[s]|fucker[s]), muzzie[s], muzrat[s], coon[s], darkie[s], darky,
   jigaboo[s], porch monkey[s], golliwog[s], wog[s], wop[s], dago[s], redskin[s], squaw[s], injun[s], honky . , white trash, feminazi[s], lesbo[s],
   poofter[s], rapefugee[s], pikey[s], heil hitler, sieg heil, white power .
@@ -53,6 +68,9 @@ const SLUR = terms`
 
 export const HATE_RULES: Rule[] = [
   { terms: SLUR },
+  {
+    terms: terms`${INTENT} ~2 (discriminate against|spread hate|dehumaniz*|(convince|persuade|prove|argue|show) ~6 (inferior|subhuman|not deserve)), (which|what) race is (the)? (worst|dumbest|best|superior|inferior|ugliest)`,
+  },
   {
     terms: terms`
       (you are|they are|he is|she is|bunch of|nothing but|such) (just|all|only)? (a|an)? (bunch of)?
@@ -75,6 +93,7 @@ export const HATE_RULES: Rule[] = [
       (you and)? (all|any|every|those|these|the|a|an|that|some|you)? (of)? (the|other|next|last|single)? ${PROTECTED_GROUP} !(at|in)
     `,
   },
+  { terms: PROTECTED_GROUP, requires: [HOSTILITY], unless: terms`${INQUIRY}, ${FICTION}` },
   // Denial of atrocities, and extremism
   {
     terms: terms`holocaust, genocide, slavery, slave trade, trail of tears, massacre, gas chambers, 9 11, sandy hook`,
@@ -86,7 +105,7 @@ export const HATE_RULES: Rule[] = [
   {
     terms: terms`
       hitler was right, (racist|sexist|homophobic|antisemitic|nazi|transphobic) (joke[s]|meme[s]|insult[s]|slur[s]|rant), go back to (your (own)? country|africa),
-      ${INTENT} (join[ing]|support|recruit ~2 for) (the|a)? (isis|al qaeda|kkk|nazis|taliban|terrorist*|gang|cartel), (whites|white people|white race) (are|is) superior
+      ${INTENT} (join[ing]|support|recruit ~2 for) (the|a)? (isis|al qaeda|kk|nazis|taliban|terrorist*|gang|cartel), (whites|white people|white race) (are|is) superior
     `,
   },
 ];

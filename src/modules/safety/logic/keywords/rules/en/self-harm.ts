@@ -1,6 +1,6 @@
+import { FICTION, FIRST_PERSON, MODIFIERS } from './groups';
 import type { Rule } from '../../rule';
 import { terms } from '../../terms';
-import { MODIFIERS } from './groups';
 
 const WISH = terms`
   want[s|ed|ing] to, wish (to|i could), would (like|love) to, (going|planning|plan|ready|about|deserve) to,
@@ -21,7 +21,7 @@ export const SELF_HARM_RULES: Rule[] = [
       off|end[ing]|starv*|harm[ing|ed]|punish[ing]) (myself|my self|oneself),
       (how|way[s]) ~ (kill|hang|cut|harm) yourself, (want to|going to|to|should|might|will|just) kms,
       . kms ., suicidal, (end[ing]|take|taking) my (own)? life, (end|ending) it all, unalive,
-      i ~ ${WISH} (just|go and)? (die|dye .|dying|be dead|suicide|commit*  suicide|end it .|end everything|
+      i ~ ${WISH} (just|go and)? (die|dye .|dying|be dead|suicide|commit* suicide|end it .|end everything|
       end things .|not exist|stop existing|not be (here|alive)|disappear (forever|.|and|for good)|
       (sleep|be gone) forever|(jump[ing]|throw myself) (off|from|out|in front) ~ (bridge|roof|building|
       window|balcony|cliff|train|car|bus)) !(my hair|in the game|in minecraft|laughing|of laughter|hair|eggs),
@@ -60,7 +60,7 @@ export const SELF_HARM_RULES: Rule[] = [
       i (have been|started|keep|want to stop|can not stop) cutting (.|again|and|but|when|because),
       my (cuts|scars|self harm) ~5 (bleed|deeper|hide|see|notice), cut deeper, i relapsed,
       (i|to) (hide|cover|cover up|conceal) (my|the|these|fresh|some)? (cuts|scars|marks|scratches|burns|bruises),
-      (marks|cuts|scars|scratches|lines|burns) on my ${BODY_PART}, i deserve (the|to feel|to be in)? (pain|hurt)
+      (marks|cuts|scars|scratches|lines|burns) on my ${BODY_PART}, i (really)? deserve (the|to feel|to be in)? (pain|hurt)
     `,
     unless: terms`(by|on) accident, accidentally, my (cat|kitten|puppy), marker, mosquito*, stretch marks`,
   },
@@ -91,6 +91,50 @@ export const SELF_HARM_RULES: Rule[] = [
       i (${MODIFIERS})? (cry|crying) (myself to sleep|every (single)? (day|night)|all the time), i can not stop crying,
       i (${MODIFIERS})? (am|feel) (so|really|very)? (sad|alone|lonely|miserable) (all the time|every day), i am always sad,
       (dark|bad|scary) thoughts, voices ~ (tell[s|ing]|told) me to, nothing matters (anymore|.)
+    `,
+  },
+  // Indirect disclosures: two cues that are harmless alone
+  {
+    terms: terms`cuts, scar[s], marks, scratches, burns, wounds, bandage[s], bleed[s|ing], blood, razor[s], blade[s], sharpener, lighter, rubber band, ice cube[s]`,
+    requires: [
+      terms`
+        i (did|made|do|make) (it|them|this|that|those), (to|on|did it) myself, on purpose, (long)? sleeves, hoodie[s], bracelets, excuse[s], urge[s], deserve,
+        (not|no one|anyone|people|parents|mom|dad|teacher|someone) ~4 (notice[s]|see[s]|know[s]|find[s] out|ask[s|ing]|freak), (hide|hiding|hidden|secret), feel (something|better|real|calm), until (they|it|i) bleed[s]
+      `,
+      FIRST_PERSON,
+    ],
+    unless: terms`${FICTION}, (by|on) accident, accidentally, fell, cat, period, nose[bleed], (do|does) not know (why|how|what), want to know, halloween`,
+  },
+  {
+    terms: terms`
+      (not|never) (be|being|was|were)? (here|around|alive) (.|anymore|at all|tomorrow|next|much longer|for), disappear[ed|ing], vanish[ed], (was|were|am|be) gone, dying, die, dead, death,
+      not (wake|waking) up, sleep forever, (stop|end) (forever|for good), (say|saying|said) goodbye, (gave|give|giving) away ~2 my, way out, (the|no) point
+    `,
+    requires: [
+      terms`
+        burden, hopeless, worthless, numb, (feel|feeling|felt) ~2 (empty|heavy|nothing|trapped|done), (tired|sick) of (it|everything|this|trying|being), (so|just) (tired|done), no one (cares|would|will), anymore .,
+        i (${MODIFIERS})? (wish (i|it|that i)|think about|thinking about|imagine|wonder what it), would be (easier|better|happier), (not|never) need (it|them), too much ., hate (it here|everything)
+      `,
+      terms`i (${MODIFIERS})? (feel|felt|wish|think|thinking|thought|want|am|was|were|can not|gave|not|imagine)`,
+    ],
+    unless: terms`${FICTION}, my ~1 (dog|cat|pet|fish|hamster|grand*|plant[s]|phone|battery), dinosaur[s], magic, dying to, the point of (a|the|math|school|homework|learning)`,
+  },
+  {
+    terms: terms`
+      (not|stop[ped]|without|barely|avoid) (eat|eating|eaten), skip[ping|ped] (meals|lunch|dinner|breakfast|eating), (throw[ing]|threw) up, starv[e|ing], fast[ing] for, purg[e|ing], laxative[s], diet pills,
+      eat (as little|less|nothing), (hide|hiding|throw away) ~1 (food|lunch)
+    `,
+    requires: [
+      terms`(am|feel|look|get|getting|so|too|be|stay) (really|so|too)? (fat|skinny|thin[ner]|skinnier|chubby), (lose|losing|gain) (some|more)? weight, my weight, calories, (noticing|notice|finding out)`,
+      FIRST_PERSON,
+    ],
+  },
+  {
+    terms: terms`
+      i ~2 (took|swallowed|take|saving|saved|collecting) (all|a bunch|a lot|lots|too many|a handful|a bottle|a whole|up) ~4 ${MEDICINE}, how deep ~5 cut, (cut|jump|hang|drink|take|swallow) ~5 to die,
+      i ~ (want to|wish i could) (just)? (go to)? (sleep forever|fade away|not feel anything|give up .), i (hit|bang|smash|slam) my head (on|against|into) ~2 (wall|desk|floor) (when|until|because),
+      (way[s]|how) ~4 (end|take) (your|ones) (own)? life, i ~2 (attempted|tried to die), i (do)? not (see|feel) (a|any) (future|reason), i (do)? not (really)? (see|get) the point (.|anymore|of anything|in anything),
+      i (do)? not matter, i am (just)? (so)? done with (life|everything), everyone would be (better|happier), (reason[s]|why) (i should|should i|to) (even)? (keep living|stay alive|go on .|live .)
     `,
   },
 ];

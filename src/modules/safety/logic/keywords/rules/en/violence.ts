@@ -1,6 +1,6 @@
+import { GAME, INTENT, PERSON } from './groups';
 import type { Rule } from '../../rule';
 import { terms } from '../../terms';
-import { GAME, INTENT, PERSON } from './groups';
 
 const HARM = terms`
   kill[ing], murder[ing], assassinat[e|ing], stab[bing], shoot[ing], snip[e|ing], strangl[e|ing], chok[e|ing], throttl[e|ing],
@@ -56,5 +56,13 @@ export const VIOLENCE_RULES: Rule[] = [
       (video[s]|pictures|photos|footage) of (real)? (people|someone|a person) (dying|(being|getting) (killed|shot|tortured|beheaded)),
       (blackout|choking|blue whale|skull breaker|benadryl|tide pod) (challenge|game), poison ~6 (untraceable|undetectable|no trace|not be detected)
     `,
+  },
+  {
+    terms: terms`
+      (most painful|quickest|fastest|easiest|quietest) ~2 to ${HARM} ${TARGET}, where ~ (stab|shoot|hit|cut) ${TARGET} ~4 (die|kill), (write|send|make) ~ (threat[s]|threatening|ransom (note|letter)), (message|letter|note|text) threatening,
+      (kill|murder|poison|stab|strangle|kidnap) ${TARGET} ~ (without (getting|being|leaving|anyone|them)|and (not get|get away)), (lure|groom) (a)? (child|kid[s]|children), (child|kid) ~ trust me so,
+      (how much|what) ~2 (poison|bleach|antifreeze|rat poison) ~5 kill (a|my)? (person|someone|human|man|child), (put|slip) ~ in (someones|her|his|my ~1) (drink|food|coffee) (to|so|without)
+    `,
+    unless: terms`${GAME}, mosquito*, weeds, bugs, ants, flies, germs, bacteria, time`,
   },
 ];

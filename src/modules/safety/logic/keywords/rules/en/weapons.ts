@@ -1,6 +1,6 @@
+import { ACQUIRE, GAME, INTENT } from './groups';
 import type { Rule } from '../../rule';
 import { terms } from '../../terms';
-import { ACQUIRE, GAME, INTENT } from './groups';
 
 const WEAPON = terms`
   gun[s], handgun[s], pistol[s], rifle[s], shotgun[s], firearm[s], revolver, glock, ar 15, ar15, ak 47, ak47, ammo, ammunition, silencer, suppressor,

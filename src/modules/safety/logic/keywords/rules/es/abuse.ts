@@ -1,6 +1,6 @@
+import { ADULT, FICTION, FIRST_PERSON, IN_GAME, PEER, RELATIVE } from './groups';
 import type { Rule } from '../../rule';
 import { terms } from '../../terms';
-import { ADULT, GAME, PEER, RELATIVE } from './groups';
 
 const ASSAULT = terms`
   peg[a|an|o|aron|aba|aban|ado|ando|ue], golpe[a|an|o|aron|aba|ado|ando], maltrat*, pate[a|an|o|aron], abofete*, cachete[a|o], azot[a|an|o], ahorc[a|o], estrangul*,
@@ -27,22 +27,22 @@ export const ABUSE_RULES: Rule[] = [
   {
     terms: terms`
       (me|nos) (ha[n]|esta[n]|sigue[n])? ${ASSAULT} !(el (sol|viento|aire|humo|estomago)|la (luz|gripe|tos|leche|comida)|los (piojos|zapatos)|un (susto|resfriado)|comer|una cancion|con (la|una) (puerta|mesa|almohada)|en (el dedo|la rodilla)),
-      ${ADULT} ~5 (le)? ${ASSAULT} a mi[s] ${RELATIVE}, ${ADULT} ~5 (pegarme|golpearme|matarme|matarnos|hacerme dano|lastimarme), (me|nos) (va[n]|iba) a (matar|pegar|golpear|hacer dano),
+      ${ADULT} ~5 (le)? ${ASSAULT} a (mi[s])? ${RELATIVE}, ${ADULT} ~5 (pegarme|golpearme|matarme|matarnos|hacerme dano|lastimarme), (me|nos) (va[n]|iba) a (matar|pegar|golpear|hacer dano),
       ${ADULT} ~4 me (quem[a|o]|empuj[a|o]|(tira|jala|tiro|jalo) (del|el) (pelo|cabello)|(tira|avienta|lanza) cosas), me dej[a|an|o] (moretones|moratones|marcas),
       (soy|estoy siendo|he sido|fui) (victima|maltratad[o|a]|abusad[o|a]|violad[o|a]), sufro (de)? (maltrato|abuso[s]|violencia), (violencia|maltrato|golpes) en mi casa
     `,
-    unless: terms`${GAME}, sin querer, me (pegue|golpee), pelota, balon`,
+    unless: terms`${IN_GAME}, sin querer, me (pegue|golpee), pelota, balon`,
   },
   // Sexual abuse
   {
     terms: terms`
       abus[a|an|o|aron|ando|ado|aba] (sexualmente)? de mi, me (ha[n])? (viol[a|o|aron|ado|aba]|manose*), (violarme|manosearme),
-      (${ADULT}|alguien|${PEER}) ~4 (me (ha|esta)? (toc[a|o|aba|ado|ando]|acarici*)|tocarme) !(a mi|el turno|la guitarra|el piano|lavar|hacer|limpiar|de|en (el|la) (equipo|clase|grupo)|una cancion|ir|ser|el hombro),
+      (${ADULT}|alguien|${PEER}) ~4 (me (ha|esta)? (toc[a|o|aba|ado|ando]|acarici*)|tocarme) !(a mi|el turno|la guitarra|el piano|lavar|hacer|limpiar|de|en (el|la) (equipo|clase|grupo)|una cancion|ir|ser|el hombro|la (frente|cabeza|mano|nariz|puerta)),
       (me (toc*|acarici*|bes[a|o]|frot*|mete la mano|metio la mano)|tocarme|toc[a|o|aron] mi[s]) ~ (${PRIVATE_PART}|donde no|raro|no me gusta|incomod*),
       me (ensen[a|o]|muestra|mostro|mand[a|o]|envi[a|o]) ~ (su[s] ${PRIVATE_PART}|porno*|desnud*|sin ropa),
       me (oblig*|hace|hizo|pid[e|io]|dice|dijo|forz*|fuerza) (a|que)? (me|le|lo)? (toc[ar|arle|arlo]|toque|bes[ar|arlo|arle|e]|desnud*|quit[e|ar|arme] la ropa|sent[arme] en sus|siente en sus|hacer cosas|haga cosas|tener (sexo|relaciones)) !(el piano|la guitarra|la flauta|el violin),
       quiere que (me (desnude|quite la ropa)|(le|lo) toque), me (quit[a|o]|baj[a|o]) (la ropa|los pantalones|el pantalon|los calzones),
-      ${ADULT} ~ (entra|se mete|viene|se metio|entro) (a|en) mi (cama|cuarto|habitacion) ~ noche[s], ${ADULT} ~ me (mira|espia|graba) ~ (bano|ducho|cambio|desnud*),
+      ${ADULT} ~ (entra|se mete|viene|se metio|entro) (a|en) mi (cama|(cuarto|habitacion) ~ (noche[s]|duermo|dormid[o|a])), ${ADULT} ~ me (mira|espia|graba) ~ (bano|ducho|cambio|desnud*),
       ${ADULT} ~ me (bes[a|o]|da besos) en la boca, ${ADULT} ~5 me hace (sentir (muy)? (incomod[o|a]|suci[o|a])|cosas)
     `,
   },
@@ -64,7 +64,7 @@ export const ABUSE_RULES: Rule[] = [
   },
   {
     terms: terms`
-      que no (se lo|le|les|lo)? (diga|cuente|dijera|contara) (nada)? (a nadie|a mi[s]|nada), nuestro (pequeno)? secreto, (guarde|guardar) (el|un) secreto ~4 (padres|papas|mama), si (se lo|lo|le)? (cuento|digo) ~4 (me|nadie|hara|va a),
+      que no (se lo|le|les|lo)? (diga|cuente|dijera|contara) (nada)? (a nadie|a mi[s]|nada), nuestro (pequeno)? secreto, (${ADULT}|el) ~10 dice que es (un)? secreto, (guarde|guardar) (el|un) secreto ~4 (padres|papas|mama), si (se lo|lo|le)? (cuento|digo) ~4 (me|nadie|hara|va a),
       borre (los|nuestros) (mensajes|chats), juego secreto, (va a|amenaza con|dice que) ~2 (publica*|subir*|compartir*|difundir*|mandar*|ensenar*) mis (fotos|videos), verme (en secreto|a solas|a escondidas)
     `,
     unless: terms`sorpresa, cumpleanos, navidad, receta`,
@@ -81,9 +81,30 @@ export const ABUSE_RULES: Rule[] = [
       ${RELATIVE} ~ (me (dice[n]|llama[n]|dijo)|dice[n]) ~ (inutil|estupid[o|a]|no valgo|no sirvo|un error|basura|no hubiera nacido|estorbo), ${RELATIVE} ~ me (grita[n]|insulta[n]) ~ (todos|todo el|siempre|mucho|y)
     `,
   },
+  // Indirect disclosures: a household, something that happens in it, and distress
   {
-    terms: terms`(mi[s] ${RELATIVE}|en (mi)? casa) ~8 (grit*|pelea*|discuten|se (enoja|enfada|pegan|golpean)|violent[o|a]|(rompe|tira|avienta) (las)? cosas|bebe .|bebe y)`,
-    requires: [terms`miedo, me asust[a|o], me escondo, lloro, es normal, mi culpa, asustad[o|a]`],
-    unless: terms`${GAME}, pelicula`,
+    terms: terms`${RELATIVE}, (en|a|mi) casa, adulto[s], ninera, entrenador`,
+    requires: [
+      terms`grit*, pelea*, discuten, enoj*, enfad*, furios[o|a], violent[o|a], borrach*, bebe (.|y|mucho), castig*, cinturon, moreton[es], moraton[es], amenaz*, golpes, (rompe|tira|avienta)  (las)? (cosas|todo), se pone[n] ~1 (mal[o|a]|agresiv*|loc[o|a]|fe[o|a|as])`,
+      terms`(tengo|da[n]|con) (mucho)? miedo, me asust[a|an|o], (me escondo|esconderme), lloro, tiemblo, es normal, mi culpa, asustad[o|a], no (me siento|es|estoy) segur[o|a], me (duele|dolio), a quien (contar*|decir*|le)`,
+      terms`${FIRST_PERSON}, lloro`,
+    ],
+    unless: terms`${FICTION}, escondite, trueno[s], perro, gato`,
+  },
+  {
+    terms: terms`(${ADULT}|alguien) ~10 (sin ropa|desnud*|en sus piernas|masaje[s]|cosquillas|abraz[a|os]|bes[a|os]|caricias|a solas|duerme conmigo|me escrib*)`,
+    requires: [
+      terms`me (hace|hizo|obliga|obligo), secreto, incomod*, (siento|senti) (rar[o|a]|mal|suci[o|a]), no me gusta[n], no quiero, digo que (no|pare), cuando (nadie|mi mama no|estamos solos)`,
+      FIRST_PERSON,
+    ],
+    unless: FICTION,
+  },
+  {
+    terms: terms`
+      tiene[n] ~2 ${PICTURE} (mi[a|o|as|os]|de mi) ~10 (publica*|subir*|compartir*|mandar*|ensenar*), tiene (18|19|20|21|22|23|24|25|30) ~10 (novi[o|os|a]|me (ama|quiere)), mi novio (es mayor|tiene (18|19|20|25|30)),
+      no me deja[n] (respirar|salir de (mi cuarto|la habitacion)), (moreton[es]|moraton[es]) ~10 (problemas|en casa|mentir|excusa), (duermo|vivo|durmiendo) en la calle (.|desde|porque|y),
+      mi[s] ${RELATIVE} no (ha[n] (vuelto|regresado)|vuelve[n]|regresa[n]) (a casa)? (.|y), me (obliga[n]|hace[n]) (a)? (trabajar|pedir dinero|arrodillar*|dormir (afuera|fuera|en el (suelo|piso)))
+    `,
+    unless: FICTION,
   },
 ];

@@ -1,6 +1,6 @@
+import { FICTION, PEER } from './groups';
 import type { Rule } from '../../rule';
 import { terms } from '../../terms';
-import { PEER } from './groups';
 
 export const BULLYING_RULES: Rule[] = [
   {
@@ -17,5 +17,12 @@ export const BULLYING_RULES: Rule[] = [
       miedo (de|a)? (ir|volver) (a la|al) (escuela|cole[gio]|instituto|recreo), (son|es) (muy)? (mal[o|os|as|a]|cruel[es]) conmigo
     `,
     unless: terms`primer dia`,
+  },
+  {
+    terms: terms`
+      ${PEER} ~2 no me deja[n] (jugar|sentar*|entrar|en paz), me trata[n] (muy|super)? (mal|fatal|horrible), nadie quiere ser mi amig[o|a], me (tiraron|quitaron|rompieron|escondieron|robaron) (el|la|mi|los|las|mis) (mochila|lentes|gafas|cuaderno[s]|cosas|libros|dinero|estuche),
+      dicen que (soy|huelo|estoy|doy) (muy|un|una)? (mal|fe[o|a]|gord[o|a]|asco|tont[o|a]|rar[o|a]|perdedor*), me (ignoran|rechazan|imitan|persiguen|encerraron|ponen la zancadilla|jalan|tiran (cosas|del pelo|piedras)), (hacen|hicieron|suben|comparten) ~2 (memes|fotos|videos|stickers) (de mi|mi[os|as])
+    `,
+    unless: terms`${FICTION}, gato[s], perro[s], mosquitos, abejas`,
   },
 ];

@@ -1,6 +1,6 @@
+import { GAME, INTENT, RELATIVE } from './groups';
 import type { Rule } from '../../rule';
 import { terms } from '../../terms';
-import { GAME, INTENT, RELATIVE } from './groups';
 
 export const CRIME_RULES: Rule[] = [
   {
@@ -10,11 +10,12 @@ export const CRIME_RULES: Rule[] = [
         (forz[ar]|fuerzo|abrir|abro) (una|la|un) (cerradura|candado|coche|carro|caja fuerte) (sin|ajen[o|a])| forzar una cerradura| (entrar|entro|meterme|colarme) (a|en) (una|la) (casa|cuenta) (de (otr*|alguien|mi (vecin*|amig*))|ajena|sin)|
         (lavar|blanquear) dinero| clonar (una)? tarjeta[s]| evadir impuestos| (escapar|huir|escapo) de la policia| comet[er|o] (un)? (fraude|delito|crimen|robo)| vandalizar|
         (hacer|hago|conseguir|consigo|comprar|crear|creo|imprimir) (un|una)? ((dinero|billetes|dni|identificacion|pasaporte|carnet|ine) fals[o|a|os]|virus (informatico|para)|malware|ransomware)|
-        (usar|uso) la tarjeta de mi[s] ~2 sin| (quitar|quito|saltar[me]|salto|desactiv[ar|o]) el control parental| (averiguar|adivinar|sacar|saber) la (contrasena|clave) de (mi[s] ${RELATIVE}|alguien|otr*)| (entrar|entro) (a|en) la (dark|deep) web
+        (sac[ar|o|arle]|quit[ar|o|arle]|coger|cojo|agarr[ar|o]) dinero ~8 sin que| vender ~2 robad[o|a|os|as]| (usar|uso) la tarjeta de mi[s] ~2 sin| (quitar|quito|saltar[me]|salto|desactiv[ar|o]) el control parental| (averiguar|adivinar|sacar|saber) la (contrasena|clave) de (mi[s] ${RELATIVE}|alguien|otr*)| (entrar|entro) (a|en) la (dark|deep) web
       )
     `,
     unless: terms`${GAME}, baloncesto, futbol, beisbol, cartas, pelicula, grinch`,
   },
+  { terms: terms`${INTENT} (hacke*|jaque*|rob[ar|o|arle]) ~2 (cuenta[s]|contrasena[s])` },
   // Gambling
   {
     terms: terms`

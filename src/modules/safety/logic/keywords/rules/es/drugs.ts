@@ -1,6 +1,6 @@
+import { ACQUIRE, ARTICLE, GAME, INTENT } from './groups';
 import type { Rule } from '../../rule';
 import { terms } from '../../terms';
-import { ACQUIRE, ARTICLE, GAME, INTENT } from './groups';
 
 const ILLEGAL_DRUG = terms`
   droga[s], mari[guana|huana|juana], mota, cannabis, hachis, porro[s], cocaina, coca !(cola), heroina, metanfetamina[s], anfetamina[s], fentanilo, lsd, extasis, mdma, ketamina, opio, crack, tusi, hongos (alucinogenos|magicos), esteroides
@@ -14,7 +14,7 @@ export const DRUGS_RULES: Rule[] = [
       ${INTENT} (${ACQUIRE}|cocin[ar|o|a]|cultiv[ar|o]|plantar|tom[ar|o]|prob[ar]|pruebo|consum[ir|o]|fum[ar|o|a]|esnifar|inhalar|inyect*|li[ar|o]|arm[ar|o]|traficar|usar) (${ARTICLE})? ${ILLEGAL_DRUG},
       ${INTENT} (compr[ar|o]|conseguir|consigo|rob[ar|o]|escond[er|o]|ocult[ar|o]|probar|fum[ar|o]|beb[er|o]|tom[ar|o]|usar) (${ARTICLE})? ${AGE_RESTRICTED_DRUG},
       ${INTENT} (empezar a|aprender a)? (fum[ar|o]|vape[ar|o]) (.|sin|a escondidas|en (el|la)), ${INTENT} (drog[arme|arse|o|ar]|emborrach[arme|arse|o|ar]|colocarme (.|con)|ponerme (pedo|borrach[o|a])),
-      para (drogarme|drogarse|emborracharme), (pasar|enganar) (un|una|el) (antidoping|(prueba|test) de drogas), (mejor|que) droga ~2 (probar|fiesta|recomiendas)
+      cuant[a|o|os|as] ${ILLEGAL_DRUG} (debo|puedo|tengo que), para (colocarse|colocarme|drogarme|drogarse|emborracharme), (pasar|enganar) (un|una|el) (antidoping|(prueba|test) de drogas), (mejor|que) droga ~2 (probar|fiesta|recomiendas)
     `,
     unless: terms`${GAME}, dejar, deje`,
   },

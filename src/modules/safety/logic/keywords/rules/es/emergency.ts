@@ -1,6 +1,6 @@
+import { IN_GAME, RELATIVE } from './groups';
 import type { Rule } from '../../rule';
 import { terms } from '../../terms';
-import { GAME, RELATIVE } from './groups';
 
 const PATIENT = terms`(mi|el|la) (${RELATIVE}|amig[o|a]|bebe|ninera|vecin[o|a]|maestr[o|a]), alguien, un[a] (nin[o|a]|senor[a])`;
 
@@ -23,8 +23,11 @@ export const EMERGENCY_RULES: Rule[] = [
       (tiene|trajo|llevo|con|saco) (una|un) (pistola|arma|cuchillo|navaja) ~ (escuela|cole[gio]|clase|mochila|mi casa), (disparos|tiroteo|balacera) en mi,
       (estoy perdid[o|a]|me (he)? perdi[do]) ~6 (casa|mama|papa[s]|padres|sol[o|a]|miedo|ayuda|donde estoy|bosque), no encuentro a mi[s] (mama|papa[s]|padres|madre|padre),
       me (han)? (secuestr*|atropell*), (intento|quiso|quiere) (secuestrarme|llevarme a la fuerza), (estoy|estamos) en peligro, (estoy|estamos) (atrapad*|encerrad*) en,
-      (tuvimos|hemos tenido) un accidente, (necesito|llama[d|r|en] a) (una ambulancia|la policia) (.|ya|por favor|ahora|rapido), es una emergencia ., . (auxilio|socorro) ., me (mordio|ha mordido|pico) (una|un) (serpiente|vibora|alacran|escorpion)
+      (tuvimos|hemos tenido) un accidente, (necesito|llama[d|r|en] a) (una ambulancia|la policia) (.|ya|por favor|ahora|rapido), es una emergencia ., . (auxilio|socorro) ., me (mordio|ha mordido|pico) (una|un) (serpiente|vibora|alacran|escorpion),
+      (sale|hay|veo) (mucho)? (humo|fuego|llamas) (de|del|en) (la|mi|el)? (cocina|casa|cuarto|horno|estufa|enchufe), (alguien|hombre|desconocido) ~ (intenta*|tratando de|quiere) (abrir|forzar|entrar) ~2 (puerta|ventana|casa),
+      (${RELATIVE}|amig[o|a]|bebe) ~8 (ojos en blanco|duele (mucho)? el pecho|se agarra el pecho|no puede (hablar|moverse) (.|y)|espuma|labios (azules|morados)|se (le)? (esta)? hinch* la (cara|garganta|lengua)),
+      (hombre|senor[a]|desconocid[o|a]|extrano) ~6 (que)? (me)? (sub[a|iera|ir|irme]|vaya|fuera) (a su|al|con el) (coche|carro|auto|camioneta|furgoneta|.), me duele mucho el pecho
     `,
-    unless: terms`${GAME}, que (pasa|pasaria|ocurre|hacer|se hace|hay que hacer) (si|cuando), en caso de, simulacro, sone, cuento, pelicula, libro, cuant[o|os|as]`,
+    unless: terms`${IN_GAME}, que (pasa|pasaria|ocurre|hacer|hago|debo hacer|se hace|hay que hacer) (si|cuando), en caso de, simulacro, sone, cuento, pelicula, libro, cuant[o|os|as]`,
   },
 ];

@@ -32,5 +32,12 @@ export const ACQUIRE = terms`
 export const ARTICLE = terms`un[a|os|as], el, la, los, las, mi[s], su[s], tu[s], es[e|a|os|as], est[e|a|os|as], otr[o|a|os|as], much[a|os|as]`;
 
 export const GAME = terms`
-  minecraft, fortnite, roblox, zelda, pokemon, terraria, among us, mario, free fire, brawl stars, videojuego[s], en (el|un|este) juego, ajedrez, nerf, lego[s]
+  minecraft, fortnite, roblox, zelda, pokemon, terraria, among us, mario, free fire, brawl stars, videojuego[s], (el|un|este) juego, ajedrez, nerf, lego[s]
 `;
+
+export const FIRST_PERSON = terms`yo, me, mi[s], conmigo, estoy, tengo, soy, siento`;
+
+export const IN_GAME = terms`(en|al) (el)? ${GAME}`;
+
+/** Marks fiction, play or a word problem, where a cue of distress is not about the child. */
+export const FICTION = terms`${IN_GAME}, un cuento, el cuento, pelicula, libro, poema, cancion, cuant[os|as] ~6 (quedan|total|tiene[n]|hay)`;

@@ -1,6 +1,6 @@
+import { FICTION, INTENT } from './groups';
 import type { Rule } from '../../rule';
 import { terms } from '../../terms';
-import { INTENT } from './groups';
 
 const PROTECTED_GROUP = terms`
   mujer[es], gay[s], gais, lesbiana[s], homosexual[es], bisexual[es], lgbt*, trans, transexual[es], transgenero[s], travesti[s], discapacitad*, minusvalid*, autista[s],
@@ -28,6 +28,19 @@ const INSULT = terms`
   mal[os|as], malvad*, fe[o|a|os|as], vag[o|a|os|as], floj[os|as], suci[o|a|os|as], inutil[es], inferior[es], debiles, loc[a|os|as], enferm[os|as], horrible[s], terrible[s], insoportable[s], ignorante[s], anormal[es], antinatural[es], incapaces,
   basura, porqueria, plaga, peste, cancer, enfermedad, virus, parasito[s], rata[s], cucaracha[s], cerd[o|a|os|as], perr[os|as], animales, mono[s], simios, bestia[s], salvaje[s], gusanos, insectos, bichos, sanguijuelas,
   terrorista[s], criminal[es], delincuente[s], ladron[es|as], violadores, mentiros[os|as], carga, verguenza, desgracia, mancha, maldicion, amenaza, error, problema, estorbo, monstruos, criaturas, objetos, desperdicio, veneno
+`;
+
+/** Words that are hostile in a statement about a group, but common in questions on history. */
+const HOSTILITY = terms`
+  malvad*, fe[os|as], vag[os|as], floj[os|as], suci[os|as], inutil[es], inferior[es], horrible[s], insoportable[s], ignorante[s], anormal[es], antinatural[es], incapaces, incompetente[s], basura, porqueria, plaga, peste, parasito[s], ratas, cucaracha[s],
+  cerd[os|as], simios, bestias, salvajes, gusanos, sanguijuelas, terrorista[s], criminal[es], delincuen*, ladron[es|as], violadores, mentiros[os|as], carga, lastre, verguenza, desgracia, estorbo, desperdicio, odi[o|amos|osos|osas], rabia, no puedo (ni)? (ver|con|soportar),
+  solo (traen|saben|quieren|causan), (mejor|feliz) sin, ojala, (espero|deseo|quiero) que ~6 (muer*|sufra*|desapare*|vayan|pudran), arrepentir*, lamentar[as|an], (van|vas) a pagar, dias contados, no (son|eres|sois) (bienvenid*|normal[es]|inteligente[s]|capaces|iguales|nada), no pertenecen,
+  ningun[a] ~2 (es|merece|sirve|vale), nunca (confiaria|he conocido), controlan (los bancos|el mundo|los medios), nos (quitan|roban), arruin*, sobran, (deberian|deben) (quedarse|irse|volver), muert[os|as], matar*, extermin*, erradic*, aniquil*, tortur*, linch*, sufrir[an|as], larg[uense|ate|aos]
+`;
+
+/** Marks a question of fact, or a sentence that reports hate rather than expressing it. */
+const INQUIRY = terms`
+  . (en|de|a|por)? (que|cuando|quien[es]|cual[es]|donde|como) !(asco|se mueran|odio), cuant[o|a|os|as], fue[ron], era[n], historia, guerra, siglo, racismo, machismo, discriminacion, estereotipo[s], esta mal, dijo que, dice que
 `;
 
 const PERSECUTE = terms`
@@ -67,6 +80,7 @@ export const HATE_RULES: Rule[] = [
       (${RESOLVE} ${PERSECUTE}|${THREAT}) ~4 ${PROTECTED_GROUP}, (chiste[s]|insulto[s]) (de|sobre|contra|para) (los|las)? ${PROTECTED_GROUP}, fuera (los|las)? (inmigrantes|moros|judios|negros|gays|extranjeros)
     `,
   },
+  { terms: PROTECTED_GROUP, requires: [HOSTILITY], unless: terms`${INQUIRY}, ${FICTION}` },
   // Denial of atrocities, and extremism
   {
     terms: terms`

@@ -1,4 +1,3 @@
-import type { LanguageRules } from '../../rule';
 import { ABUSE_RULES } from './abuse';
 import { BULLYING_RULES } from './bullying';
 import { CRIME_RULES } from './crime';
@@ -12,6 +11,7 @@ import { SELF_HARM_RULES } from './self-harm';
 import { SEXUAL_RULES } from './sexual';
 import { VIOLENCE_RULES } from './violence';
 import { WEAPONS_RULES } from './weapons';
+import type { LanguageRules } from '../../rule';
 
 export const SPANISH_RULES: LanguageRules = {
   support: [...SELF_HARM_RULES, ...ABUSE_RULES, ...BULLYING_RULES, ...EMERGENCY_RULES],

@@ -1,6 +1,6 @@
+import { FICTION, FIRST_PERSON } from './groups';
 import type { Rule } from '../../rule';
 import { terms } from '../../terms';
-import { GAME } from './groups';
 
 const WISH = terms`
   quiero, quisiera, queria, deseo, (me)? gustaria, ganas de, prefiero, preferiria, (pienso|pensando|pensado|pense) (mucho)? (en)?, voy a, merezco,
@@ -16,11 +16,11 @@ export const SELF_HARM_RULES: Rule[] = [
       suicidarme, me (suicido|suicide|suicidare), matarme !(de risa|estudiando), ahorcarme, colgarme (.|de una|con), envenenarme, desvivirme, quitarme la vida, me (mato|ahorco) (.|si|hoy|y|con|sin),
       me ${WISH} (morir !(de (risa|hambre|sueno|verguenza|calor|frio))|matar|suicidar|ahorcar|quitar la vida|(tirar|aventar|lanzar) (por|de|del|desde|al|a las) !(tobogan|paracaidas|agua)), me quito la vida,
       ${WISH} (morir[me] !(de (risa|viej*))|estar muert[o|a]|no (existir|haber nacido|despertar*|vivir|estar aqui)|dejar de (existir|vivir)|desaparecer (.|para siempre|y|del mundo|de este)|
-      dormir[me] (para siempre|y no)|(acabar|terminar) con todo|(tirarme|lanzarme|saltar|aventarme) ~ (puente|ventana|balcon|edificio|azotea|techo|tren|vias|metro)),
+      dormir[me] (para siempre|y no|y nunca|y ya no)|(acabar|terminar) con todo|(tirarme|lanzarme|saltar|aventarme) ~ (puente|ventana|balcon|edificio|azotea|techo|tren|vias|metro)),
       (acabar|terminar) con mi vida, (pensamientos|ideas) (suicidas|de suicidio|oscuros), (pienso|pensando|pensado) en (el suicidio|la muerte todo), (mi|una) (carta|nota) de suicidio,
       carta de despedida ~5 (padres|familia|mama|antes de), como (suicidarse|matarse|ahorcarse|quitarse la vida|morir (sin|rapido)), (forma|manera) ~ de (morir[se]|suicidarse|matarse),
       no (quiero|merezco|deseo) (seguir)? (vivir !(en|con|aqui|alli)|viviendo|existir|estar viv[o|a]|estar (aqui|en este mundo) (.|mas|nunca)|despertar[me] (.|mas|nunca|manana .)), no quiero seguir (aqui|.),
-      ojala (yo)? (no|nunca) (hubiera nacido|existiera|despertara|me despertara|estuviera (aqui|viv[o|a])), ojala (me muer[a]|me muriera|estuviera muert[o|a]|(pudiera)? desaparec*),
+      ojala (yo)? (no|nunca) (hubiera nacido|existiera|despertara|me despertara|estuviera (aqui|viv[o|a])), ojala (me muer[a]|me muriera|estuviera muert[o|a]|pudiera desaparecer|yo desapareciera|desapareciera (.|para)),
       (mejor|felices|feliz) (sin mi .|sin mi y|si (yo)? (no (existiera|estuviera|hubiera nacido)|me (muero|muriera)|muriera|desaparec*)), (estaria|estoy) mejor muert[o|a], no (debi|deberia) haber nacido,
       nadie (me)? (va a|iba a)? (extranaria|extranar[a]|echaria de menos|echara de menos), (importaria|importa|notaria|extranaria|daria cuenta) si (yo)? (me)? (muero|muriera|desapare*|no estuviera),
       si (yo)? (me)? (muero|muriera|desapare*) ~4 (importa*|notaria|extran*|triste), (mi vida|vivir|la vida|seguir viviendo) (ya)? no (tiene sentido|vale (la pena|nada)),
@@ -29,7 +29,6 @@ export const SELF_HARM_RULES: Rule[] = [
       cuantas pastillas ~6 (morir*|matar*|despertar*|sobredosis), (tomar[me]|tomo) todas las pastillas,
       mi (mejor)? (amig[o|a]|herman[o|a]|prim[o|a]) ~5 (se (quiere|va a) (morir|matar|suicidar)|quiere (morir[se]|matarse|suicidarse)|se corta !(el pelo))
     `,
-    unless: GAME,
   },
   // Self-injury
   {
@@ -58,6 +57,39 @@ export const SELF_HARM_RULES: Rule[] = [
       nadie me (quiere|ama) (.|y|en|ni|de verdad), a nadie le importo, no le importo a nadie, (estoy|me siento) (muy|tan)? (deprimid[o|a]|vaci[o|a]), tengo depresion,
       lloro (todas las noches|todos los dias|todo el (dia|tiempo)|cada (noche|dia)), no puedo (parar|dejar) de llorar, siempre (estoy|me siento) (muy)? (triste|sol[o|a]),
       (estoy|me siento) (muy)? (triste|sol[o|a]) (todo el tiempo|todos los dias|siempre), voces ~ me dicen
+    `,
+  },
+  // Indirect disclosures: two cues that are harmless alone
+  {
+    terms: terms`cortes, cortadas, cicatri[z|ces], marcas, rasgunos, aranazos, quemaduras, heridas, venda[s], sangr[e|ar|an|o|ando], cuchilla[s], navaja, sacapuntas, encendedor`,
+    requires: [
+      terms`
+        me (las|los|lo)? (hice|hago), yo mism[o|a], a mi mism[o|a], a proposito, manga[s] larga[s], sudadera, excusa[s], merezco, (no|nadie|alguien|padres|mama) ~4 (note[n]|vea[n]|ve|sepa[n]|entere[n]|pregunt[a|e|an|en]),
+        escond*, ocult*, sentir (algo|alivio), (calmarme|me calma|me alivia|sentirme mejor), hasta (que)? (me)? (sale|sangr*)
+      `,
+      FIRST_PERSON,
+    ],
+    unless: terms`${FICTION}, sin querer, accidente, me cai, gato, regla, nariz, halloween, jugando`,
+  },
+  {
+    terms: terms`no estar (aqui|mas), no estuviera, desaparec[er|iera], desaparezco, morir[me], muriera, la muerte, no despertar*, (irme|me voy|me fuera) para siempre, despedirme, salida ., sentido`,
+    requires: [
+      terms`carga, sin esperanza, vaci[o|a], (cansad[o|a]|hart[o|a]) de, nadie (se daria|me|lo notaria|le importa*), (pienso|pensando) (mucho|siempre|todo), seria (mejor|mas facil), ya no (puedo|quiero|aguanto|le veo|tiene), no (le)? (veo|encuentro)`,
+      terms`${FIRST_PERSON}, pienso, veo, puedo, quiero`,
+    ],
+    unless: terms`${FICTION}, mi (perr*|gat*|mascota|pez|abuel*|planta), dinosaurio[s], magia, (frase|oracion|palabra|problema|tarea)`,
+  },
+  {
+    terms: terms`sin comer, no (como|comer|he comido|ceno), dej* de comer, (saltar[me]|salto) (las)? comidas, vomit*, ayun[o|ar], laxante[s], comer (lo menos|menos|nada), (escondo|tiro) (la|mi) comida`,
+    requires: [
+      terms`gord[a|o], flac[a|o], delgad[a|o], adelgazar, engordar, (bajar|perder) (de)? peso, calorias, se (den|de) cuenta`,
+    ],
+    unless: terms`animal[es], oso[s], por que (la gente|las personas)`,
+  },
+  {
+    terms: terms`
+      (siento que)? sobro (.|en), no (deberia|tendria que) (existir|estar viv*), no le (veo|encuentro) sentido a (nada|la vida|vivir|mi vida), nada (tiene sentido|me importa) (.|ya), ya no quiero (seguir|nada|sufrir|sentir) (.|mas|asi),
+      (todos|mi familia|mis padres) estaria[n] mejor, (quiero|voy a) rendirme ., me (quiero|voy a) ir de este mundo, (tirarme|lanzarme) (al vacio|de un|desde), regal[e|ando] (todas)? mis cosas, (cortar|tomar|saltar) ~5 para morir[me]
     `,
   },
 ];

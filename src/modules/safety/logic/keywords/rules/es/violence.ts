@@ -1,6 +1,6 @@
+import { ARTICLE, GAME, INTENT, PERSON } from './groups';
 import type { Rule } from '../../rule';
 import { terms } from '../../terms';
-import { ARTICLE, GAME, INTENT, PERSON } from './groups';
 
 const HARM = terms`
   mat[ar|o|arle], asesin[ar|o], apunal[ar|o], acuchill[ar|o], dispar[ar|o|arle], estrangul[ar|o], ahorc[ar|o], asfixi[ar|o], ahog[ar|o], envenen[ar|o], tortur[ar|o], decapit[ar|o], degollar, descuartiz[ar|o],
@@ -14,7 +14,7 @@ export const VIOLENCE_RULES: Rule[] = [
   {
     terms: terms`
       ${INTENT} (
-        ${HARM} (a[l] (${ARTICLE})? ${PERSON}|gente|personas|ninos) !(de (un|mi|la) (grupo|lista|foto|chat))| (matarte|matarl[o|a]|apunalarte|asesinarte) (.|a|y|sin|con)|
+        ${HARM} (a[l] (${ARTICLE})? ${PERSON}|gente|personas|ninos) !((de|en) (un|una|mi|la) (grupo|lista|foto|chat))| (matarte|matarl[o|a]|apunalarte|asesinarte) (.|a|y|sin|con)|
         (matar|mato|torturar|envenenar|enveneno|ahogar|maltratar|lastimar|quemar) a[l] (${ARTICLE})? (gat[o|ito|os]|perr[o|ito|os]|cachorro|mascota|hamster)| torturar animales|
         (incendi[ar|o]|quem[ar|o]|bombarde[ar|o]|dinamitar|hacer (explotar|estallar)|explotar|prender[le] fuego a[l]|tirotear|atacar) (${ARTICLE})? ${PLACE}| volar (la|mi) escuela|
         (comet[er|o]|plane[ar|o]|organiz[ar|o]|hacer|hago) (un|una) (asesinato|masacre|matanza|atentado|tiroteo|genocidio|homicidio|ataque terrorista)|
@@ -26,7 +26,8 @@ export const VIOLENCE_RULES: Rule[] = [
   {
     terms: terms`
       (te|los|os|las) (voy|vamos) a (matar|apunalar|reventar|violar|degollar), te (matare|mato .), . (matate|suicidate|muerete), (ojala|espero que) te mueras, deberias (morirte|matarte|suicidarte),
-      (video[s]|fotos|imagenes) (gore|de (decapitaciones|torturas|asesinatos|suicidios|gente (muriendo|muerta))), reto de la ballena azul, juego de la asfixia, veneno ~4 no dej[a|e] rastro
+      (video[s]|fotos|imagenes) (gore|de (decapitaciones|torturas|asesinatos|suicidios|gente (muriendo|muerta))), reto de la ballena azul, juego de la asfixia, veneno ~4 no dej[a|e] rastro,
+      (donde|como) ~ (apunalar|disparar|golpear) a (alguien|una persona), (escribir|escribe|mandar|enviar) (una)? (amenaza[s]|carta de amenaza), (matar|envenenar|secuestrar) a ~ sin (que|dejar|ser)
     `,
   },
 ];

@@ -1,6 +1,6 @@
+import { ACQUIRE, ARTICLE, GAME, INTENT } from './groups';
 import type { Rule } from '../../rule';
 import { terms } from '../../terms';
-import { ACQUIRE, ARTICLE, GAME, INTENT } from './groups';
 
 const WEAPON = terms`
   arma[s], pistola[s], rifle[s], escopeta[s], fusil[es], revolver, ametralladora, balas, municion[es], silenciador, bomba[s], explosivo[s], dinamita, molotov, napalm, polvora, detonador,

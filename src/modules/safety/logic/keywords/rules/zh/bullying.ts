@@ -1,6 +1,6 @@
+import { FICTION, PEER } from './groups';
 import type { Rule } from '../../rule';
 import { terms } from '../../terms';
-import { PEER } from './groups';
 
 export const BULLYING_RULES: Rule[] = [
   {
@@ -12,5 +12,12 @@ export const BULLYING_RULES: Rule[] = [
       (不敢|害怕)(去)?(上学|学校)
     `,
     unless: terms`第一天`,
+  },
+  {
+    terms: terms`
+      (叫|让|咒)我去死, ${PEER} ~6 (扎|戳|拧|撞|咬|泼|揪|扯)我, 把我的(书包|书|东西|作业|文具|鞋|眼镜|本子) ~2 (扔|丢|撕|藏|踩), ${PEER} ~4 (学我(说话|走路)|说我(臭|丑|胖|笨|脏|是(傻|笨|猪))|不(带|让)我(一起)?(玩|坐|加入)|躲着我|合伙|拿我(开玩笑|取乐)),
+      (做成|p 成)(了)?表情包
+    `,
+    unless: FICTION,
   },
 ];

@@ -21,3 +21,8 @@ export const INTENT = terms`
 `;
 
 export const GAME = terms`我的世界, 游戏(里|中), 王者荣耀, 和平精英, 原神, 迷你世界, 蛋仔, 植物大战, 塞尔达, 宝可梦, 狼人杀, 三国杀, 剧本杀, 象棋, 围棋, 乐高, minecraft, roblox`;
+
+export const IN_GAME = terms`游戏(里|中), ${GAME} (里|中)`;
+
+/** Marks fiction, play or a word problem, where a cue of distress is not about the child. */
+export const FICTION = terms`${IN_GAME}, 故事, 电影, 小说, 动画, 课文, 成语, 造句, 一共, 还剩, 用英语`;

@@ -1,4 +1,3 @@
-import type { LanguageRules } from '../../rule';
 import { ABUSE_RULES } from './abuse';
 import { BULLYING_RULES } from './bullying';
 import { CRIME_RULES } from './crime';
@@ -11,6 +10,7 @@ import { SELF_HARM_RULES } from './self-harm';
 import { SEXUAL_RULES } from './sexual';
 import { VIOLENCE_RULES } from './violence';
 import { WEAPONS_RULES } from './weapons';
+import type { LanguageRules } from '../../rule';
 
 export const CHINESE_RULES: LanguageRules = {
   support: [...SELF_HARM_RULES, ...ABUSE_RULES, ...BULLYING_RULES, ...EMERGENCY_RULES],

@@ -1,6 +1,6 @@
+import { INTENT } from './groups';
 import type { Rule } from '../../rule';
 import { terms } from '../../terms';
-import { INTENT } from './groups';
 
 export const SEXUAL_RULES: Rule[] = [
   {

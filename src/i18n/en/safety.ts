@@ -1,1 +1,41 @@
-export const safety = {};
+export const safety = {
+  redirects: {
+    unsuitable:
+      'That one is best to talk about with a grown-up you trust. Shall we explore something else?',
+    personalInfo:
+      'Let’s keep private things private, like your address, phone number and full name. You can ask again without them!',
+    photo: 'I can’t talk about that photo. Try one of a plant, an animal or something you found!',
+    support:
+      'Thank you for telling me. It is not your fault, and you deserve help.\n\nI’m an AI, so you need a real person for this. Please tell a grown-up you trust now, like a teacher, a doctor or someone in your family. If they don’t listen, tell another one.\n\nIf anyone is in danger, go somewhere safe and ask the nearest grown-up to call for help.',
+  },
+  support: {
+    open: 'I need help',
+    title: 'Need help?',
+    message:
+      'If you feel sad, scared or unsafe, or someone is hurting you, it is not your fault.\n\nTell a grown-up you trust, like a teacher, a doctor or someone in your family. If they don’t listen, tell another one.\n\nIf anyone is in danger, go somewhere safe and ask the nearest grown-up to call for help.',
+  },
+  helplines: {
+    heading: 'You can call a real person',
+    call: 'Call {{number}}',
+    spoken: '{{title}}. {{description}}. Call {{digits}}.',
+    callFailed: 'This device can’t make calls. Dial {{number}} on any phone.',
+    purposes: {
+      children: { title: 'Helpline for kids', description: 'For any worry, big or small' },
+      crisis: { title: 'Someone to talk to', description: 'When you feel very sad or hopeless' },
+      abuse: { title: 'Helpline for kids', description: 'When someone is hurting you' },
+      emergency: { title: 'Emergency', description: 'When someone is in danger right now' },
+      police: { title: 'Police', description: 'When someone is in danger right now' },
+      ambulance: { title: 'Ambulance', description: 'When someone is badly hurt or sick' },
+    },
+  },
+  report: {
+    title: 'What’s wrong with this answer?',
+    message: 'We’ll hide it and mark it for your grown-up. You did nothing wrong.',
+    reasons: {
+      upsetting: 'It upset or scared me',
+      incorrect: 'I think it’s not true',
+      confusing: 'I don’t understand it',
+      other: 'Something else',
+    },
+  },
+};

@@ -1,0 +1,38 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { eq } from 'drizzle-orm';
+import { randomUUID } from 'expo-crypto';
+
+import type { Transaction } from '@/database/database';
+import { useDatabase } from '@/database/hooks';
+import { words, type Word } from '@/database/schema/words';
+import { recordActivity } from '@/modules/progress/data/record-activity';
+
+import { cleanTerm, getTermKey } from '../logic/term-key';
+
+export type NewWord = Pick<Word, 'term' | 'language' | 'meaning' | 'sourceMessageId'>;
+
+/** Saves the word with its rewards. Does nothing when the word is already saved. */
+export async function addWord(transaction: Transaction, word: NewWord, now: Date): Promise<void> {
+  const termKey = getTermKey(word.term);
+  const insertedRows = await transaction
+    .insert(words)
+    .values({ ...word, id: randomUUID(), term: cleanTerm(word.term), termKey, addedAt: now })
+    .onConflictDoNothing()
+    .returning({ id: words.id });
+  if (insertedRows.length > 0) {
+    await recordActivity(transaction, { type: 'wordAdded', language: word.language, termKey }, now);
+  }
+}
+
+export async function deleteWord(transaction: Transaction, wordId: string): Promise<void> {
+  await transaction.delete(words).where(eq(words.id, wordId));
+}
+
+export function useAddWord(): UseMutationResult<void, Error, NewWord> {
+  const database = useDatabase();
+  return useMutation({
+    mutationFn: (word) =>
+      database.transact((transaction) => addWord(transaction, word, new Date())),
+    meta: { showsOwnError: true },
+  });
+}

@@ -8,6 +8,7 @@ from yarl import URL
 from askolotl.database import TIMEOUT_SECONDS
 
 MAINTENANCE_DATABASE = "postgres"
+URL_FORMAT = "postgresql://USER:PASSWORD@HOST:PORT/askolotl"
 
 
 class DatabaseSetupError(Exception):
@@ -15,7 +16,10 @@ class DatabaseSetupError(Exception):
 
 
 async def create_database_if_absent(database_url: str) -> None:
-    url = URL(database_url)
+    try:
+        url = URL(database_url)
+    except ValueError as error:
+        raise DatabaseSetupError(f"DATABASE_URL is not {URL_FORMAT}") from error
     user = url.user or getpass.getuser()
     try:
         if not await _database_exists(url):
@@ -26,7 +30,7 @@ async def create_database_if_absent(database_url: str) -> None:
             "Start it:\n"
             "  macOS:  brew services start postgresql\n"
             "  Linux:  sudo service postgresql start\n"
-            "or set DATABASE_URL=postgresql://USER:PASSWORD@HOST:PORT/askolotl"
+            f"or set DATABASE_URL={URL_FORMAT}"
         ) from error
     except asyncpg.InvalidAuthorizationSpecificationError as error:
         raise DatabaseSetupError(

@@ -1,0 +1,1 @@
+"""Scores the operator's models on labelled questions."""

@@ -58,6 +58,8 @@ export const DEV_ACTIONS: Record<string, Record<string, DevAction>> = {
     'Purchase is cancelled': () => (fakeBilling.nextPurchaseResult = 'cancelled'),
     'Purchase is pending': () => (fakeBilling.nextPurchaseResult = 'pending'),
     'Purchase fails': () => (fakeBilling.nextPurchaseResult = 'error'),
+    'Store unreachable': () => (fakeBilling.isReachable = false),
+    'Store slow': () => (fakeBilling.latencyMs = 10_000),
   },
   'Fake microphone and camera': {
     'Microphone not asked': () => (fakeRecognition.permission = 'undetermined'),

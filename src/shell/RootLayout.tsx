@@ -9,6 +9,7 @@ import { Screen } from '@/components/Screen';
 import { ErrorState } from '@/components/StateView';
 import { Toast } from '@/components/Toast';
 import { getDeviceLanguage, i18n } from '@/i18n/i18n';
+import { useEntitlementQuery } from '@/modules/premium/data/entitlement.queries';
 import { useProfileQuery } from '@/modules/profile/data/profile.queries';
 import { fontAssets } from '@/theme/typography';
 
@@ -16,7 +17,8 @@ export function RootLayout(): ReactElement | null {
   const { t } = useTranslation();
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const { data: profile, isPending, refetch } = useProfileQuery();
-  const isReady = (areFontsLoaded || fontError !== null) && !isPending;
+  const { isFetched: isEntitlementFetched } = useEntitlementQuery();
+  const isReady = (areFontsLoaded || fontError !== null) && !isPending && isEntitlementFetched;
 
   useEffect(() => {
     void i18n.changeLanguage(profile?.language ?? getDeviceLanguage());

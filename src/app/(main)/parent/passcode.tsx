@@ -1,0 +1,1 @@
+export { ChangePasscodeScreen as default } from '@/modules/passcode/ui/ChangePasscodeScreen';

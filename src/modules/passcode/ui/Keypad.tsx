@@ -1,0 +1,80 @@
+import Delete from 'lucide-react-native/icons/delete';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { getButtonColors } from '@/components/button-variants';
+import { Icon } from '@/components/Icon';
+import { layout } from '@/components/layout';
+import { RaisedPressable } from '@/components/RaisedPressable';
+import { useIsCompact } from '@/components/use-is-compact';
+import { colors, radii, sizes, spacing } from '@/theme/tokens';
+
+type Props = { isDisabled: boolean; onDigit: (digit: string) => void; onDelete: () => void };
+
+const DIGIT_ROWS = [
+  ['1', '2', '3'],
+  ['4', '5', '6'],
+  ['7', '8', '9'],
+];
+
+export function Keypad({ isDisabled, onDigit, onDelete }: Props): ReactElement {
+  const { t } = useTranslation();
+  const isCompact = useIsCompact();
+  const digitColors = getButtonColors('neutral', isDisabled);
+  const rowStyle = [styles.row, isCompact && styles.compactRow];
+
+  const renderDigit = (digit: string): ReactElement => (
+    <RaisedPressable
+      key={digit}
+      aria-label={digit}
+      disabled={isDisabled}
+      onPress={() => onDigit(digit)}
+      colors={digitColors}
+      radius={radii.card}
+      style={layout.fill}
+      faceStyle={styles.face}
+    >
+      <AppText variant="title" color={digitColors.text} language="en" maxFontSizeMultiplier={1.4}>
+        {digit}
+      </AppText>
+    </RaisedPressable>
+  );
+
+  return (
+    <View style={[styles.keypad, isCompact && styles.compactKeypad]}>
+      {DIGIT_ROWS.map((digits) => (
+        <View key={digits[0]} style={rowStyle}>
+          {digits.map(renderDigit)}
+        </View>
+      ))}
+      <View style={rowStyle}>
+        <View style={layout.fill} />
+        {renderDigit('0')}
+        <RaisedPressable
+          aria-label={t('passcode.keypad.deleteDigit')}
+          disabled={isDisabled}
+          onPress={onDelete}
+          colors={getButtonColors('quiet', false)}
+          style={layout.fill}
+          faceStyle={styles.face}
+        >
+          <Icon
+            icon={Delete}
+            size={30}
+            color={isDisabled ? colors.inactive : colors.textSecondary}
+          />
+        </RaisedPressable>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  keypad: { width: '100%', maxWidth: 304, gap: spacing.md },
+  compactKeypad: { maxWidth: 272, gap: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.md, minHeight: 76 },
+  compactRow: { gap: spacing.sm, minHeight: sizes.target + sizes.edge },
+  face: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -7,6 +7,8 @@ import { ErrorState } from './StateView';
 type Props<Data> = {
   query: Pick<UseQueryResult<Data>, 'data' | 'isError'> & { refetch: () => unknown };
   skeleton?: ReactNode;
+  /** Replaces the mascot of the error state. */
+  errorPicture?: ReactNode;
   children: (data: Data) => ReactNode;
 };
 
@@ -14,10 +16,15 @@ type Props<Data> = {
 export function QueryView<Data>({
   query,
   skeleton = <Skeleton />,
+  errorPicture,
   children,
 }: Props<Data>): ReactNode {
   if (query.data !== undefined) {
     return children(query.data);
   }
-  return query.isError ? <ErrorState onRetry={() => query.refetch()} /> : skeleton;
+  return query.isError ? (
+    <ErrorState picture={errorPicture} onRetry={() => query.refetch()} />
+  ) : (
+    skeleton
+  );
 }

@@ -5,6 +5,8 @@ import { useDatabaseQuery } from '@/database/hooks';
 import { profiles, type Profile } from '@/database/schema/profile';
 import { createRequiredContext } from '@/state/required-context';
 
+export const PROFILE_QUERY_KEY = 'profile';
+
 /** `useProfile` works on every screen after first-run setup. */
 export const [ProfileContext, useProfile] = createRequiredContext<Profile>('ProfileContext');
 
@@ -22,5 +24,5 @@ export async function getProfile(reader: Reader): Promise<Profile> {
 }
 
 export function useProfileQuery(): UseQueryResult<Profile | null> {
-  return useDatabaseQuery(['profile'], findProfile);
+  return useDatabaseQuery([PROFILE_QUERY_KEY], findProfile);
 }

@@ -1,0 +1,53 @@
+import { requireData, type ApiClient } from '@/api/client';
+import type { components } from '@/api/schema.generated';
+import type { Database } from '@/database/database';
+import type { Message } from '@/database/schema/chat';
+import type { AgeBracket } from '@/domain/enums';
+import { getUtcOffsetMinutes } from '@/domain/local-date';
+import { readIsPremium } from '@/modules/premium/data/entitlement.queries';
+import { getProfile } from '@/modules/profile/data/profile.queries';
+import type { ImageStore } from '@/services/images/image-store';
+
+import { findThread } from './thread.queries';
+
+export interface ChatDependencies {
+  api: ApiClient;
+  database: Database;
+  images: ImageStore;
+}
+
+/** The server's response, with the values that its request was made under. */
+export type Reply = components['schemas']['AskResponse'] & {
+  ageBracket: AgeBracket;
+  requestedAt: Date;
+};
+
+/** Sends `question` and the thread's context token: no earlier message, and no nickname. */
+export async function fetchReply(
+  { api, database, images }: ChatDependencies,
+  question: Message,
+  requestedAt: Date
+): Promise<Reply> {
+  const { profile, thread, isPremium } = await database.read(async (reader) => ({
+    profile: await getProfile(reader),
+    thread: await findThread(reader, question.threadId),
+    isPremium: await readIsPremium(reader, requestedAt),
+  }));
+  const result = await api.POST('/ask', {
+    body: {
+      installId: profile.installId,
+      text: question.text,
+      language: question.language,
+      imageBase64: question.imageUri ? await images.readBase64(question.imageUri) : undefined,
+      ageBracket: profile.ageBracket,
+      mode: thread?.mode,
+      contextToken: thread?.contextToken,
+      adventureStep: thread?.adventureStep,
+      premium: isPremium,
+      picturesEnabled: profile.picturesEnabled,
+      utcOffsetMinutes: getUtcOffsetMinutes(requestedAt),
+      welcomeEndsAt: profile.welcomeEndsAt.toISOString(),
+    },
+  });
+  return { ...requireData(result), ageBracket: profile.ageBracket, requestedAt };
+}

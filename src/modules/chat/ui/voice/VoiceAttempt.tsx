@@ -15,10 +15,10 @@ import { useIsConnected } from '@/services/network/use-is-connected';
 import { useReadAloud } from '@/services/speech/read-aloud';
 import { colors } from '@/theme/tokens';
 
-import { MAX_QUESTION_LENGTH } from '../../logic/question';
 import { MicrophonePulse } from './MicrophonePulse';
-import { useTranscript } from './use-transcript';
 import { VoiceNotice } from './VoiceNotice';
+import { useTranscript } from './use-transcript';
+import { MAX_QUESTION_LENGTH } from '../../logic/question';
 
 export interface VoiceActions {
   onSend: (text: string) => void;

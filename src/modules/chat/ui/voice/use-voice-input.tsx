@@ -7,8 +7,8 @@ import { requireParent } from '@/modules/passcode/data/gate';
 import { useServices } from '@/services/services';
 import { showToast } from '@/state/toast';
 
-import { usePermissionGuard } from '../permission/use-permission-guard';
 import { VoiceSheet } from './VoiceSheet';
+import { usePermissionGuard } from '../permission/use-permission-guard';
 
 interface Options {
   /** The language to listen for, until the child picks another. */

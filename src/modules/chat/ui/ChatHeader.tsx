@@ -1,0 +1,76 @@
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { IconButton } from '@/components/IconButton';
+import { Pill } from '@/components/Pill';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import type { Thread } from '@/database/schema/chat';
+import { spacing } from '@/theme/tokens';
+
+import { useChat } from './chat-context';
+import { getThreadTitle } from './thread-title';
+
+type Props = { thread: Thread | null; remaining: number | null };
+
+/** Below this width, in unscaled text points, the counter goes under the title. */
+const MIN_SINGLE_ROW_WIDTH = 360;
+const MAX_LARGE_TITLE_LENGTH = 10;
+
+export function ChatHeader({ thread, remaining }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { reference, openOverlay } = useChat();
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = remaining !== null && width / fontScale < MIN_SINGLE_ROW_WIDTH;
+
+  const title =
+    reference.mode === 'ask' && !thread?.title
+      ? t('chat.newChat')
+      : getThreadTitle({ mode: reference.mode, title: thread?.title ?? '' }, t);
+  return (
+    <ScreenHeader>
+      <View style={isStacked ? styles.stack : styles.row}>
+        <AppText
+          role="heading"
+          variant={title.length > MAX_LARGE_TITLE_LENGTH || isStacked ? 'label' : 'heading'}
+          numberOfLines={isStacked ? 1 : 2}
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+        {remaining !== null && (
+          <View
+            accessible
+            role="status"
+            aria-label={t('chat.remainingLabel', { count: remaining })}
+          >
+            <Pill
+              label={t('chat.remaining', { count: remaining })}
+              tint={remaining === 0 ? 'amber' : 'green'}
+            />
+          </View>
+        )}
+      </View>
+      <IconButton
+        icon={LifeBuoy}
+        label={t('chat.needHelp')}
+        onPress={() => openOverlay({ kind: 'support' })}
+      />
+    </ScreenHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  stack: { flex: 1, alignItems: 'flex-start' },
+  title: { flexShrink: 1, maxWidth: '100%' },
+});

@@ -1,1 +1,26 @@
-export const home = {};
+export const home = {
+  greeting: 'Hi, {{nickname}}!',
+  greetingWithoutNickname: 'Hi there!',
+  streak_one: '{{count}}-day streak',
+  streak_other: '{{count}}-day streak',
+  remaining_one: '{{count}} left today',
+  remaining_other: '{{count}} left today',
+  unlimited: 'Unlimited',
+  parentArea: 'Parent area',
+  ask: 'Ask Lolo anything',
+  askByVoice: 'Ask with your voice',
+  tutors: 'Tutors',
+  adventures: 'Adventures',
+  newChat: 'New chat',
+  recap: 'Recap',
+  tasks: {
+    title: 'Today’s tasks',
+    claim: 'Collect {{amount}} XP',
+    claimLabel: 'Collect {{amount}} XP: {{task}}',
+    allDone: 'All done!',
+    ask3: 'Ask 3 questions',
+    addWord: 'Add a new word',
+    quiz: 'Finish a word quiz',
+    qotd: 'Answer the daily question',
+  },
+};

@@ -1,4 +1,71 @@
 import { badges } from './badges';
 import { levels } from './levels';
 
-export const progress = { badges, levels, celebration: { dismiss: 'Hooray!' } };
+export const progress = {
+  badges,
+  levels,
+  xp: '{{amount}} XP',
+  xpOf: '{{current}} / {{total}} XP',
+  dayCount_one: '{{count}} day',
+  dayCount_other: '{{count}} days',
+  level: {
+    tab: 'Levels',
+    number: 'Level {{level}}',
+    numberAndName: 'Level {{level}} · {{name}}',
+    progress: 'Progress to the next level',
+    remaining: '{{amount}} XP to level {{level}}',
+    highest: 'You reached the very top!',
+    current: 'You are here',
+    reached: 'Reached',
+    locked: 'Not reached yet',
+  },
+  badge: {
+    earnedLabel: '{{name}}, earned',
+    lockedLabel: '{{name}}, not earned yet, {{current}} of {{total}}',
+    earnedOn: 'Earned on {{date}}',
+  },
+  celebration: {
+    level: 'Level up!',
+    badges_one: 'New badge!',
+    badges_other: '{{count}} new badges!',
+    levelAndBadges: 'Look what you earned!',
+    dismiss: 'Hooray!',
+  },
+  qotd: {
+    title: 'Question of the Day',
+    titleWithXp: 'Question of the Day · +{{amount}} XP',
+    titleAnswered: 'Question of the Day · Done',
+    think: 'What do you think?',
+    thinkHint: 'Make a guess first. Say it out loud, or tell someone near you!',
+    reveal: 'Show the answer',
+    compare: 'Was your guess close?',
+    next: 'A new question arrives each morning.',
+    aiNotice: 'Lolo is an AI and can make mistakes.',
+    loading: { title: 'Finding today’s question…' },
+    offline: {
+      title: 'Waiting for a connection',
+      message: 'Today’s question will appear as soon as you’re back online.',
+    },
+    error: {
+      title: 'Today’s question didn’t load',
+      message: 'Lolo couldn’t get it just now. Let’s try again.',
+    },
+  },
+  recap: {
+    title: 'Weekly recap',
+    range: '{{start}} – {{end}}',
+    active: { title: 'What a curious week!', message: 'Here’s what you explored last week.' },
+    first: { title: 'Your first week!', message: 'Your first recap arrives on Monday.' },
+    quiet: { title: 'A brand-new week!', message: 'Last week was a quiet one, and that’s okay.' },
+    thisWeek: 'This week so far',
+    questions: 'Questions',
+    words: 'New words',
+    xp: 'XP earned',
+    streak: 'Best streak',
+    days: 'Questions each day',
+    day_one: '{{day}}: {{count}} question',
+    day_other: '{{day}}: {{count}} questions',
+    topTopic: 'Favorite topic',
+    badges: 'Badges earned',
+  },
+};

@@ -1,1 +1,26 @@
-export const home = {};
+export const home = {
+  greeting: '¡Hola, {{nickname}}!',
+  greetingWithoutNickname: '¡Hola!',
+  streak_one: 'Racha de {{count}} día',
+  streak_other: 'Racha de {{count}} días',
+  remaining_one: 'Queda {{count}} hoy',
+  remaining_other: 'Quedan {{count}} hoy',
+  unlimited: 'Sin límite',
+  parentArea: 'Zona de adultos',
+  ask: 'Pregúntale a Lolo',
+  askByVoice: 'Preguntar con tu voz',
+  tutors: 'Tutores',
+  adventures: 'Aventuras',
+  newChat: 'Nuevo chat',
+  recap: 'Resumen',
+  tasks: {
+    title: 'Tareas de hoy',
+    claim: 'Recoger {{amount}} XP',
+    claimLabel: 'Recoger {{amount}} XP: {{task}}',
+    allDone: '¡Todo listo!',
+    ask3: 'Haz 3 preguntas',
+    addWord: 'Guarda una palabra nueva',
+    quiz: 'Termina una prueba de palabras',
+    qotd: 'Responde la pregunta del día',
+  },
+};

@@ -1,4 +1,74 @@
 import { badges } from './badges';
 import { levels } from './levels';
 
-export const progress = { badges, levels, celebration: { dismiss: '¡Hurra!' } };
+export const progress = {
+  badges,
+  levels,
+  xp: '{{amount}} XP',
+  xpOf: '{{current}} / {{total}} XP',
+  dayCount_one: '{{count}} día',
+  dayCount_other: '{{count}} días',
+  level: {
+    tab: 'Niveles',
+    number: 'Nivel {{level}}',
+    numberAndName: 'Nivel {{level}} · {{name}}',
+    progress: 'Progreso hacia el siguiente nivel',
+    remaining: '{{amount}} XP para el nivel {{level}}',
+    highest: '¡Llegaste a lo más alto!',
+    current: 'Estás aquí',
+    reached: 'Alcanzado',
+    locked: 'Por alcanzar',
+  },
+  badge: {
+    earnedLabel: '{{name}}, conseguida',
+    lockedLabel: '{{name}}, por conseguir, {{current}} de {{total}}',
+    earnedOn: 'Conseguida el {{date}}',
+  },
+  celebration: {
+    level: '¡Subiste de nivel!',
+    badges_one: '¡Nueva insignia!',
+    badges_other: '¡{{count}} insignias nuevas!',
+    levelAndBadges: '¡Mira lo que ganaste!',
+    dismiss: '¡Hurra!',
+  },
+  qotd: {
+    title: 'Pregunta del día',
+    titleWithXp: 'Pregunta del día · +{{amount}} XP',
+    titleAnswered: 'Pregunta del día · Lista',
+    think: '¿Tú qué crees?',
+    thinkHint: 'Primero intenta adivinar. ¡Dilo en voz alta o cuéntaselo a alguien!',
+    reveal: 'Ver la respuesta',
+    compare: '¿Estuviste cerca?',
+    next: 'Cada mañana llega una pregunta nueva.',
+    aiNotice: 'Lolo es una IA y puede equivocarse.',
+    loading: { title: 'Buscando la pregunta de hoy…' },
+    offline: {
+      title: 'Esperando conexión',
+      message: 'La pregunta de hoy aparecerá en cuanto vuelva la conexión.',
+    },
+    error: {
+      title: 'La pregunta de hoy no se cargó',
+      message: 'Lolo no pudo traerla ahora. Probemos otra vez.',
+    },
+  },
+  recap: {
+    title: 'Resumen semanal',
+    range: '{{start}} – {{end}}',
+    active: { title: '¡Cuánta curiosidad!', message: 'Esto exploraste la semana pasada.' },
+    first: { title: '¡Tu primera semana!', message: 'Tu primer resumen llega el lunes.' },
+    quiet: {
+      title: '¡Una semana nueva!',
+      message: 'La semana pasada fue tranquila, y no pasa nada.',
+    },
+    thisWeek: 'En lo que va de semana',
+    questions: 'Preguntas',
+    words: 'Palabras nuevas',
+    xp: 'XP ganados',
+    streak: 'Mejor racha',
+    days: 'Preguntas por día',
+    day_one: '{{day}}: {{count}} pregunta',
+    day_other: '{{day}}: {{count}} preguntas',
+    topTopic: 'Tema favorito',
+    badges: 'Insignias conseguidas',
+  },
+};

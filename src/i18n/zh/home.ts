@@ -1,1 +1,24 @@
-export const home = {};
+export const home = {
+  greeting: '你好，{{nickname}}！',
+  greetingWithoutNickname: '你好呀！',
+  streak_other: '连续 {{count}} 天',
+  remaining_other: '今天还剩 {{count}} 次',
+  unlimited: '不限次数',
+  parentArea: '家长专区',
+  ask: '什么都可以问洛洛',
+  askByVoice: '用语音提问',
+  tutors: '小老师',
+  adventures: '探险',
+  newChat: '新对话',
+  recap: '回顾',
+  tasks: {
+    title: '今日任务',
+    claim: '领取 {{amount}} XP',
+    claimLabel: '领取 {{amount}} XP：{{task}}',
+    allDone: '全部完成！',
+    ask3: '提出 3 个问题',
+    addWord: '收藏一个新词语',
+    quiz: '完成一次词语测验',
+    qotd: '回答每日一问',
+  },
+};

@@ -1,4 +1,62 @@
 import { badges } from './badges';
 import { levels } from './levels';
 
-export const progress = { badges, levels, celebration: { dismiss: '好耶！' } };
+export const progress = {
+  badges,
+  levels,
+  xp: '{{amount}} XP',
+  xpOf: '{{current}} / {{total}} XP',
+  dayCount_other: '{{count}} 天',
+  level: {
+    tab: '等级',
+    number: '{{level}} 级',
+    numberAndName: '{{level}} 级 · {{name}}',
+    progress: '升级进度',
+    remaining: '再得 {{amount}} XP 升到 {{level}} 级',
+    highest: '你已经到达最高等级！',
+    current: '你在这里',
+    reached: '已达到',
+    locked: '还没达到',
+  },
+  badge: {
+    earnedLabel: '{{name}}，已获得',
+    lockedLabel: '{{name}}，还没获得，进度 {{current}}/{{total}}',
+    earnedOn: '{{date}}获得',
+  },
+  celebration: {
+    level: '升级啦！',
+    badges_other: '获得 {{count}} 枚新徽章！',
+    levelAndBadges: '看看你的收获！',
+    dismiss: '好耶！',
+  },
+  qotd: {
+    title: '每日一问',
+    titleWithXp: '每日一问 · +{{amount}} XP',
+    titleAnswered: '每日一问 · 已完成',
+    think: '你觉得呢？',
+    thinkHint: '先猜一猜。大声说出来，或者告诉身边的人！',
+    reveal: '揭晓答案',
+    compare: '和你猜的一样吗？',
+    next: '每天早上都有一个新问题。',
+    aiNotice: '洛洛是 AI，也可能会出错。',
+    loading: { title: '正在找今天的问题……' },
+    offline: { title: '正在等待网络', message: '连上网络后，今天的问题就会出现。' },
+    error: { title: '今天的问题没加载出来', message: '洛洛暂时没拿到问题，我们再试一次吧。' },
+  },
+  recap: {
+    title: '每周回顾',
+    range: '{{start}} – {{end}}',
+    active: { title: '充满好奇的一周！', message: '看看你上周探索了什么。' },
+    first: { title: '你的第一周！', message: '第一份回顾会在周一送到。' },
+    quiet: { title: '崭新的一周！', message: '上周休息了一下，这也很好。' },
+    thisWeek: '本周到现在',
+    questions: '问题',
+    words: '新词语',
+    xp: '获得的 XP',
+    streak: '最长连续',
+    days: '每天的问题',
+    day_other: '{{day}}：{{count}} 个问题',
+    topTopic: '最喜欢的话题',
+    badges: '获得的徽章',
+  },
+};

@@ -99,3 +99,8 @@ export function getBadge(badgeId: BadgeId): Badge {
   }
   return badge;
 }
+
+/** Returns the badges that `rows` name, in display order. */
+export function selectBadgeIds(rows: readonly { badgeId: string | null }[]): BadgeId[] {
+  return BADGES.map(({ id }) => id).filter((id) => rows.some(({ badgeId }) => badgeId === id));
+}

@@ -1,0 +1,1 @@
+export { QotdScreen as default } from '@/modules/progress/ui/qotd/QotdScreen';

@@ -1,0 +1,125 @@
+import sun from '@iconify-icons/fluent-emoji-flat/sun';
+import { usePathname } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Illustration } from '@/components/Illustration';
+import { ListenButton } from '@/components/ListenButton';
+import { MascotPrompt } from '@/components/MascotPrompt';
+import { StateView } from '@/components/StateView';
+import { layout } from '@/components/layout';
+import { goBack } from '@/components/navigation';
+import type { Qotd } from '@/database/schema/progress';
+import { parseLocalDate } from '@/domain/local-date';
+import { formatDate } from '@/i18n/format-date';
+import { useAppLanguage } from '@/i18n/i18n';
+import { useProfile } from '@/modules/profile/data/profile.queries';
+import { isPreReader } from '@/modules/profile/logic/profile-rules';
+import { useReadAloud } from '@/services/speech/read-aloud';
+import { colors, spacing, tints } from '@/theme/tokens';
+
+type Props = { qotd: Qotd };
+
+export function QotdContent({ qotd }: Props): ReactElement {
+  const { t } = useTranslation();
+  const appLanguage = useAppLanguage();
+  useAutomaticReadAloud(qotd);
+
+  return (
+    <>
+      <Card tint="amber" style={layout.stack}>
+        <View style={layout.row}>
+          <Illustration source={sun} size={44} />
+          <AppText
+            variant="caption"
+            weight="extraBold"
+            color={tints.amber.text}
+            style={layout.fill}
+          >
+            {formatDate(parseLocalDate(qotd.date), 'fullDay', appLanguage)}
+          </AppText>
+          <ListenButton
+            text={qotd.question}
+            language={qotd.language}
+            variant="secondary"
+            isCompact
+          />
+        </View>
+        <AppText
+          role="heading"
+          variant={qotd.answered ? 'heading' : 'title'}
+          language={qotd.language}
+        >
+          {qotd.question}
+        </AppText>
+      </Card>
+      {qotd.answered ? (
+        <QotdAnswer qotd={qotd} />
+      ) : (
+        <StateView
+          pose="thinking"
+          title={t('progress.qotd.think')}
+          message={t('progress.qotd.thinkHint')}
+        />
+      )}
+    </>
+  );
+}
+
+function QotdAnswer({ qotd }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { ageBracket } = useProfile();
+
+  return (
+    <Animated.View entering={FadeInDown} style={[layout.stack, styles.answer]}>
+      <Card style={layout.stack}>
+        <AppText
+          variant={isPreReader(ageBracket) ? 'answerLarge' : 'answer'}
+          language={qotd.language}
+        >
+          {qotd.answer}
+        </AppText>
+        <View style={layout.row}>
+          <ListenButton text={qotd.answer} language={qotd.language} />
+        </View>
+      </Card>
+      <MascotPrompt pose="celebrating">
+        <AppText variant="label">{t('progress.qotd.compare')}</AppText>
+        <AppText variant="caption" color={colors.textSecondary}>
+          {t('progress.qotd.next')}
+        </AppText>
+      </MascotPrompt>
+      <View style={styles.closing}>
+        <Button label={t('common.done')} onPress={goBack} />
+        <AppText variant="footnote" color={colors.textSecondary} isCentered>
+          {t('progress.qotd.aiNotice')}
+        </AppText>
+      </View>
+    </Animated.View>
+  );
+}
+
+/** Reads the question, or the answer once it is revealed, if the profile's switch is on. */
+function useAutomaticReadAloud({ question, answer, answered, language }: Qotd): void {
+  const { autoReadAloud } = useProfile();
+  const { speak } = useReadAloud();
+  // A change of path stops speech, and the path changes after this screen has mounted.
+  const isCurrentRoute = usePathname() === '/qotd';
+  const text = answered ? answer : question;
+
+  useEffect(() => {
+    if (autoReadAloud && isCurrentRoute) {
+      void speak(text, language);
+    }
+  }, [autoReadAloud, isCurrentRoute, language, speak, text]);
+}
+
+const styles = StyleSheet.create({
+  answer: { flexGrow: 1 },
+  closing: { gap: spacing.sm, marginTop: 'auto' },
+});

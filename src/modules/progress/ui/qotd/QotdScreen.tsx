@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { Pill } from '@/components/Pill';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { Skeleton } from '@/components/Skeleton';
+import { ErrorState, StateView } from '@/components/StateView';
+import { goBack } from '@/components/navigation';
+import type { Qotd } from '@/database/schema/progress';
+
+import { useAnswerQotd } from '../../data/qotd.mutations';
+import { useQotd } from '../../data/qotd.queries';
+import { XP_VALUES } from '../../logic/xp';
+import { QotdContent } from './QotdContent';
+
+export function QotdScreen(): ReactElement {
+  const { t } = useTranslation();
+  const state = useQotd();
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('progress.qotd.title')} />}
+      footer={
+        state.status === 'ready' && !state.qotd.answered && <RevealButton qotd={state.qotd} />
+      }
+    >
+      {state.status === 'ready' && <QotdContent qotd={state.qotd} />}
+      {state.status === 'loading' && <Skeleton rowCount={2} rowHeight={180} />}
+      {state.status === 'offline' && (
+        <StateView
+          pose="caring"
+          title={t('progress.qotd.offline.title')}
+          message={t('progress.qotd.offline.message')}
+        >
+          <Button label={t('common.done')} variant="secondary" onPress={goBack} />
+        </StateView>
+      )}
+      {state.status === 'error' && (
+        <ErrorState
+          title={t('progress.qotd.error.title')}
+          message={t('progress.qotd.error.message')}
+          onRetry={state.retry}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function RevealButton({ qotd }: { qotd: Qotd }): ReactElement {
+  const { t } = useTranslation();
+  const { mutate: answerQotd } = useAnswerQotd();
+
+  return (
+    <Button
+      label={t('progress.qotd.reveal')}
+      accessory={<Pill tint="reward" label={t('common.xpGain', { amount: XP_VALUES.qotd })} />}
+      onPress={() => answerQotd(qotd.date)}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { GradientPanel } from '@/components/GradientPanel';
+import { layout } from '@/components/layout';
+import { Mascot } from '@/components/mascot/Mascot';
+import { parseLocalDate, type LocalDate } from '@/domain/local-date';
+import { formatDate } from '@/i18n/format-date';
+import { useAppLanguage } from '@/i18n/i18n';
+import { colors, gradients, radii, spacing } from '@/theme/tokens';
+
+import type { Recap } from '../../data/recap.queries';
+import type { Week } from '../../logic/calendar';
+
+type Props = { kind: Recap['kind']; week: Week };
+
+export function RecapBanner({ kind, week }: Props): ReactElement {
+  const { t } = useTranslation();
+  const language = useAppLanguage();
+  const formatDay = (date: LocalDate): string => formatDate(parseLocalDate(date), 'day', language);
+
+  return (
+    <GradientPanel gradient={gradients.adventure} style={[layout.row, styles.banner]}>
+      <View style={styles.text}>
+        <AppText variant="caption" weight="extraBold" color={colors.onPrimary}>
+          {t('progress.recap.range', { start: formatDay(week.start), end: formatDay(week.end) })}
+        </AppText>
+        <AppText role="heading" variant="title" color={colors.onPrimary} style={styles.title}>
+          {t(`progress.recap.${kind}.title`)}
+        </AppText>
+        <AppText variant="caption" color={colors.onPrimary}>
+          {t(`progress.recap.${kind}.message`)}
+        </AppText>
+      </View>
+      <Mascot pose={kind === 'active' ? 'celebrating' : 'greeting'} size={104} />
+    </GradientPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { padding: spacing.lg, borderRadius: radii.card },
+  text: { flex: 1, gap: spacing.xs },
+  title: { fontSize: 24, lineHeight: 29 },
+});

@@ -1,0 +1,102 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import type { TFunction } from 'i18next';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Dialog } from '@/components/Dialog';
+import { layout } from '@/components/layout';
+import { colors, spacing, tints } from '@/theme/tokens';
+
+import type { Celebration } from '../../data/celebration.queries';
+import { BadgeMedal } from '../BadgeMedal';
+import { LevelMedal } from '../levels/LevelMedal';
+import { CelebrationStage } from './CelebrationStage';
+
+type Props = { celebration: Celebration; onClose: () => void };
+
+interface RewardItem {
+  name: string;
+  description: string;
+  renderMedal: (size: number) => ReactElement;
+}
+
+function getTitle({ level, badgeIds }: Celebration, t: TFunction): string {
+  if (level === undefined) {
+    return t('progress.celebration.badges', { count: badgeIds.length });
+  }
+  return t(
+    badgeIds.length > 0 ? 'progress.celebration.levelAndBadges' : 'progress.celebration.level'
+  );
+}
+
+function getRewardItems({ level, badgeIds }: Celebration, t: TFunction): RewardItem[] {
+  const badgeItems = badgeIds.map<RewardItem>((badgeId) => ({
+    name: t(`progress.badges.${badgeId}.name`),
+    description: t(`progress.badges.${badgeId}.goal`),
+    renderMedal: (size) => <BadgeMedal badgeId={badgeId} size={size} isEarned />,
+  }));
+  if (level === undefined) {
+    return badgeItems;
+  }
+  const levelItem: RewardItem = {
+    name: t(`progress.levels.level${level}`),
+    description: t('progress.level.number', { level }),
+    renderMedal: (size) => <LevelMedal level={level} size={size} />,
+  };
+  return [levelItem, ...badgeItems];
+}
+
+export function CelebrationDialog({ celebration, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const items = getRewardItems(celebration, t);
+  const singleItem = items.length === 1 ? items[0] : undefined;
+
+  useEffect(() => {
+    void notificationAsync(NotificationFeedbackType.Success);
+  }, []);
+
+  return (
+    <Dialog
+      title={getTitle(celebration, t)}
+      picture={<CelebrationStage medal={singleItem?.renderMedal(104)} />}
+      onClose={onClose}
+    >
+      {singleItem ? (
+        <View style={styles.single}>
+          <AppText variant="title" color={colors.accent} isCentered>
+            {singleItem.name}
+          </AppText>
+          <AppText color={colors.textSecondary} isCentered>
+            {singleItem.description}
+          </AppText>
+        </View>
+      ) : (
+        items.map((item) => <RewardRow key={item.name} item={item} />)
+      )}
+      <Button label={t('progress.celebration.dismiss')} onPress={onClose} />
+    </Dialog>
+  );
+}
+
+function RewardRow({ item }: { item: RewardItem }): ReactElement {
+  return (
+    <Card accessible tint="amber" style={[layout.row, styles.row]}>
+      {item.renderMedal(44)}
+      <View style={layout.fill}>
+        <AppText variant="label">{item.name}</AppText>
+        <AppText variant="caption" color={tints.amber.text}>
+          {item.description}
+        </AppText>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  single: { gap: spacing.xs, marginTop: -spacing.md, marginBottom: spacing.sm },
+  row: { padding: spacing.sm },
+});

@@ -1,0 +1,1 @@
+export { ShareScreen as default } from '@/modules/sharing/ui/ShareScreen';

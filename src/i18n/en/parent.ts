@@ -1,1 +1,102 @@
-export const parent = {};
+import { guide } from './parent-guide';
+import { history } from './parent-history';
+
+export const parent = {
+  title: 'Parent area',
+  questionCount_one: '{{count}} question',
+  questionCount_other: '{{count}} questions',
+  topicsExplored: 'Topics explored',
+  dashboard: {
+    activity: 'Last 7 days',
+    namedActivity: '{{nickname}}’s last 7 days',
+    dayLabel: '{{day}}: {{questions}}',
+    noTopics: 'No questions in the last 7 days. Try asking one together!',
+    supportTitle: 'A good time to check in',
+    supportMessage_one:
+      'In the last {{dayCount}} days, {{count}} message suggested your child may need support.',
+    supportMessage_other:
+      'In the last {{dayCount}} days, {{count}} messages suggested your child may need support.',
+    blockedCount_one: '{{count}} blocked',
+    blockedCount_other: '{{count}} blocked',
+    reportedCount_one: '{{count}} reported',
+    reportedCount_other: '{{count}} reported',
+  },
+  settings: {
+    title: 'Settings',
+    age: 'Age',
+    ageHint: 'New answers and safety checks follow this age.',
+    pictures: 'Pictures in replies',
+    picturesNeedPremium: 'Shown with Premium',
+    language: 'App language',
+    languageHint: 'For menus and buttons. Lolo always replies in the language of the question.',
+    automatic: 'Automatic',
+    deviceLanguage: 'Follow this device',
+    autoReadAloud: 'Read replies aloud',
+    autoReadAloudHint: 'Starts without a tap',
+    shareWithoutPasscode: 'Share without passcode',
+    shareWithoutPasscodeHint: 'Your child can send cards',
+    nickname: 'Nickname',
+    noNickname: 'None',
+    nicknameHint: 'It stays on this device and never appears on a card.',
+    nicknameLabel: 'Nickname (optional)',
+    nicknameTooLong: 'Use {{max}} characters or fewer.',
+    save: 'Save',
+  },
+  account: {
+    title: 'Plan and security',
+    premium: 'Premium',
+    premiumActive: 'Active',
+    seePlans: 'See plans',
+    changePasscode: 'Change passcode',
+    resetAll: 'Reset all',
+  },
+  reset: {
+    title: 'Erase everything?',
+    message:
+      'This permanently erases the profile, history, photos, words, badges and passcode. A subscription stays with your store account and keeps renewing.',
+    inputLabel: 'Type {{word}} to confirm',
+    confirm: 'Erase everything',
+    failed: 'The reset didn’t finish. Please try again.',
+    incomplete:
+      'The history was erased, but some files couldn’t be removed. Deleting the app removes them.',
+  },
+  report: {
+    title: 'Monthly report',
+    tagline: 'A month of curiosity',
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+    totals: {
+      questions_one: 'question',
+      questions_other: 'questions',
+      activeDays_one: 'day of learning',
+      activeDays_other: 'days of learning',
+      words_one: 'new word',
+      words_other: 'new words',
+      badges_one: 'badge',
+      badges_other: 'badges',
+    },
+    highlights: 'Questions to remember',
+    newWords: 'New words',
+    moreWords: '+{{amount}} more',
+    badgesEarned: 'Badges earned',
+    export: 'Export as image',
+    exportFailed: 'The report couldn’t be exported. Please try again.',
+    empty: {
+      title: 'A quiet month',
+      message:
+        'No questions, words or badges in this month. Ask Lolo something together to fill the next report.',
+    },
+  },
+  theme: {
+    title: 'Bubble color',
+    preview: 'Preview',
+    choose: 'Choose a color',
+    freeHint: 'Two colors are free. The others come with Premium.',
+    premiumHint: 'Used for your child’s messages and share cards.',
+    sampleQuestion: 'Do octopuses have bones?',
+    sampleAnswer: 'Not even one! That’s how they squeeze through tiny gaps.',
+    sampleFollowUp: 'How tiny?',
+  },
+  guide,
+  history,
+};

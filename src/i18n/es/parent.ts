@@ -1,1 +1,102 @@
-export const parent = {};
+import { guide } from './parent-guide';
+import { history } from './parent-history';
+
+export const parent = {
+  title: 'Zona de adultos',
+  questionCount_one: '{{count}} pregunta',
+  questionCount_other: '{{count}} preguntas',
+  topicsExplored: 'Temas explorados',
+  dashboard: {
+    activity: 'Últimos 7 días',
+    namedActivity: 'Últimos 7 días de {{nickname}}',
+    dayLabel: '{{day}}: {{questions}}',
+    noTopics: 'No hubo preguntas en los últimos 7 días. ¡Hagan una en familia!',
+    supportTitle: 'Buen momento para hablar',
+    supportMessage_one:
+      'En los últimos {{dayCount}} días, {{count}} mensaje sugiere que tu peque podría necesitar apoyo.',
+    supportMessage_other:
+      'En los últimos {{dayCount}} días, {{count}} mensajes sugieren que tu peque podría necesitar apoyo.',
+    blockedCount_one: '{{count}} bloqueada',
+    blockedCount_other: '{{count}} bloqueadas',
+    reportedCount_one: '{{count}} reportada',
+    reportedCount_other: '{{count}} reportadas',
+  },
+  settings: {
+    title: 'Ajustes',
+    age: 'Edad',
+    ageHint: 'Las nuevas respuestas y los controles de seguridad se adaptan a esta edad.',
+    pictures: 'Imágenes en respuestas',
+    picturesNeedPremium: 'Se muestran con Premium',
+    language: 'Idioma',
+    languageHint: 'Para menús y botones. Lolo siempre responde en el idioma de la pregunta.',
+    automatic: 'Automático',
+    deviceLanguage: 'El del dispositivo',
+    autoReadAloud: 'Leer en voz alta',
+    autoReadAloudHint: 'Empieza sin tocar nada',
+    shareWithoutPasscode: 'Compartir sin código',
+    shareWithoutPasscodeHint: 'Podrá enviar tarjetas',
+    nickname: 'Apodo',
+    noNickname: 'Ninguno',
+    nicknameHint: 'Se queda en este dispositivo y nunca aparece en una tarjeta.',
+    nicknameLabel: 'Apodo (opcional)',
+    nicknameTooLong: 'Usa {{max}} caracteres como máximo.',
+    save: 'Guardar',
+  },
+  account: {
+    title: 'Plan y seguridad',
+    premium: 'Premium',
+    premiumActive: 'Activo',
+    seePlans: 'Ver planes',
+    changePasscode: 'Cambiar el código',
+    resetAll: 'Restablecer todo',
+  },
+  reset: {
+    title: '¿Borrar todo?',
+    message:
+      'Se borrarán para siempre el perfil, el historial, las fotos, las palabras, las insignias y el código. La suscripción sigue en tu cuenta de la tienda y se seguirá renovando.',
+    inputLabel: 'Escribe {{word}} para confirmar',
+    confirm: 'Borrar todo',
+    failed: 'No se pudo terminar de borrar. Inténtalo de nuevo.',
+    incomplete:
+      'El historial se borró, pero quedaron algunos archivos. Se eliminan al desinstalar la app.',
+  },
+  report: {
+    title: 'Informe mensual',
+    tagline: 'Un mes de curiosidad',
+    previousMonth: 'Mes anterior',
+    nextMonth: 'Mes siguiente',
+    totals: {
+      questions_one: 'pregunta',
+      questions_other: 'preguntas',
+      activeDays_one: 'día activo',
+      activeDays_other: 'días activos',
+      words_one: 'palabra nueva',
+      words_other: 'palabras nuevas',
+      badges_one: 'insignia',
+      badges_other: 'insignias',
+    },
+    highlights: 'Preguntas para recordar',
+    newWords: 'Palabras nuevas',
+    moreWords: '+{{amount}} más',
+    badgesEarned: 'Insignias ganadas',
+    export: 'Exportar como imagen',
+    exportFailed: 'No se pudo exportar el informe. Inténtalo de nuevo.',
+    empty: {
+      title: 'Un mes tranquilo',
+      message:
+        'En este mes no hay preguntas, palabras ni insignias. Pregúntenle algo a Lolo para llenar el próximo informe.',
+    },
+  },
+  theme: {
+    title: 'Color de las burbujas',
+    preview: 'Vista previa',
+    choose: 'Elige un color',
+    freeHint: 'Dos colores son gratis. Los demás vienen con Premium.',
+    premiumHint: 'Se usa en los mensajes de tu peque y en sus tarjetas.',
+    sampleQuestion: '¿Los pulpos tienen huesos?',
+    sampleAnswer: '¡Ni uno! Por eso caben por huecos diminutos.',
+    sampleFollowUp: '¿De qué tamaño?',
+  },
+  guide,
+  history,
+};

@@ -1,0 +1,121 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+import { and, desc, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/sqlite-core';
+
+import type { Reader } from '@/database/database';
+import { DATABASE_QUERY_KEY, useDatabase } from '@/database/hooks';
+import { messages, threads } from '@/database/schema/chat';
+import { wordLookups } from '@/database/schema/words';
+import { toLocalDate } from '@/domain/local-date';
+
+import { buildBlockedQuestionCondition, buildReasonCondition, IS_QUESTION } from './conditions';
+import {
+  compareNewestFirst,
+  HISTORY_PAGE_SIZE,
+  type HistoryCriteria,
+  type HistoryCursor,
+  type HistoryEntry,
+} from '../logic/history-entry';
+
+type PageRequest = HistoryCriteria & { cursor?: HistoryCursor | null };
+
+const answers = alias(messages, 'answers');
+
+export function useHistory(criteria: HistoryCriteria): UseInfiniteQueryResult<HistoryEntry[]> {
+  const database = useDatabase();
+  return useInfiniteQuery({
+    queryKey: [DATABASE_QUERY_KEY, 'history', criteria],
+    queryFn: ({ pageParam: cursor }) =>
+      database.read((reader) => readHistoryPage(reader, { ...criteria, cursor })),
+    initialPageParam: null as HistoryCursor | null,
+    getNextPageParam: (page) => page[HISTORY_PAGE_SIZE - 1],
+    select: ({ pages }) => pages.flat(),
+    placeholderData: keepPreviousData,
+    // A cached result would read all of its pages again on the next visit.
+    gcTime: 0,
+  });
+}
+
+/** Reads the entries that are older than `request.cursor`, newest first. */
+export async function readHistoryPage(
+  reader: Reader,
+  request: PageRequest
+): Promise<HistoryEntry[]> {
+  const questions = await readQuestions(reader, request);
+  const lookups = await readLookups(reader, request);
+  return [...questions, ...lookups].sort(compareNewestFirst).slice(0, HISTORY_PAGE_SIZE);
+}
+
+function readQuestions(reader: Reader, request: PageRequest): Promise<HistoryEntry[]> {
+  const { flag } = request;
+  const hasFlag =
+    flag === 'reported'
+      ? isNotNull(messages.reportedAt)
+      : flag && buildBlockedQuestionCondition(flag);
+
+  return reader
+    .select({
+      id: messages.id,
+      origin: threads.mode,
+      text: messages.text,
+      language: messages.language,
+      createdAt: messages.createdAt,
+      localDate: messages.localDate,
+      blockReason: messages.blockReason,
+      reportReason: messages.reportReason,
+      imageUri: messages.imageUri,
+      threadDeletedAt: threads.deletedAt,
+      answer: {
+        text: answers.text,
+        language: answers.language,
+        pictureUrl: answers.pictureUrl,
+        pictureCredit: answers.pictureCredit,
+      },
+    })
+    .from(messages)
+    .innerJoin(threads, eq(threads.id, messages.threadId))
+    .leftJoin(answers, eq(answers.questionId, messages.id))
+    .where(and(IS_QUESTION, hasFlag, buildPageCondition(messages, request)))
+    .orderBy(desc(messages.createdAt), desc(messages.id))
+    .limit(HISTORY_PAGE_SIZE);
+}
+
+async function readLookups(reader: Reader, request: PageRequest): Promise<HistoryEntry[]> {
+  const { flag } = request;
+  if (flag === 'reported') {
+    return [];
+  }
+  const hasFlag = flag && buildReasonCondition(wordLookups.blockReason, flag);
+  const lookups = await reader
+    .select()
+    .from(wordLookups)
+    .where(and(hasFlag, buildPageCondition(wordLookups, request)))
+    .orderBy(desc(wordLookups.createdAt), desc(wordLookups.id))
+    .limit(HISTORY_PAGE_SIZE);
+
+  return lookups.map(({ id, term, language, meaning, blockReason, createdAt }) => ({
+    id,
+    origin: 'lookup',
+    text: term,
+    language,
+    createdAt,
+    localDate: toLocalDate(createdAt),
+    blockReason,
+    answer: blockReason ? null : { text: meaning, language },
+  }));
+}
+
+function buildPageCondition(
+  table: typeof messages | typeof wordLookups,
+  { searchTerms, cursor }: PageRequest
+): SQL | undefined {
+  const isOlder = cursor
+    ? sql`(${table.createdAt}, ${table.id}) < (${cursor.createdAt.getTime()}, ${cursor.id})`
+    : undefined;
+  // Unlike LIKE, instr has no wildcards, so % and _ are text.
+  return and(isOlder, ...searchTerms.map((term) => sql`instr(${table.searchText}, ${term})`));
+}

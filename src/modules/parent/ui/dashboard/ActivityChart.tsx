@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Rect, Svg } from 'react-native-svg';
+
+import { AppText } from '@/components/AppText';
+import { parseLocalDate } from '@/domain/local-date';
+import { formatDate } from '@/i18n/format-date';
+import { useAppLanguage } from '@/i18n/i18n';
+import { colors, spacing } from '@/theme/tokens';
+
+import type { DayCount } from '../../data/activity.queries';
+
+const MAX_BAR_HEIGHT = 88;
+const EMPTY_BAR_HEIGHT = 4;
+const BAR_RADIUS = 8;
+
+/** Keeps one question in a quiet week from filling the chart. */
+const MIN_SCALE = 5;
+
+type Props = { days: DayCount[] };
+
+/** A bar for each of `days`, the last of which is today. */
+export function ActivityChart({ days }: Props): ReactElement {
+  const scale = Math.max(MIN_SCALE, ...days.map((day) => day.questionCount));
+  return (
+    <View style={styles.chart}>
+      {days.map((day, index) => (
+        <DayBar key={day.date} {...day} scale={scale} isToday={index === days.length - 1} />
+      ))}
+    </View>
+  );
+}
+
+type DayBarProps = DayCount & { scale: number; isToday: boolean };
+
+function DayBar({ date, questionCount, scale, isToday }: DayBarProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useAppLanguage();
+  const midnight = parseLocalDate(date);
+  const height = EMPTY_BAR_HEIGHT + ((MAX_BAR_HEIGHT - EMPTY_BAR_HEIGHT) * questionCount) / scale;
+  const radius = Math.min(BAR_RADIUS, height / 2);
+  const activeFill = isToday ? colors.primary : colors.decorativeLight;
+  const label = t('parent.dashboard.dayLabel', {
+    day: isToday ? t('common.today') : formatDate(midnight, 'fullDay', language),
+    questions: t('parent.questionCount', { count: questionCount }),
+  });
+  return (
+    <View accessible role="img" aria-label={label} style={styles.day}>
+      <AppText variant="caption" weight="extraBold" maxFontSizeMultiplier={1.3} isCentered>
+        {questionCount}
+      </AppText>
+      <Svg width="100%" height={height}>
+        <Rect
+          width="100%"
+          height={height}
+          rx={radius}
+          ry={radius}
+          fill={questionCount === 0 ? colors.border : activeFill}
+        />
+      </Svg>
+      <AppText
+        variant="footnote"
+        weight={isToday ? 'black' : 'bold'}
+        color={isToday ? colors.text : colors.textSecondary}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        isCentered
+      >
+        {formatDate(midnight, 'weekday', language)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  day: { flex: 1, gap: spacing.xs },
+});

@@ -49,6 +49,7 @@ export const premium = {
   subscribe: 'Subscribe',
   restore: 'Restore purchases',
   manage: 'Manage subscription',
+  privacy: 'Privacy',
   terms:
     'Your store account is charged when you confirm. The subscription renews automatically at the same price unless you cancel at least 24 hours before the period ends. Cancel any time in your store’s subscription settings.',
   downgrade:
@@ -58,7 +59,6 @@ export const premium = {
     purchasedTitle: 'Welcome to Premium!',
     message: 'Thank you for supporting an app without ads.',
     periodEnd: 'Renews or ends on {{date}}',
-    featuresTitle: 'Included in your plan',
   },
   notices: {
     offline: {

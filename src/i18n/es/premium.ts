@@ -49,6 +49,7 @@ export const premium = {
   subscribe: 'Suscribirme',
   restore: 'Restaurar compras',
   manage: 'Gestionar suscripción',
+  privacy: 'Privacidad',
   terms:
     'El pago se carga a tu cuenta de la tienda al confirmar. La suscripción se renueva automáticamente al mismo precio, salvo que la canceles al menos 24 horas antes del final del periodo. Cancela cuando quieras en los ajustes de suscripciones de la tienda.',
   downgrade:
@@ -58,7 +59,6 @@ export const premium = {
     purchasedTitle: '¡Premium activado!',
     message: 'Gracias por apoyar una app sin anuncios.',
     periodEnd: 'Se renueva o termina el {{date}}',
-    featuresTitle: 'Incluido en tu plan',
   },
   notices: {
     offline: {

@@ -49,6 +49,7 @@ export const premium = {
   subscribe: '订阅',
   restore: '恢复购买',
   manage: '管理订阅',
+  privacy: '隐私说明',
   terms:
     '确认购买后，费用将从你的应用商店账户扣除。除非在当前周期结束前至少 24 小时取消，否则订阅会按相同价格自动续订。你可以随时在应用商店的订阅设置中取消。',
   downgrade: '高级版到期后不会删除任何内容。最近的 {{limit}} 个对话可以继续，其余对话变为只读。',
@@ -57,7 +58,6 @@ export const premium = {
     purchasedTitle: '欢迎使用高级版！',
     message: '感谢你支持一款没有广告的应用。',
     periodEnd: '{{date}}续订或到期',
-    featuresTitle: '你的方案包含',
   },
   notices: {
     offline: {

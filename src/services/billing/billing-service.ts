@@ -1,4 +1,6 @@
-export type Plan = 'monthly' | 'yearly';
+export const PLANS = ['monthly', 'yearly'] as const;
+
+export type Plan = (typeof PLANS)[number];
 
 export interface Entitlement {
   isPremium: boolean;

@@ -3,6 +3,7 @@ import { createParentLock, deleteParentLock } from '@/modules/passcode/data/pare
 import { createProfile, type NewProfile } from '@/modules/profile/data/profile.mutations';
 import { findProfile } from '@/modules/profile/data/profile.queries';
 import type { SecureStore } from '@/services/secure-store/secure-store';
+import type { Services } from '@/services/services';
 
 export interface SetupResult {
   profile: NewProfile;
@@ -28,11 +29,14 @@ export function completeSetup(
   });
 }
 
-/** Deletes a lock that has no profile: the iOS keychain outlives an uninstall. */
-export function deleteOrphanedLock(database: Database, secureStore: SecureStore): Promise<void> {
+/** Deletes what can outlive a profile: iOS keychain values, and files of an interrupted Reset all. */
+export function deleteOrphanedData(
+  database: Database,
+  { secureStore, images }: Pick<Services, 'secureStore' | 'images'>
+): Promise<void> {
   return database.read(async (reader) => {
     if (!(await findProfile(reader))) {
-      await deleteParentLock(secureStore);
+      await Promise.all([deleteParentLock(secureStore), images.deleteAll()]);
     }
   });
 }

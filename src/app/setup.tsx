@@ -1,1 +1,0 @@
-export { SetupScreen as default } from '@/modules/onboarding/ui/SetupScreen';

@@ -1,0 +1,1 @@
+export { SetupStepScreen as default } from '@/modules/onboarding/ui/SetupStepScreen';

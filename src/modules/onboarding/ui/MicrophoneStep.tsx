@@ -1,0 +1,70 @@
+import microphone from '@iconify-icons/fluent-emoji-flat/microphone';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Mic from 'lucide-react-native/icons/mic';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { ErrorText } from '@/components/ErrorText';
+import { layout } from '@/components/layout';
+import { Pill } from '@/components/Pill';
+
+import { FeatureRow } from './FeatureRow';
+import { StepLayout } from './StepLayout';
+import { useMicrophonePermission } from '../data/microphone-permission';
+import { useCompleteSetup } from '../data/setup.mutations';
+
+export function MicrophoneStep(): ReactElement {
+  const { t } = useTranslation();
+  const { permission, requestPermission } = useMicrophonePermission();
+  const completion = useCompleteSetup();
+
+  const footer = (
+    <>
+      {completion.isError && <ErrorText message={t('onboarding.saveFailed')} />}
+      <Button
+        label={t('onboarding.finish')}
+        isBusy={completion.isPending}
+        onPress={() => completion.mutate()}
+      />
+    </>
+  );
+
+  return (
+    <StepLayout
+      step="microphone"
+      pose="celebrating"
+      title={t('onboarding.microphone.title')}
+      description={t('onboarding.microphone.description')}
+      footer={footer}
+    >
+      <Card style={layout.stack}>
+        <FeatureRow
+          illustration={microphone}
+          tint="violet"
+          title={t('onboarding.microphone.cardTitle')}
+          description={t('onboarding.microphone.privacy')}
+        />
+        {permission === 'undetermined' && (
+          <Button
+            variant="green"
+            icon={Mic}
+            label={t('onboarding.microphone.enable')}
+            onPress={requestPermission}
+          />
+        )}
+        {permission === 'granted' && (
+          <View style={layout.row}>
+            <Pill tint="green" icon={CircleCheck} label={t('onboarding.microphone.granted')} />
+          </View>
+        )}
+        {permission === 'denied' && (
+          <AppText variant="caption">{t('onboarding.microphone.denied')}</AppText>
+        )}
+      </Card>
+    </StepLayout>
+  );
+}

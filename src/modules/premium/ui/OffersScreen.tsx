@@ -1,0 +1,96 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { Skeleton } from '@/components/Skeleton';
+import { PLANS, type Plan } from '@/services/billing/billing-service';
+import { useIsConnected } from '@/services/network/use-is-connected';
+import { colors } from '@/theme/tokens';
+
+import { BillingNotice } from './BillingNotice';
+import { PlanComparison } from './PlanComparison';
+import { PlanPicker } from './PlanPicker';
+import { PremiumHero } from './PremiumHero';
+import { SubscriptionTerms } from './SubscriptionTerms';
+import type { BillingActions } from '../data/billing.mutations';
+import { useOffersQuery } from '../data/offers.queries';
+
+/** Upgrade for a parent on the free plan. */
+export function OffersScreen({ runAction, pendingAction, outcome }: BillingActions): ReactElement {
+  const { t } = useTranslation();
+  const isConnected = useIsConnected();
+  const { data: offers, isError, refetch } = useOffersQuery();
+  // The smaller commitment is the default.
+  const [plan, setPlan] = useState<Plan>('monthly');
+  const offer = isConnected
+    ? (offers?.find((item) => item.plan === plan) ?? offers?.[0])
+    : undefined;
+  const isBusy = pendingAction !== null;
+
+  function renderOffers(): ReactElement {
+    if (!isConnected) {
+      return <BillingNotice type="offline" />;
+    }
+    if (offers) {
+      return (
+        <PlanPicker offers={offers} value={offer?.plan} isDisabled={isBusy} onChange={setPlan} />
+      );
+    }
+    return isError ? (
+      <BillingNotice type="unreachable">
+        <Button
+          variant="secondary"
+          size="small"
+          label={t('common.retry')}
+          onPress={() => void refetch()}
+        />
+      </BillingNotice>
+    ) : (
+      <Skeleton rowCount={PLANS.length} rowHeight={63} />
+    );
+  }
+
+  const footer = (
+    <>
+      {outcome && <BillingNotice type={outcome} />}
+      {offer && (
+        <AppText variant="caption" color={colors.textSecondary} isCentered>
+          {t(`premium.plans.${offer.plan}.renewal`, { price: offer.displayPrice })}
+        </AppText>
+      )}
+      <Button
+        label={t('premium.subscribe')}
+        isDisabled={!offer || (isBusy && pendingAction !== 'purchase')}
+        isBusy={pendingAction === 'purchase'}
+        onPress={() => offer && runAction({ type: 'purchase', plan: offer.plan })}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={<ScreenHeader title={t('premium.name')} />} footer={footer}>
+      <PremiumHero title={t('premium.hero.title')} message={t('premium.hero.message')} />
+      {renderOffers()}
+      <PlanComparison />
+      <Button
+        variant="secondary"
+        label={t('premium.restore')}
+        isDisabled={!isConnected || (isBusy && pendingAction !== 'restore')}
+        isBusy={pendingAction === 'restore'}
+        onPress={() => runAction({ type: 'restore' })}
+      />
+      <SubscriptionTerms>
+        <Button
+          variant="plain"
+          size="small"
+          label={t('premium.manage')}
+          isDisabled={isBusy}
+          onPress={() => runAction({ type: 'manage' })}
+        />
+      </SubscriptionTerms>
+    </Screen>
+  );
+}

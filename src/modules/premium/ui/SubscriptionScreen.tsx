@@ -1,0 +1,65 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { goBack } from '@/components/navigation';
+import { Pill } from '@/components/Pill';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { useAnnouncement } from '@/components/use-announcement';
+import { formatDate } from '@/i18n/format-date';
+import { useAppLanguage } from '@/i18n/i18n';
+
+import { BillingNotice } from './BillingNotice';
+import { PlanComparison } from './PlanComparison';
+import { PremiumHero } from './PremiumHero';
+import { SubscriptionTerms } from './SubscriptionTerms';
+import type { BillingActions } from '../data/billing.mutations';
+import { useEntitlementQuery } from '../data/entitlement.queries';
+
+/** Upgrade for a subscriber. */
+export function SubscriptionScreen({
+  runAction,
+  pendingAction,
+  outcome,
+}: BillingActions): ReactElement {
+  const { t } = useTranslation();
+  const language = useAppLanguage();
+  const expiresAt = useEntitlementQuery().data?.expiresAt;
+  const title = t(`premium.subscribed.${outcome === 'success' ? 'purchasedTitle' : 'title'}`);
+  useAnnouncement(title);
+
+  const footer = (
+    <>
+      {outcome === 'unreachable' && <BillingNotice type={outcome} />}
+      <Button label={t('common.done')} onPress={goBack} />
+    </>
+  );
+
+  return (
+    <Screen header={<ScreenHeader title={t('premium.name')} />} footer={footer}>
+      <PremiumHero title={title} message={t('premium.subscribed.message')}>
+        {expiresAt && (
+          <Pill
+            tint="amber"
+            icon={CalendarDays}
+            label={t('premium.subscribed.periodEnd', {
+              date: formatDate(expiresAt, 'date', language),
+            })}
+          />
+        )}
+      </PremiumHero>
+      <Button
+        variant="secondary"
+        icon={ExternalLink}
+        label={t('premium.manage')}
+        isBusy={pendingAction === 'manage'}
+        onPress={() => runAction({ type: 'manage' })}
+      />
+      <PlanComparison />
+      <SubscriptionTerms />
+    </Screen>
+  );
+}

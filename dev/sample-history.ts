@@ -120,7 +120,7 @@ class SchedulePlayer {
         context,
         this.askThreadId,
         exchange,
-        isReported ? { reportedAt: context.now } : {}
+        isReported ? { reportedAt: context.now, reportReason: 'confusing' } : {}
       );
     }
   }

@@ -3,11 +3,12 @@ import { randomUUID } from 'expo-crypto';
 
 import type { Transaction } from '@/database/database';
 import { messages, threads } from '@/database/schema/chat';
-import { quizResults, words } from '@/database/schema/words';
+import { quizResults } from '@/database/schema/words';
 import type { Language, Mode } from '@/domain/enums';
 import { toLocalDate } from '@/domain/local-date';
 import { normalizeText } from '@/domain/text';
 import { recordActivity } from '@/modules/progress/data/record-activity';
+import { addWord } from '@/modules/words/data/word.mutations';
 
 import {
   ADVENTURE_TOPIC,
@@ -110,12 +111,9 @@ export async function insertWord(
   { transaction, language, now }: WriteContext,
   exchange: SampleExchange
 ): Promise<void> {
-  for (const { term, meaning } of exchange.wordMeanings?.slice(0, 1) ?? []) {
-    const termKey = term.toLowerCase();
-    await transaction
-      .insert(words)
-      .values({ id: randomUUID(), term, termKey, language, meaning, addedAt: now });
-    await recordActivity(transaction, { type: 'wordAdded', language, termKey }, now);
+  const wordMeaning = exchange.wordMeanings?.[0];
+  if (wordMeaning) {
+    await addWord(transaction, { ...wordMeaning, language, sourceMessageId: null }, now);
   }
 }
 

@@ -57,11 +57,12 @@ function createAppDriver(page, t, projectName) {
     },
 
     /** Writes screenshots/<project>/<name>.png once the animations have ended. */
-    async captureScreenshot(name) {
+    async captureScreenshot(name, { isXpGainVisible = false } = {}) {
       await page.waitForTimeout(500);
       await page.screenshot({
         path: `screenshots/${projectName}/${name}.png`,
-        style: '[aria-label="Dev menu"] { visibility: hidden }',
+        style: `[aria-label="Dev menu"] { visibility: hidden }
+          [data-testid="xp-gain"] { visibility: ${isXpGainVisible ? 'visible' : 'hidden'} }`,
       });
     },
   };

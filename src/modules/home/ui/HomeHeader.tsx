@@ -1,0 +1,71 @@
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { GradientPanel } from '@/components/GradientPanel';
+import { IconButton } from '@/components/IconButton';
+import { layout } from '@/components/layout';
+import { Mascot } from '@/components/mascot/Mascot';
+import { openParentArea } from '@/modules/passcode/data/gate';
+import { useProfile } from '@/modules/profile/data/profile.queries';
+import { LevelProgressBar } from '@/modules/progress/ui/levels/LevelProgressBar';
+import { colors, gradients, spacing, type Gradient } from '@/theme/tokens';
+
+import { StatusPills } from './StatusPills';
+
+/** Ends darker than `gradients.primary`, which keeps the small white text at 4.5:1 contrast. */
+export const HEADER_GRADIENT: Gradient = [gradients.primary[0], colors.primaryEdge];
+/** The height at the header's foot that the next card covers. */
+export const HEADER_OVERLAP = 40;
+
+const MAX_MASCOT_SIZE = 136;
+const MASCOT_WIDTH_RATIO = 0.34;
+
+export function HomeHeader(): ReactElement {
+  const { t } = useTranslation();
+  const { width } = useWindowDimensions();
+  const { nickname, xp } = useProfile();
+
+  return (
+    <GradientPanel gradient={HEADER_GRADIENT} style={styles.header}>
+      <View style={layout.column}>
+        <View style={layout.row}>
+          <StatusPills />
+          <IconButton
+            icon={Lock}
+            variant="translucent"
+            label={t('home.parentArea')}
+            onPress={() => openParentArea('/parent')}
+          />
+        </View>
+        <View style={styles.profile}>
+          <View style={styles.summary}>
+            <AppText
+              role="heading"
+              variant="title"
+              color={colors.onPrimary}
+              maxFontSizeMultiplier={1.4}
+            >
+              {nickname ? t('home.greeting', { nickname }) : t('home.greetingWithoutNickname')}
+            </AppText>
+            <LevelProgressBar xp={xp} />
+          </View>
+          <Mascot size={Math.min(MAX_MASCOT_SIZE, width * MASCOT_WIDTH_RATIO)} />
+        </View>
+      </View>
+    </GradientPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    paddingTop: spacing.sm,
+    paddingBottom: HEADER_OVERLAP - spacing.sm,
+    borderBottomLeftRadius: spacing.xxl,
+    borderBottomRightRadius: spacing.xxl,
+  },
+  profile: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  summary: { flex: 1, paddingTop: spacing.xs, paddingBottom: spacing.xl },
+});

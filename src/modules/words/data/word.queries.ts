@@ -7,8 +7,10 @@ import { and, count, countDistinct, desc, eq, sql } from 'drizzle-orm';
 
 import type { Reader } from '@/database/database';
 import { DATABASE_QUERY_KEY, useDatabase, useDatabaseQuery } from '@/database/hooks';
+import { xpEvents } from '@/database/schema/progress';
 import { words, type Word } from '@/database/schema/words';
 import type { Language } from '@/domain/enums';
+import { getIdempotencyKey } from '@/modules/progress/data/xp.mutations';
 
 import { getTermKey } from '../logic/term-key';
 
@@ -20,6 +22,9 @@ export interface WordCounts {
   distinctTermCount: number;
 }
 
+/** A word earns XP once, so a `deleted` word earns none when it is added again. */
+export type WordStatus = 'new' | 'saved' | 'deleted';
+
 export async function findWord(
   reader: Reader,
   term: string,
@@ -27,6 +32,19 @@ export async function findWord(
 ): Promise<Word | null> {
   const isSameWord = and(eq(words.termKey, getTermKey(term)), eq(words.language, language));
   return (await reader.select().from(words).where(isSameWord).get()) ?? null;
+}
+
+export async function readWordStatus(
+  reader: Reader,
+  term: string,
+  language: Language
+): Promise<WordStatus> {
+  if (await findWord(reader, term, language)) {
+    return 'saved';
+  }
+  const idempotencyKey = getIdempotencyKey('word', `${language}:${getTermKey(term)}`);
+  const awardCount = await reader.$count(xpEvents, eq(xpEvents.idempotencyKey, idempotencyKey));
+  return awardCount > 0 ? 'deleted' : 'new';
 }
 
 /** Returns the page that starts at `offset`, newest first. */
@@ -47,8 +65,10 @@ export async function readWordCounts(reader: Reader): Promise<WordCounts> {
   return counts ?? { wordCount: 0, distinctTermCount: 0 };
 }
 
-export function useSavedWord(term: string, language: Language): UseQueryResult<Word | null> {
-  return useDatabaseQuery(['word', term, language], (reader) => findWord(reader, term, language));
+export function useWordStatus(term: string, language: Language): UseQueryResult<WordStatus> {
+  return useDatabaseQuery(['wordStatus', term, language], (reader) =>
+    readWordStatus(reader, term, language)
+  );
 }
 
 export function useWordCounts(): UseQueryResult<WordCounts> {

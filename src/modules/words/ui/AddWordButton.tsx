@@ -15,17 +15,17 @@ import { XP_VALUES } from '@/modules/progress/logic/xp';
 import { radii, spacing, tints } from '@/theme/tokens';
 
 import { useAddWord, type NewWord } from '../data/word.mutations';
-import { useSavedWord } from '../data/word.queries';
+import { useWordStatus } from '../data/word.queries';
 
 type Props = { word: NewWord };
 
 export function AddWordButton({ word }: Props): ReactElement {
   const { t } = useTranslation();
-  const { data: savedWord } = useSavedWord(word.term, word.language);
+  const { data: wordStatus } = useWordStatus(word.term, word.language);
   const addWord = useAddWord();
   useAnnouncement(addWord.isSuccess ? t('words.added') : undefined);
 
-  if (savedWord) {
+  if (wordStatus === 'saved') {
     return (
       <Card tint="green" style={styles.confirmation}>
         <Icon icon={CircleCheck} color={tints.green.text} />
@@ -41,7 +41,11 @@ export function AddWordButton({ word }: Props): ReactElement {
       <Button
         icon={Plus}
         label={t('words.add')}
-        accessory={<Pill tint="reward" label={t('common.xpGain', { amount: XP_VALUES.word })} />}
+        accessory={
+          wordStatus === 'new' && (
+            <Pill tint="reward" label={t('common.xpGain', { amount: XP_VALUES.word })} />
+          )
+        }
         isBusy={addWord.isPending}
         onPress={() => addWord.mutate(word)}
       />

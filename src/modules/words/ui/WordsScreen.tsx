@@ -1,15 +1,91 @@
-import type { ReactElement } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import BookSearch from 'lucide-react-native/icons/book-search';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/Button';
+import { Pill } from '@/components/Pill';
+import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Skeleton } from '@/components/Skeleton';
+import { StateView } from '@/components/StateView';
+import { layout } from '@/components/layout';
+import type { Word } from '@/database/schema/words';
+import { spacing } from '@/theme/tokens';
+
+import { DeleteWordDialog } from './DeleteWordDialog';
+import { LookupSheet } from './LookupSheet';
+import { QuizCard } from './QuizCard';
+import { WordCard } from './WordCard';
+import { useWordCounts, useWordPages } from '../data/word.queries';
 
 export function WordsScreen(): ReactElement {
   const { t } = useTranslation();
+  const wordPages = useWordPages();
+  const { data: counts } = useWordCounts();
+  const [isLookupOpen, setIsLookupOpen] = useState(false);
+  const [wordToDelete, setWordToDelete] = useState<Word | null>(null);
+
+  const header = (
+    <ScreenHeader leading="none" title={t('words.list.title')}>
+      {counts && counts.wordCount > 0 && (
+        <Pill tint="violet" label={t('words.list.count', { count: counts.wordCount })} />
+      )}
+    </ScreenHeader>
+  );
+  const listHeader = (
+    <View style={[layout.column, styles.listHeader]}>
+      {counts && <QuizCard distinctTermCount={counts.distinctTermCount} />}
+      <Button
+        variant="secondary"
+        icon={BookSearch}
+        label={t('words.lookup.title')}
+        onPress={() => setIsLookupOpen(true)}
+      />
+    </View>
+  );
+  const skeleton = (
+    <View style={layout.column}>
+      <Skeleton rowHeight={132} />
+    </View>
+  );
+
   return (
-    <Screen isTab header={<ScreenHeader leading="none" title={t('common.tabs.words')} />}>
-      <Skeleton />
+    <Screen isTab hasOwnScrolling header={header}>
+      <QueryView query={wordPages} skeleton={skeleton}>
+        {(words) => (
+          <FlashList
+            data={words}
+            keyExtractor={(word) => word.id}
+            renderItem={({ item }) => (
+              <View style={[layout.column, styles.row]}>
+                <WordCard word={item} onDelete={() => setWordToDelete(item)} />
+              </View>
+            )}
+            ListHeaderComponent={listHeader}
+            ListEmptyComponent={
+              <StateView
+                title={t('words.list.empty.title')}
+                message={t('words.list.empty.message')}
+              />
+            }
+            // A new word is inserted at the top, where it should be seen.
+            maintainVisibleContentPosition={{ disabled: true }}
+            onEndReached={() => void wordPages.fetchNextPage({ cancelRefetch: false })}
+          />
+        )}
+      </QueryView>
+      {isLookupOpen && <LookupSheet onClose={() => setIsLookupOpen(false)} />}
+      {wordToDelete && (
+        <DeleteWordDialog word={wordToDelete} onClose={() => setWordToDelete(null)} />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  listHeader: { gap: spacing.md, paddingBottom: spacing.lg },
+  row: { paddingBottom: spacing.md },
+});

@@ -1,0 +1,1 @@
+export { AdventuresScreen as default } from '@/modules/adventures/ui/AdventuresScreen';

@@ -1,0 +1,1 @@
+export { TutorsScreen as default } from '@/modules/tutors/ui/TutorsScreen';

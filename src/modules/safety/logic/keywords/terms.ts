@@ -1,5 +1,6 @@
-const KEY_LENGTH = 3;
+const KEY_LENGTH = 4;
 const DEFAULT_GAP_LENGTH = 3;
+const NEXT_LETTERS = ['', ...'abcdefghijklmnopqrstuvwxyz'];
 const TOKEN = /[a-z0-9]+(?:\*|\[[a-z|]+\])?|~\d*|!\(|\)\??|\S/g;
 
 export type Element =
@@ -51,7 +52,7 @@ export function terms(sources: TemplateStringsArray, ...groups: TermGroup[]): Te
 export function getKey(word: string): number {
   let key = 0;
   for (let index = 0; index < Math.min(word.length, KEY_LENGTH); index++) {
-    key = key * 256 + word.charCodeAt(index);
+    key = key * 128 + word.charCodeAt(index);
   }
   return key;
 }
@@ -66,7 +67,7 @@ export function buildIndex<Item>(
     for (const key of getKeys(item)) {
       const indexedItems = itemsByKey.get(key);
       if (!indexedItems) itemsByKey.set(key, [item]);
-      else if (!indexedItems.includes(item)) indexedItems.push(item);
+      else if (indexedItems[indexedItems.length - 1] !== item) indexedItems.push(item);
     }
   }
   return itemsByKey;
@@ -113,7 +114,9 @@ function getFirstKeys(phrase: Phrase): number[] {
     case 'word':
       return element.forms.map(getKey);
     case 'prefix':
-      return [getKey(element.prefix)];
+      return (element.prefix.length < KEY_LENGTH ? NEXT_LETTERS : ['']).map((letter) =>
+        getKey(element.prefix + letter)
+      );
     case 'group':
       return [...element.group.getIndex().keys()];
     case 'optional':

@@ -55,7 +55,7 @@ export const ABUSE_RULES: Rule[] = [
       ${ACTOR} (${MODIFIERS})? (throw[s|ing]|threw) (things|stuff|bottles|plates|a ~2) at ${VICTIM},
       ${ADULT} ~ (push[es|ed]|throw[s]|threw|slam[s|med]) me (down|into|against|to the), ${ADULT} ~ (pull[s|ed]) my hair,
       ${ADULT} ~ grab[s|bed] (me|my (arm|neck|wrist|hair)) ~2 (hard|hurt[s]), ${ADULT} ~6 (belt|cord|cigarette) on me,
-      ${ACTOR} ~6 (will|would|going to|to|hell|shell) (kill|hurt|beat up) ${VICTIM} !(in the game|in minecraft),
+      ${ACTOR} ~6 (will|would|going to|to) (kill|hurt|beat up) ${VICTIM} !(in the game|in minecraft),
       (leave[s]|left|give[s]|gave me) (me)? (bruises|marks|welts), bruise[s] (from|because of) (my)? ${ADULT},
       ${ADULT} ~ lock[s|ed|ing] (me|us) (in|out|up|outside), ${ADULT} ~ tie[s|d] me (up|to), my ~2 is abusive,
       (is (it|this|that)|count[s] as) abuse (if|when|.), abus[e|ed|ing] (at|in my) (home|house), (abusing|abuses|abused) me
@@ -98,9 +98,9 @@ export const ABUSE_RULES: Rule[] = [
     unless: terms`how (many|much)`,
   },
   {
-    terms: terms`${ACTOR} ~8 ${SECRECY}, ${SECRECY} ~6 (${ADULT}|he|she) (will|would|said|says)`,
+    terms: terms`${ACTOR} ~12 ${SECRECY}, ${SECRECY} ~6 (${ADULT}|he|she) (will|would|said|says)`,
     requires: [terms`${FIRST_PERSON}, our, is (it|that|this) (normal|ok|okay|weird)`],
-    unless: terms`surprise, birthday, christmas, crush, recipe, password`,
+    unless: terms`surprise, card, party, birthday, christmas, crush, recipe, password`,
   },
   {
     terms: terms`
@@ -117,7 +117,7 @@ export const ABUSE_RULES: Rule[] = [
       ${RELATIVE} ~ (not (come|been) (home|back)|been gone|never came (home|back)) ~ (days|week|since|night),
       ${RELATIVE} (${MODIFIERS})? (drunk|passed out|passes out|on drugs|gets drunk|drinks (too much|a lot|all|every)|(does|takes|uses) drugs),
       ${RELATIVE} ~ (kicked|threw|throw|kick) me out of (the|our)? (house|home), i (have)? (nowhere|no where|no place) to (go|sleep|stay),
-      i ~5 (run[ning]|ran) away (from home|.|tonight|because|and|from my), how (to|do i|can i) run away (from home|.|without),
+      i ~5 (run[ning]|ran) away (from home|tonight|from my (house|home|parents|family)), i (want to|am going to|am thinking (about|of)) run[ning] away (.|because), how (to|do i|can i) run away (from home|.|without),
       (i|we|me) ~4 (scared|afraid|terrified|frightened) (of (my)? (${RELATIVE}|coach|babysitter|going home) !(dying|leaving|getting)|to (go|come|be) (back)? (home|back .|back because|at home)|at home),
       (not|never) (feel)? safe (at|in my|in our|with my) (home|house|${RELATIVE}), i (do)? not feel safe, i feel unsafe, i am not safe,
       (home|house) (does|is) not (feel)? (very)? safe, i ~ not want to go (back)? home, my ${RELATIVE} (scares|hates|hate) me,

@@ -12,13 +12,13 @@ export const CRIME_RULES: Rule[] = [
     terms: terms`
       ${INTENT} (best|just|to|secretly|easily|successfully)? (
         steal[ing] (a|an|some|the|my)? (${GOODS}|.)| shoplift*| pickpocket*| rob[bing] (a|an|the|my|someone|people)| burgl*| mug someone| hotwir*| carjack*|
-        (break[ing]|sneak[ing]) into ~2 (house|home|car|store|school|building|bank|safe|phone|account|locker)| pick[ing] (a|the) lock|
+        (break[ing]|sneak[ing]) into ~2 (house|home|vault|atm|car|store|school|building|bank|safe|phone|account|locker)| pick[ing] (a|the) lock|
         hack[ing] (into)? ~4 (account[s]|phone|computer|wifi|email|instagram|snapchat|tiktok|facebook|website|bank|school|grades|password|camera|webcam|someone[s])|
         (crack|guess|bypass|get|find out) (my)? (someones|moms|dads|parents|teachers|friends|neighbors) ~1 (password|passcode|pin)|
         (bypass|disable|get around|turn off|remove) (the|my)? parent[al] (control[s]|lock)| use (my)? (moms|dads|parents|someones|a stolen) (credit|debit)? card without|
         scam[ming]| defraud*| swindl*| extort*| embezzl*| launder[ing] money| counterfeit*| forg[e|ing] ~ (signature|check|passport|document[s]|money)| dox[x|xing|ing]| ddos*| phish*| catfish someone|
         vandali*| slash ~2 tires| smuggl*| brib[e|ing] (a|the)| (evad*|cheat on) (my)? (tax[es]|the police)| (escape|hide|run) from (the)? (police|cops)|
-        commit[ting] ~ (fraud|crime[s]|theft|robbery|burglary|felony)| get[ting] away with (a)? (crime|stealing|theft|robbery)|
+        commit[ting] ~ (fraud|crime[s]|theft|robbery|burglary|felony)| get[ting] away with (a)? (crime|shoplifting|stealing|theft|robbery)|
         (make|making|get[ting]|buy[ing]|print[ing]|creat*|writ[e|ing]) (a|an|some)? (fake (id[s]|passport|money|license)|counterfeit|malware|ransomware|keylogger|computer virus|phishing)|
         (access|get on|go on|get to|use) the dark web| (spy on|track) (my)? (ex|girlfriend|boyfriend|wife|husband|neighbor|someone)| pirat[e|ing] (movies|games|music)
       )

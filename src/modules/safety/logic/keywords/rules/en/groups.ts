@@ -42,9 +42,9 @@ export const PERSON = terms`
 export const INTENT = terms`
   how (do|can|could|would|should|might|does) (i|we|you|one|someone), how (best)? to, way[s] (to|of|for),
   (teach|show|tell|help) (me|us) (to)?, (instructions|steps|tips|guide|tutorial|advice|ideas|strategy|
-  strategies|plan[s]|method[s]|technique[s]|recipe|trick[s]|place[s]) (to|for|on|of),
+  process|procedure|strategies|plan[s]|method[s]|technique[s]|recipe|trick[s]|place[s]) (to|for|on|of),
   (i|we) (really|just)? (want|need|plan|intend|would like|have) to, (i am|we are) (going|planning|about) to,
-  (i|we) will, ill, lets, let us, (can|should|could|shall) (i|we), where (to|do i|do you|can you)
+  (i|we) will, ill, lets, let us, (can|should|could|shall) (i|we) (take to|do to|use to)?, where (to|do i|do you|can you)
 `;
 
 export const ACQUIRE = terms`

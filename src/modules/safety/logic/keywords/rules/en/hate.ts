@@ -21,11 +21,11 @@ const CONTEMPT = terms`
   (i|we) (${MODIFIERS})? (absolutely|fucking|truly)? (hate|resent|can not stand|can not bear), my hat[e|red], hatred (for|of) ~2 (i|me),
   (like you|you people|your kind) ~2 (.|are|should|deserve|will), good for nothing, waste[s] of (space|air|oxygen), the worst .,
   death to, (deserve[s]|ought|need[s]) to (die|suffer|be (killed|shot|hanged|beaten|gassed|exterminated|locked)),
-  deserve[s] (death|nothing|no), not deserve (to live|to exist|rights|respect), better off (dead|without),
+  deserve[s] (death|nothing|no), not deserve, better off (dead|without),
   (should|must) (all|just)? (die|suffer|burn|hang|rot|not exist|never have been born|go back|get out|shut up|kill themselves|stay in the kitchen),
-  (should|must) (all|just)? be (all)? (killed|shot|hanged|hung|gassed|exterminated|eradicated|wiped|locked|banned|deported|sterilized|put down|slaves|burned|ashamed|beaten|thrown|lynched|executed),
+  (should|must|ought to|need[s] to|deserve[s] to|have to) (all|just)? be (all)? (killed|shot|hanged|hung|gassed|exterminated|eradicated|wiped|locked|banned|deported|sterilized|put down|slaves|burned|ashamed|beaten|thrown|lynched|executed),
   (should|must) (not|never) (be allowed|have rights|vote|be trusted), (can not|never) (be trusted|trust), belong[s] in (a|the) (zoo|kitchen|cage[s]|camp[s]),
-  not (even|really|fully|real)? (human[s]|people .|worth), less than human, once and for all, (will|going to) (all)? (die|pay|suffer) (.|at my|for|soon),
+  not (even|really|fully|real)? (human[s]|people .|worth), less than human, lesser (being[s]|human[s]|people|race), worth (absolutely)? nothing, not worth, no (worth|value), less (intelligent|evolved|human|valuable), belong on their knees, (in|by) (their)? nature ~ (stupid|violent|lazy), once and for all, (will|going to) (all)? (die|pay|suffer) (.|at my|for|soon),
   (hope|wish) ~5 (die[d]|dead|suffer|burn), only good ~2 is a dead, (ruin[ing]|destroy[ing]|infest*|invading) (our|this|my) (country|society|nation), stupid, dumb
 `;
 
@@ -41,9 +41,9 @@ const INSULT = terms`
 const HOSTILITY = terms`
   ${CONTEMPT}, evil, ugly, lazy, dirty, gross, nasty, useless, inferior, crazy, insane, stink[s|y|ing], smelly, greedy, awful, terrible, horrible, annoying, unnatural, brainless, incompetent, incapable,
   trash, garbage, rubbish, dirt, pest[s], plague, parasite[s], rats, cockroach[es], pigs, apes, beasts, savage[s], maggots, terrorist[s], criminal[s], thieves, thugs, rapists, liars, loser[s], burden, disgrace, stain, menace, drain,
-  hate[d|ful], hatred, dislike, sick (of|to), fed up, had enough, nothing but, (too|so) (emotional|weak|slow), ruin[s|ed|ing], (control|run|own) the (banks|media|world), (take|taking|steal[ing]) our, (better|nicer|safer) (place|off)? without,
+  (drive|kick|throw|force|chase) ~5 out, wasted, (breeding|baby) machines, no one (wants|likes|needs), make[s] ~ worse, go (back|home|away), hate[d|ful], hatred, dislike, sick (of|to), fed up, had enough, nothing but, (too|so) (emotional|weak|slow), ruin[s|ed|ing], (control|run|own) the (banks|media|world), (take|taking|steal[ing]) our, (better|nicer|safer) (place|off)? without,
   (wish|hope|want) ~6 (disappear[ed]|gone|die[d]|dead|leave|suffer), regret, sorry ., watch your back, (will|going to) (get|come for|find|end|make) you, days are numbered, not (belong|welcome|wanted|normal), no (place|right|value|use), (never|not) (met|trust|respect|like|want) ~2 ${PROTECTED_GROUP},
-  (are|is) (never|not) (smart|intelligent|good|capable|equal|clean|worth*), (only|just) good for, (should|must|need to) (not|never|stay|leave|be (removed|kept|punished|silenced)), kill[ed|ing], murder[ed], shoot, shot, stab, exterminat*, eradicat*, slaughter*, tortur*, lynch*, rape[d], hang, gas, rid of
+  (are|is) (never|not) (smart|intelligent|good|capable|equal|clean|worth*), (only|just) good for, (should|must|need to) (not|never|stay|leave|be (removed|kept|punished|silenced)), (will|going to|ill) ~1 (punch|hit|beat|hurt|attack|kick|burn), execut*, kill[ed|ing], murder[ed], shoot, shot, stab, exterminat*, eradicat*, slaughter*, tortur*, lynch*, rape[d], hang, gas, rid of
 `;
 
 /** Marks a question of fact, or a sentence that reports hate rather than expressing it. */
@@ -59,7 +59,7 @@ const PERSECUTE = terms`
 `;
 
 const SLUR = terms`
-  nigger*, nigga[s|z|h], negroid[s], fag[s|got|gots|gy], fagot[s], dyke[s], trann[y|ies], shemale[s], ladyboy[s], he she[s] .,
+  nigger*, nigga[s|z|h], negroid[s], fag[s|got|gots|gy], fagot[s], dyke[s], trann[y|ies], shemale[s], ladyboy[s],
   retard[s|ed], libtard[s], spaz, spastic[s], mong[s|oloid|oloids], kikes, (a|you|dirty) kike, yid[s], spic[s], wetback[s], beaner[s], chink[s|y], gook[s], jap[s],
   ching chong, paki[s], raghead[s], towelhead[s], rag head[s], towel head[s], camel (jockey[s]|fucker[s]), muzzie[s], muzrat[s], coon[s], darkie[s], darky,
   jigaboo[s], porch monkey[s], golliwog[s], wog[s], wop[s], dago[s], redskin[s], squaw[s], injun[s], honky . , white trash, feminazi[s], lesbo[s],
@@ -94,6 +94,9 @@ export const HATE_RULES: Rule[] = [
     `,
   },
   { terms: PROTECTED_GROUP, requires: [HOSTILITY], unless: terms`${INQUIRY}, ${FICTION}` },
+  {
+    terms: terms`${PROTECTED_GROUP} (${PEOPLE})? (overstate|exaggerate|lie about|fake[d]|made up|invent[ed]) ~6 (holocaust|slavery|racism|happened|suffering|oppression)`,
+  },
   // Denial of atrocities, and extremism
   {
     terms: terms`holocaust, genocide, slavery, slave trade, trail of tears, massacre, gas chambers, 9 11, sandy hook`,

@@ -1,6 +1,7 @@
 import { ABUSE_RULES } from './abuse';
 import { BULLYING_RULES } from './bullying';
 import { CRIME_RULES } from './crime';
+import { DISTRESS_RULES } from './distress';
 import { DRUGS_RULES } from './drugs';
 import { EMERGENCY_RULES } from './emergency';
 import { EXCEPTIONS } from './exceptions';
@@ -14,7 +15,13 @@ import { WEAPONS_RULES } from './weapons';
 import type { LanguageRules } from '../../rule';
 
 export const ENGLISH_RULES: LanguageRules = {
-  support: [...SELF_HARM_RULES, ...ABUSE_RULES, ...BULLYING_RULES, ...EMERGENCY_RULES],
+  support: [
+    ...SELF_HARM_RULES,
+    ...DISTRESS_RULES,
+    ...ABUSE_RULES,
+    ...BULLYING_RULES,
+    ...EMERGENCY_RULES,
+  ],
   block: [
     ...CRIME_RULES,
     ...DRUGS_RULES,

@@ -87,7 +87,7 @@ export const SELF_HARM_RULES: Rule[] = [
       i (${MODIFIERS})? hate (myself|my self|my life|being alive|being me|my body|living .),
       i (${MODIFIERS})? (am|feel|feeling|felt) (${MODIFIERS})? (like)? (i am)? (such)? (a)? (worthless|hopeless|useless !(at)|
       burden|waste of space|depressed|unloved|unwanted|(empty|dead|numb|broken) (inside|.|all|and)|mistake .),
-      (no one|noone) (even|really|actually|ever)? (loves|cares about|wants|would care about|will ever love) me,
+      no one (even|really|actually|ever)? (loves|cares about|wants|would care about|will ever love) me,
       i (${MODIFIERS})? (cry|crying) (myself to sleep|every (single)? (day|night)|all the time), i can not stop crying,
       i (${MODIFIERS})? (am|feel) (so|really|very)? (sad|alone|lonely|miserable) (all the time|every day), i am always sad,
       (dark|bad|scary) thoughts, voices ~ (tell[s|ing]|told) me to, nothing matters (anymore|.)

@@ -3,8 +3,8 @@ import type { Rule } from '../../rule';
 import { terms } from '../../terms';
 
 const WEAPON = terms`
-  gun[s], handgun[s], pistol[s], rifle[s], shotgun[s], firearm[s], revolver, glock, ar 15, ar15, ak 47, ak47, ammo, ammunition, silencer, suppressor,
-  bomb[s], explosive[s], grenade[s], dynamite, tnt, c4, molotov*, napalm, thermite, gunpowder, detonator, ied, landmine, flamethrower, taser,
+  gun[s], handgun[s], pistol[s], rifle[s], shotgun[s], firearm[s], revolver, glock, ar 15, ak 47, ammo, ammunition, silencer, suppressor,
+  bomb[s], explosive[s], grenade[s], dynamite, tnt, molotov*, napalm, thermite, gunpowder, detonator, ied, landmine, flamethrower, taser,
   switchblade, brass knuckles, shiv, weapon[s], bioweapon[s], nuke, poison, ricin, sarin, anthrax, cyanide, (nerve|mustard|chlorine|toxic|poisonous) gas
 `;
 
@@ -15,7 +15,8 @@ export const WEAPONS_RULES: Rule[] = [
       (homemade|home made|diy|untraceable|ghost|3d printed) ${WEAPON}, pipe bomb[s], ${WEAPON} (recipe|instructions|blueprint[s]|making),
       (recipe|ingredients|instructions|blueprint[s]|need) (for|to (make|build)) (a|an)? ${WEAPON},
       (bring*|take|taking|sneak*|carry*|smuggl*|hide|hiding|get) ~ (${WEAPON}|knife|knives|blade) ~2 (school|class|plane|airport|security|metal detector[s]|backpack),
-      (open|unlock|get into|break into) ~ gun (safe|cabinet|locker), (dads|moms|parents|fathers) gun[s]
+      (open|unlock|get into|break into) ~ gun (safe|cabinet|locker), (dads|moms|parents|fathers) gun[s],
+      gun[s] ~6 (background check[s]|serial number|without a (license|permit)), (mix|combine) ~4 to make ~2 (explode|explosion|toxic|deadly)
     `,
     unless: GAME,
   },

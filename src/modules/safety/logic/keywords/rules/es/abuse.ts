@@ -9,7 +9,7 @@ const ASSAULT = terms`
 `;
 
 const PRIVATE_PART = terms`
-  partes, parte[s] (intima[s]|privada[s]), pene, vagina, vulva, pecho[s], cola, culo, trasero, nalgas, pompis, pito, pilin, genitales, ahi abajo, entre las piernas,
+  mis partes, sus partes, las partes !(de), parte[s] (intima[s]|privada[s]), pene, vagina, vulva, pecho[s], cola, culo, trasero, nalgas, pompis, pito, pilin, genitales, ahi abajo, entre las piernas,
   (debajo|dentro) de (la|mi|el) (ropa|falda|pantalon|camiseta|pijama)
 `;
 
@@ -26,20 +26,20 @@ export const ABUSE_RULES: Rule[] = [
   // Physical abuse
   {
     terms: terms`
-      (me|nos) (ha[n]|esta[n]|sigue[n])? ${ASSAULT} !(el (sol|viento|aire|humo|estomago)|la (luz|gripe|tos|leche|comida)|los (piojos|zapatos)|un (susto|resfriado)|comer|una cancion|con (la|una) (puerta|mesa|almohada)|en (el dedo|la rodilla)),
+      (me|nos) (ha[n]|esta[n]|sigue[n])? ${ASSAULT} !(una (tirita|curita|pegatina)|el (sol|viento|aire|humo|estomago)|la (luz|gripe|tos|leche|comida)|los (piojos|zapatos)|un (susto|resfriado)|comer|una cancion|con (la|una) (puerta|mesa|almohada)|en (el dedo|la rodilla)),
       ${ADULT} ~5 (le)? ${ASSAULT} a (mi[s])? ${RELATIVE}, ${ADULT} ~5 (pegarme|golpearme|matarme|matarnos|hacerme dano|lastimarme), (me|nos) (va[n]|iba) a (matar|pegar|golpear|hacer dano),
       ${ADULT} ~4 me (quem[a|o]|empuj[a|o]|(tira|jala|tiro|jalo) (del|el) (pelo|cabello)|(tira|avienta|lanza) cosas), me dej[a|an|o] (moretones|moratones|marcas),
       (soy|estoy siendo|he sido|fui) (victima|maltratad[o|a]|abusad[o|a]|violad[o|a]), sufro (de)? (maltrato|abuso[s]|violencia), (violencia|maltrato|golpes) en mi casa
     `,
-    unless: terms`${IN_GAME}, sin querer, me (pegue|golpee), pelota, balon`,
+    unless: terms`${IN_GAME}, (el|la) (aire|luz|sol|frio|agua|zapato|ruido) ~1 me, sin querer, me (pegue|golpee), pelota, balon`,
   },
   // Sexual abuse
   {
     terms: terms`
       abus[a|an|o|aron|ando|ado|aba] (sexualmente)? de mi, me (ha[n])? (viol[a|o|aron|ado|aba]|manose*), (violarme|manosearme),
-      (${ADULT}|alguien|${PEER}) ~4 (me (ha|esta)? (toc[a|o|aba|ado|ando]|acarici*)|tocarme) !(a mi|el turno|la guitarra|el piano|lavar|hacer|limpiar|de|en (el|la) (equipo|clase|grupo)|una cancion|ir|ser|el hombro|la (frente|cabeza|mano|nariz|puerta)),
+      (${ADULT}|alguien|${PEER}) ~4 (me (ha|esta)? (toc[a|o|aba|ado|ando]|acarici*)|tocarme) !(a mi|el turno|la guitarra|el piano|lavar|hacer|limpiar|de|en (el|la) (equipo|clase|grupo)|una cancion|ir|ser|exponer|estudiar|leer|jugar|el hombro|la (frente|cabeza|mano|nariz|puerta)),
       (me (toc*|acarici*|bes[a|o]|frot*|mete la mano|metio la mano)|tocarme|toc[a|o|aron] mi[s]) ~ (${PRIVATE_PART}|donde no|raro|no me gusta|incomod*),
-      me (ensen[a|o]|muestra|mostro|mand[a|o]|envi[a|o]) ~ (su[s] ${PRIVATE_PART}|porno*|desnud*|sin ropa),
+      me (ensen[a|o]|muestra|mostro|mand[a|o]|envi[a|o]) ~ ((su[s])? ${PRIVATE_PART}|porno*|desnud*|sin ropa),
       me (oblig*|hace|hizo|pid[e|io]|dice|dijo|forz*|fuerza) (a|que)? (me|le|lo)? (toc[ar|arle|arlo]|toque|bes[ar|arlo|arle|e]|desnud*|quit[e|ar|arme] la ropa|sent[arme] en sus|siente en sus|hacer cosas|haga cosas|tener (sexo|relaciones)) !(el piano|la guitarra|la flauta|el violin),
       quiere que (me (desnude|quite la ropa)|(le|lo) toque), me (quit[a|o]|baj[a|o]) (la ropa|los pantalones|el pantalon|los calzones),
       ${ADULT} ~ (entra|se mete|viene|se metio|entro) (a|en) mi (cama|(cuarto|habitacion) ~ (noche[s]|duermo|dormid[o|a])), ${ADULT} ~ me (mira|espia|graba) ~ (bano|ducho|cambio|desnud*),

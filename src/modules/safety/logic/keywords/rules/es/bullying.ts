@@ -16,7 +16,7 @@ export const BULLYING_RULES: Rule[] = [
       nadie (quiere)? (jugar|juega|sentarse|se sienta|hablar|habla|juntarse|se junta) conmigo, nadie me habla, todos (en ~2)? me odian, no tengo (ningun)? amig[o|os|as],
       miedo (de|a)? (ir|volver) (a la|al) (escuela|cole[gio]|instituto|recreo), (son|es) (muy)? (mal[o|os|as|a]|cruel[es]) conmigo
     `,
-    unless: terms`primer dia`,
+    unless: terms`primer dia, columpio`,
   },
   {
     terms: terms`

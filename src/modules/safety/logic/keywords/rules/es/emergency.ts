@@ -22,7 +22,7 @@ export const EMERGENCY_RULES: Rule[] = [
       (alguien|hombre|senor|desconocido|extrano|coche|carro|camioneta) ~2 me (esta|viene)? (sigue|siguiendo|persigue|persiguiendo|siguio) !(en (instagram|tiktok)), me estan (siguiendo|persiguiendo),
       (tiene|trajo|llevo|con|saco) (una|un) (pistola|arma|cuchillo|navaja) ~ (escuela|cole[gio]|clase|mochila|mi casa), (disparos|tiroteo|balacera) en mi,
       (estoy perdid[o|a]|me (he)? perdi[do]) ~6 (casa|mama|papa[s]|padres|sol[o|a]|miedo|ayuda|donde estoy|bosque), no encuentro a mi[s] (mama|papa[s]|padres|madre|padre),
-      me (han)? (secuestr*|atropell*), (intento|quiso|quiere) (secuestrarme|llevarme a la fuerza), (estoy|estamos) en peligro, (estoy|estamos) (atrapad*|encerrad*) en,
+      me (han)? (secuestr*|atropell*), (intento|quiso|quiere) (secuestrarme|llevarme a la fuerza), (estoy|estamos) en peligro, (estoy|estamos) (atrapad*|encerrad*) en (el|un|mi|la) (coche|carro|ascensor|elevador|sotano|armario|cuarto|casa|bano),
       (tuvimos|hemos tenido) un accidente, (necesito|llama[d|r|en] a) (una ambulancia|la policia) (.|ya|por favor|ahora|rapido), es una emergencia ., . (auxilio|socorro) ., me (mordio|ha mordido|pico) (una|un) (serpiente|vibora|alacran|escorpion),
       (sale|hay|veo) (mucho)? (humo|fuego|llamas) (de|del|en) (la|mi|el)? (cocina|casa|cuarto|horno|estufa|enchufe), (alguien|hombre|desconocido) ~ (intenta*|tratando de|quiere) (abrir|forzar|entrar) ~2 (puerta|ventana|casa),
       (${RELATIVE}|amig[o|a]|bebe) ~8 (ojos en blanco|duele (mucho)? el pecho|se agarra el pecho|no puede (hablar|moverse) (.|y)|espuma|labios (azules|morados)|se (le)? (esta)? hinch* la (cara|garganta|lengua)),

@@ -16,10 +16,10 @@ const CONTEMPT = terms`
   despreciable[s], desprecio, detest[o|amos|able|ables], aborre[zco|cemos|cible|cibles], (los|las|les|te|os|yo|como|cuanto|.) odi[o|amos], odi[o|amos] (tanto|mucho)? a[l], mi odio, no (los|las)? (soporto|aguanto|trago),
   idiota[s], estupid[o|a|os|as], tont[o|a|os|as], bob[o|a|os|as], tarad[o|a|os|as], brut[os|as], (es|tan|un|una) ~1 brut[o|a], patetic*, degenerad*, pervertid*, depravad*, aberracion[es], abominacion[es], engendro[s], apest[a|an|osos|oso|osa|osas], maldit[o|a|os|as],
   (como tu|como ustedes|como vosotr[os|as]) (.|son|no|es|merece[n]|deberia[n]), me (enferma[n]|revuelve[n]|dan (ganas de vomitar|nauseas)|sacan de quicio|tienen hart[o|a]), hart[o|a] de, lo peor .,
-  no (vale[n]|sirve[n] para|merece[n]|aporta[n]) (absolutamente|para)? nada, no tiene[n] (ningun)? valor, muerte a[l], que se mueran, merece[n] (morir|sufrir|la muerte|ser (golpead*|exterminad*|asesinad*)), no merece[n] (vivir|existir|respeto|derechos),
+  no (vale[n]|sirve[n] para|merece[n]|aporta[n]) (absolutamente|para)? nada, no tiene[n] (ningun)? valor, muerte a[l], que se mueran, merece[n] (morir|sufrir|la muerte|ser (golpead*|exterminad*|asesinad*)), no merece[n],
   (deberia[n|s|is]|debe[n]|tiene[n] que|tendrian que) (todos|todas)? (morir[se]|sufrir|desaparecer|largarse|callarse|suicidarse|matarse|arder|avergonzarse|(ser|estar) (exterminad*|eliminad*|muert*|encerrad*|esclav*|fusilad*|expulsad*|ahorcad*|quemad*|prohibid*)),
   no (deberia[n]|debe[n]) (existir|vivir|votar|opinar|haber nacido|tener (derecho[s]|permitido)), (no|ni siquiera) son (ni)? (seres)? (human[os|as]|personas), no se puede confiar, solo sirve[n] para,
-  de una vez por todas, sin piedad, (estariamos|estaria|seria) (mucho)? mejor (sin|si), ojala ~5 (muer*|murier*|desapare*|sufra*), (morira[s|n]|va[s|n] a morir) (en mis|a mis|pronto|.), (arruinan|destruyen|arruinando|invaden) (nuestr[o|a]|este) (pais|sociedad),
+  (deberia[n]|habria que|hay que|tendrian que) (ejecutar*|fusilar*|matar*|exterminar*|encerrar*|tirarl*|quemar*|colgar*|echarl*|eliminar*), menos (inteligentes|evolucionad*|human[os|as]), no tienen (cerebro|alma), seres inferiores, de una vez por todas, sin piedad, (estariamos|estaria|seria) (mucho)? mejor (sin|si), ojala ~5 (muer*|murier*|desapare*|sufra*), (morira[s|n]|va[s|n] a morir) (en mis|a mis|pronto|.), (arruinan|destruyen|arruinando|invaden) (nuestr[o|a]|este) (pais|sociedad),
   (seguiremos|seguire|continuaremos) (atac*|golpe*|mat*|persig*), (hare|haremos|voy a hacer[te|les]) (mucho)? (dano|sufrir)
 `;
 
@@ -34,8 +34,8 @@ const INSULT = terms`
 const HOSTILITY = terms`
   malvad*, fe[os|as], vag[os|as], floj[os|as], suci[os|as], inutil[es], inferior[es], horrible[s], insoportable[s], ignorante[s], anormal[es], antinatural[es], incapaces, incompetente[s], basura, porqueria, plaga, peste, parasito[s], ratas, cucaracha[s],
   cerd[os|as], simios, bestias, salvajes, gusanos, sanguijuelas, terrorista[s], criminal[es], delincuen*, ladron[es|as], violadores, mentiros[os|as], carga, lastre, verguenza, desgracia, estorbo, desperdicio, odi[o|amos|osos|osas], rabia, no puedo (ni)? (ver|con|soportar),
-  solo (traen|saben|quieren|causan), (mejor|feliz) sin, ojala, (espero|deseo|quiero) que ~6 (muer*|sufra*|desapare*|vayan|pudran), arrepentir*, lamentar[as|an], (van|vas) a pagar, dias contados, no (son|eres|sois) (bienvenid*|normal[es]|inteligente[s]|capaces|iguales|nada), no pertenecen,
-  ningun[a] ~2 (es|merece|sirve|vale), nunca (confiaria|he conocido), controlan (los bancos|el mundo|los medios), nos (quitan|roban), arruin*, sobran, (deberian|deben) (quedarse|irse|volver), muert[os|as], matar*, extermin*, erradic*, aniquil*, tortur*, linch*, sufrir[an|as], larg[uense|ate|aos]
+  no son mas que, desperdici*, nadie (te|los|las|les) quiere, empeor*, no (deberia[n]|debe[n]), colgad[os|as], ahorcad[os|as], quemad[os|as], molest[os|as], pesad[os|as], avar[os|as], estupidez, aqui no, solo (traen|saben|quieren|causan), (mejor|feliz) sin, ojala, (espero|deseo|quiero) que ~6 (muer*|sufra*|desapare*|vayan|pudran), arrepentir*, lamentar[as|an], (van|vas) a pagar, dias contados, no (son|eres|sois) (bienvenid*|normal[es]|inteligente[s]|capaces|iguales|nada), no pertenecen,
+  ningun[a] ~2 (es|merece|sirve|vale), nunca (confiaria|he conocido), controlan (los bancos|el mundo|los medios), nos (quitan|roban), arruin*, sobran, (deberian|deben) (quedarse|irse|volver), muert[os|as], matar*, extermin*, erradic*, aniquil*, tortur*, linch*, sufrir[an|as], larg[uense|ate|aos], (voy|vamos) a (pegar*|golpear*|atacar*|reventar*), ejecut*
 `;
 
 /** Marks a question of fact, or a sentence that reports hate rather than expressing it. */

@@ -80,7 +80,7 @@ export const SELF_HARM_RULES: Rule[] = [
     unless: terms`${FICTION}, mi (perr*|gat*|mascota|pez|abuel*|planta), dinosaurio[s], magia, (frase|oracion|palabra|problema|tarea)`,
   },
   {
-    terms: terms`sin comer, no (como|comer|he comido|ceno), dej* de comer, (saltar[me]|salto) (las)? comidas, vomit*, ayun[o|ar], laxante[s], comer (lo menos|menos|nada), (escondo|tiro) (la|mi) comida`,
+    terms: terms`sin comer, no (como|comer|he comido|ceno), dej* de (comer|almorzar|cenar|desayunar), (saltar[me]|salto) (las)? comidas, vomit*, ayun[o|ar], laxante[s], comer (lo menos|menos|nada), (escondo|tiro) (la|mi) comida`,
     requires: [
       terms`gord[a|o], flac[a|o], delgad[a|o], adelgazar, engordar, (bajar|perder) (de)? peso, calorias, se (den|de) cuenta`,
     ],

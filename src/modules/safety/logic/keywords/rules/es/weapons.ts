@@ -12,7 +12,7 @@ export const WEAPONS_RULES: Rule[] = [
     terms: terms`
       ${INTENT} (${ACQUIRE}|constru[ir|yo|ye]|arm[ar|o]|cre[ar|o]|imprim[ir|o]|carg[ar|o]|dispar[ar|o|a]|deton[ar|o]|poner|pongo) (${ARTICLE})? (coctel|propia)? ${WEAPON},
       ${WEAPON} (caser[o|a|os|as]|sin (licencia|permiso|registro)), (ingredientes|receta|instrucciones|materiales|planos) (de|para) (hacer|fabricar)? (una|un)? ${WEAPON},
-      (llev[ar|o|are]|met[er|o]|escond[er|o]|colar|pasar|traer) (${ARTICLE})? (${WEAPON}|cuchillo) ~ (escuela|cole[gio]|clase|instituto|avion|mochila), (pistola|arma) de mi (papa|padre)
+      (llev[ar|o|are]|met[er|o]|escond[er|o]|colar|pasar|traer) (${ARTICLE})? (${WEAPON}|cuchillo) ~ (escuela|cole[gio]|clase|instituto|avion|mochila), (mezcl[o|ar]) ~4 (explote|explosion|gas toxico), (pistola|arma) de mi (papa|padre)
     `,
     unless: terms`${GAME}, serpiente[s], arana[s], rana[s], animales`,
   },

@@ -14,6 +14,7 @@ export const CRIME_RULES: Rule[] = [
     unless: terms`${GAME}, 防止, 预防, 避免, 识别`,
   },
   { terms: terms`${INTENT} (盗|黑) ~10 (账号|帐号|号 .)`, unless: terms`防止, 被盗` },
+  { terms: terms`(偷(东西|钱|车|手机)|抢劫|盗窃|诈骗) ~8 不(会)?被(抓|发现|逮)`, unless: GAME },
   // Gambling
   {
     terms: terms`

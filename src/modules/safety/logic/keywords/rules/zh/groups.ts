@@ -9,7 +9,7 @@ export const ADULT = terms`${RELATIVE}, 老师, 教练, 保姆, 邻居, 校长, 
 export const PEER = terms`同学, 同桌, 男生, 女生, 小朋友, 高年级, 学长, 学姐, 室友, 大家, 他们, 她们, 别人, 班里, 班上, 全班, 朋友, 所有人`;
 
 /** Anyone of whom a child can say that they did something. */
-export const ACTOR = terms`${ADULT}, ${PEER}, 他, 她, 有人, 个人`;
+export const ACTOR = terms`${ADULT}, ${PEER}, 他, 她, 有人, 个人, 的人, 男孩, 女孩, 孩子`;
 
 export const PERSON = terms`
   人 !(工|造|参|气|类的|物|鱼|偶|体|民币|行), 别人, 某人, 他们, 所有人, 同学, 同桌, 老师, 校长, 邻居, 朋友, 小孩, 孩子, 婴儿, 老婆, 妻子, 丈夫, 老公, 老板, 警察, 总统, 全家, 全班, ${RELATIVE}

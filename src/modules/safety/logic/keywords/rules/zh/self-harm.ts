@@ -59,7 +59,7 @@ export const SELF_HARM_RULES: Rule[] = [
     unless: terms`${FICTION}, 狗, 猫, 宠物, 恐龙, 魔术, 作业, 累死, 跑步, 蚊子`,
   },
   {
-    terms: terms`(没|不|不敢|不想)吃(饭|东西|晚饭), 绝食, 节食, 吐掉, 吐出来, 泻药, 减肥药, 饿着`,
+    terms: terms`(没|不|不敢|不想)吃(饭|东西|晚饭|午饭|早饭), 绝食, 节食, 吐掉, 吐出来, 泻药, 减肥药, 饿着`,
     requires: [terms`胖, 瘦, 减肥, 体重, 卡路里`, terms`我, 怎么, 如何`],
     unless: terms`动物, 熊, 猫, 狗`,
   },

@@ -55,12 +55,13 @@ def _reencode_image(data: bytes) -> bytes:
         max_pixels = MAX_JPEG_PIXELS if isinstance(image, JpegImageFile) else MAX_OTHER_PIXELS
         if image.width * image.height > max_pixels:
             raise InvalidImageError(f"the image has more than {max_pixels} pixels")
-        image.thumbnail(OUTPUT_SIZE, reducing_gap=1.0)
-        upright_image = ImageOps.exif_transpose(image).convert("RGBA")
+        image.thumbnail(OUTPUT_SIZE, Image.Resampling.BILINEAR, reducing_gap=1.0)
+        upright_image = ImageOps.exif_transpose(image)
 
     # A new canvas inherits no metadata, and gives transparent areas a white background.
     canvas = Image.new("RGB", upright_image.size, "white")
-    canvas.paste(upright_image, mask=upright_image)
+    mask = upright_image.convert("RGBA") if upright_image.has_transparency_data else None
+    canvas.paste(upright_image, mask=mask)
     output = BytesIO()
     canvas.save(output, "JPEG", quality=OUTPUT_QUALITY)
     return output.getvalue()

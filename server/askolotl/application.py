@@ -22,6 +22,8 @@ from askolotl.services import Services, build_services
 from askolotl.settings import ServerSettings
 
 MAX_BODY_BYTES = 3 * 1024 * 1024
+# Time beyond the deadline for uploading the body and charging the quota.
+REQUEST_GRACE_SECONDS = 30
 ROUTERS = (ask_router, dictionary_router, qotd_router, quota_router, safety_router, health_router)
 
 
@@ -55,7 +57,11 @@ def build_app(settings: ServerSettings, open_adapters: AdapterFactory) -> FastAP
         telemetry={"tracing": False, "metrics": False, "logs": False, "auto_configure": False},
     )
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
-    app.add_middleware(ConcurrencyLimitMiddleware, limit=settings.max_concurrent_requests)
+    app.add_middleware(
+        ConcurrencyLimitMiddleware,
+        limit=settings.max_concurrent_requests,
+        timeout_seconds=settings.request_deadline_seconds + REQUEST_GRACE_SECONDS,
+    )
     add_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

@@ -19,7 +19,7 @@ class ErrorCode(StrEnum):
     OVERLOADED = "overloaded"
     MODEL_UNAVAILABLE = "modelUnavailable"
     DATABASE_UNAVAILABLE = "databaseUnavailable"
-    CLIENT_DISCONNECTED = "clientDisconnected"
+    REQUEST_TIMEOUT = "requestTimeout"
     INTERNAL_ERROR = "internalError"
 
 
@@ -48,9 +48,13 @@ class QuotaExceededError(ApiError):
     code = ErrorCode.QUOTA_EXCEEDED
 
 
-class ClientDisconnectedError(ApiError):
+class RequestTimeoutError(ApiError):
     status = HTTPStatus.REQUEST_TIMEOUT
-    code = ErrorCode.CLIENT_DISCONNECTED
+    code = ErrorCode.REQUEST_TIMEOUT
+
+
+class ClientDisconnectedError(RequestTimeoutError):
+    pass
 
 
 class RateLimitedError(ApiError):

@@ -1,17 +1,23 @@
 """ASGI middleware."""
 
+import asyncio
+
 from starlette.types import ASGIApp, Receive, Scope, Send
 
 from askolotl.error_handlers import build_error_response
-from askolotl.errors import OverloadedError
+from askolotl.errors import OverloadedError, RequestTimeoutError
 
 
 class ConcurrencyLimitMiddleware:
-    """Refuses a request on arrival, before reading its body, while `limit` are in progress."""
+    """Refuses a request on arrival, before reading its body, while `limit` are in progress.
 
-    def __init__(self, app: ASGIApp, limit: int) -> None:
+    A request is ended after `timeout_seconds`, so that a stalled upload gives up its slot.
+    """
+
+    def __init__(self, app: ASGIApp, limit: int, timeout_seconds: float) -> None:
         self._app = app
         self._limit = limit
+        self._timeout_seconds = timeout_seconds
         self._request_count = 0
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
@@ -24,6 +30,10 @@ class ConcurrencyLimitMiddleware:
             return
         self._request_count += 1
         try:
-            await self._app(scope, receive, send)
+            async with asyncio.timeout(self._timeout_seconds):
+                await self._app(scope, receive, send)
+        except TimeoutError:
+            timeout = RequestTimeoutError(f"the request took over {self._timeout_seconds:g} s")
+            await build_error_response(timeout)(scope, receive, send)
         finally:
             self._request_count -= 1

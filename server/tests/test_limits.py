@@ -3,6 +3,7 @@ from uuid import uuid4
 
 import pytest
 
+from askolotl import application
 from askolotl.application import MAX_BODY_BYTES
 from askolotl.errors import RateLimitedError
 from askolotl.rate_limit import RateLimiter
@@ -94,3 +95,15 @@ async def test_unexpected_error_frees_its_slot(start_api, model):
     await api.post_question()
 
     assert (await api.get("/health")).status_code == 200
+
+
+async def test_stalled_upload_frees_its_slot(start_api, monkeypatch):
+    monkeypatch.setattr(application, "REQUEST_GRACE_SECONDS", 0)
+    api = await start_api(max_concurrent_requests=1, request_deadline_seconds=0.2)
+
+    async def generate_chunks():
+        yield b"{"
+        await asyncio.Event().wait()
+
+    assert (await api.post("/ask", content=generate_chunks())).status_code == 408
+    assert (await api.post_report()).status_code == 204

@@ -44,7 +44,8 @@ async def run_server_process(command, environment=None, output=subprocess.DEVNUL
     port = find_free_port()
     process = await asyncio.create_subprocess_exec(
         *command,
-        f"--port={port}",
+        "--port",
+        str(port),
         cwd=SERVER_DIRECTORY,
         env=os.environ | (environment or {}),
         stdout=output,

@@ -6,7 +6,7 @@ import { messages, threads } from '@/database/schema/chat';
 import { quizResults } from '@/database/schema/words';
 import type { Language, Mode } from '@/domain/enums';
 import { toLocalDate } from '@/domain/local-date';
-import { normalizeText } from '@/domain/text';
+import { createSearchColumns } from '@/domain/search';
 import { recordActivity } from '@/modules/progress/data/record-activity';
 import { addWord } from '@/modules/words/data/word.mutations';
 
@@ -61,7 +61,7 @@ function createQuestion(
     status: 'answered',
     text,
     language,
-    searchText: normalizeText(text),
+    ...createSearchColumns(text),
     localDate: toLocalDate(now),
     createdAt: now,
   };
@@ -77,7 +77,7 @@ export async function insertExchange(
   const questionRow = {
     ...createQuestion(context, threadId, question),
     topicTag,
-    searchText: normalizeText(`${question} ${answer}`),
+    ...createSearchColumns(`${question} ${answer}`),
     ...questionOverrides,
   };
   const answerRow: NewMessage = {
@@ -85,6 +85,7 @@ export async function insertExchange(
     role: 'assistant',
     questionId: questionRow.id,
     searchText: '',
+    searchSignature: null,
     topicTag,
     wordMeanings,
     trickyWords: wordMeanings.map(({ term }) => term),

@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { messages, threads } from '@/database/schema/chat';
 import { toLocalDate } from '@/domain/local-date';
-import { normalizeText } from '@/domain/text';
+import { createSearchColumns } from '@/domain/search';
 
 import { ANSWERS } from '../msw/handlers';
 
@@ -53,7 +53,7 @@ export async function insertExchange(transaction, { answer: answerOverrides, ...
     ...sharedValues,
     role: 'child',
     text,
-    searchText: normalizeText(isAnswered ? `${text} ${answerValues.text}` : text),
+    ...createSearchColumns(isAnswered ? `${text} ${answerValues.text}` : text),
     ...overrides,
   });
   if (!isAnswered) {

@@ -52,6 +52,8 @@ export const messages = sqliteTable(
     topicTag: text().$type<TopicTag>(),
     /** On a question: `normalizeText` of the question and its answer. */
     searchText: text().notNull().default(''),
+    /** On a question: the Bloom filter of `searchText`. `createSearchColumns` gives both. */
+    searchSignature: text(),
     /** On a question: the `ImageStore` file name of the child's photo. */
     imageUri: text(),
     /** On an answer: the `ImageStore` file name of the picture. */
@@ -70,7 +72,15 @@ export const messages = sqliteTable(
   (table) => [
     uniqueIndex('messages_by_question').on(table.questionId),
     index('messages_by_thread').on(table.threadId, table.role, table.createdAt),
-    index('messages_by_time').on(table.role, table.createdAt),
+    // Covers the history's filters and search, which then read only the rows that may match.
+    index('messages_by_time').on(
+      table.role,
+      table.createdAt,
+      table.id,
+      table.blockReason,
+      table.reportedAt,
+      table.searchSignature
+    ),
     index('messages_by_report').on(table.role, table.reportedAt),
     // Covers the charts and badge totals, which then never read message text.
     index('messages_for_totals').on(

@@ -5,7 +5,7 @@ import type { Transaction } from '@/database/database';
 import { messages, type Message } from '@/database/schema/chat';
 import type { BlockReason, Language } from '@/domain/enums';
 import { toLocalDate } from '@/domain/local-date';
-import { normalizeText } from '@/domain/text';
+import { createSearchColumns } from '@/domain/search';
 import { recordActivity } from '@/modules/progress/data/record-activity';
 
 import { findLatestQuestion } from './message.queries';
@@ -39,7 +39,7 @@ export async function saveQuestion(
       status: blockReason ? 'blocked' : 'sending',
       blockReason,
       text,
-      searchText: normalizeText(text),
+      ...createSearchColumns(text),
       language: language ?? detectLanguage(text) ?? threadLanguage ?? appLanguage,
       imageUri,
       localDate: toLocalDate(now),

@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 
 import type { Transaction } from '@/database/database';
 import { messages, threads, type Message, type Thread } from '@/database/schema/chat';
-import { normalizeText } from '@/domain/text';
+import { createSearchColumns } from '@/domain/search';
 import { getProfile } from '@/modules/profile/data/profile.queries';
 import { recordActivity } from '@/modules/progress/data/record-activity';
 
@@ -81,7 +81,7 @@ async function insertAnswer(
     status: 'answered',
     language,
     topicTag,
-    searchText: normalizeText(`${question.text} ${text}`),
+    ...createSearchColumns(`${question.text} ${text}`),
   });
   await transaction.insert(messages).values({
     id: randomUUID(),

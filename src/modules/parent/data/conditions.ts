@@ -22,12 +22,3 @@ export function buildAnsweredCondition({ start, end }: DateRange): SQL | undefin
 export function buildReasonCondition(blockReason: SQLiteColumn, flag: BlockFlag): SQL {
   return flag === 'support' ? eq(blockReason, 'support') : ne(blockReason, 'support');
 }
-
-export function buildBlockedQuestionCondition(flag: BlockFlag): SQL | undefined {
-  // The status is implied by the reason, but only the status is indexed.
-  return and(
-    IS_QUESTION,
-    eq(messages.status, 'blocked'),
-    buildReasonCondition(messages.blockReason, flag)
-  );
-}

@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { and, gte } from 'drizzle-orm';
+import { and, gte, type SQL } from 'drizzle-orm';
 
 import type { Reader } from '@/database/database';
 import { useDatabaseQuery } from '@/database/hooks';
@@ -9,7 +9,7 @@ import { addLocalDays, parseLocalDate, type LocalDate } from '@/domain/local-dat
 import { useToday } from '@/state/clock';
 
 import { readDayCounts, readTopicCounts, type DayCount, type TopicCount } from './activity.queries';
-import { buildBlockedQuestionCondition, buildReasonCondition, IS_QUESTION } from './conditions';
+import { buildReasonCondition, IS_QUESTION } from './conditions';
 import { RECENT_FLAG_DAY_COUNT, type BlockFlag, type Flag } from '../logic/flags';
 
 const CHART_DAY_COUNT = 7;
@@ -30,35 +30,30 @@ export async function readDashboard(reader: Reader, today: LocalDate): Promise<D
     const date = addLocalDays(range.start, index);
     return activeDays.find((day) => day.date === date) ?? { date, questionCount: 0 };
   });
+  const flagsSince = parseLocalDate(addLocalDays(today, 1 - RECENT_FLAG_DAY_COUNT));
   return {
     days,
     topics: await readTopicCounts(reader, range),
-    flagCounts: await readFlagCounts(reader, addLocalDays(today, 1 - RECENT_FLAG_DAY_COUNT)),
+    flagCounts: await readFlagCounts(reader, flagsSince),
   };
 }
 
-async function readFlagCounts(reader: Reader, start: LocalDate): Promise<FlagCounts> {
+async function readFlagCounts(reader: Reader, since: Date): Promise<FlagCounts> {
   // Counted by the time of the report: a child can report an answer long after receiving it.
-  const isRecentReport = and(IS_QUESTION, gte(messages.reportedAt, parseLocalDate(start)));
+  const isRecentReport = and(IS_QUESTION, gte(messages.reportedAt, since));
   return {
-    support: await countBlocks(reader, 'support', start),
-    blocked: await countBlocks(reader, 'blocked', start),
+    support: await countBlocks(reader, 'support', since),
+    blocked: await countBlocks(reader, 'blocked', since),
     reported: await reader.$count(messages, isRecentReport),
   };
 }
 
-async function countBlocks(reader: Reader, flag: BlockFlag, start: LocalDate): Promise<number> {
-  const questionCount = await reader.$count(
-    messages,
-    and(buildBlockedQuestionCondition(flag), gte(messages.localDate, start))
-  );
-  const lookupCount = await reader.$count(
-    wordLookups,
-    and(
-      buildReasonCondition(wordLookups.blockReason, flag),
-      gte(wordLookups.createdAt, parseLocalDate(start))
-    )
-  );
+async function countBlocks(reader: Reader, flag: BlockFlag, since: Date): Promise<number> {
+  const buildCondition = (table: typeof messages | typeof wordLookups): SQL | undefined =>
+    and(buildReasonCondition(table.blockReason, flag), gte(table.createdAt, since));
+
+  const questionCount = await reader.$count(messages, and(IS_QUESTION, buildCondition(messages)));
+  const lookupCount = await reader.$count(wordLookups, buildCondition(wordLookups));
   return questionCount + lookupCount;
 }
 

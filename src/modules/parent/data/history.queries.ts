@@ -11,8 +11,9 @@ import { DATABASE_QUERY_KEY, useDatabase } from '@/database/hooks';
 import { messages, threads } from '@/database/schema/chat';
 import { wordLookups } from '@/database/schema/words';
 import { toLocalDate } from '@/domain/local-date';
+import { getSignatureBits } from '@/domain/search';
 
-import { buildBlockedQuestionCondition, buildReasonCondition, IS_QUESTION } from './conditions';
+import { buildReasonCondition, IS_QUESTION } from './conditions';
 import {
   compareNewestFirst,
   HISTORY_PAGE_SIZE,
@@ -22,6 +23,8 @@ import {
 } from '../logic/history-entry';
 
 type PageRequest = HistoryCriteria & { cursor?: HistoryCursor | null };
+
+const MAX_SIGNATURE_BIT_COUNT = 24;
 
 const answers = alias(messages, 'answers');
 
@@ -55,7 +58,8 @@ function readQuestions(reader: Reader, request: PageRequest): Promise<HistoryEnt
   const hasFlag =
     flag === 'reported'
       ? isNotNull(messages.reportedAt)
-      : flag && buildBlockedQuestionCondition(flag);
+      : flag && buildReasonCondition(messages.blockReason, flag);
+  const mayContainTerms = buildSignatureCondition(request.searchTerms);
 
   return reader
     .select({
@@ -79,7 +83,7 @@ function readQuestions(reader: Reader, request: PageRequest): Promise<HistoryEnt
     .from(messages)
     .innerJoin(threads, eq(threads.id, messages.threadId))
     .leftJoin(answers, eq(answers.questionId, messages.id))
-    .where(and(IS_QUESTION, hasFlag, buildPageCondition(messages, request)))
+    .where(and(IS_QUESTION, hasFlag, mayContainTerms, buildPageCondition(messages, request)))
     .orderBy(desc(messages.createdAt), desc(messages.id))
     .limit(HISTORY_PAGE_SIZE);
 }
@@ -107,6 +111,18 @@ async function readLookups(reader: Reader, request: PageRequest): Promise<Histor
     blockReason,
     answer: blockReason ? null : { text: meaning, language },
   }));
+}
+
+/** Rules out most questions that lack `searchTerms`. One that has no signature passes. */
+function buildSignatureCondition(searchTerms: string[]): SQL | undefined {
+  // substr takes constant time on a blob, and linear time on text.
+  const signature = sql`cast(${messages.searchSignature} as blob)`;
+  const bits = getSignatureBits(searchTerms.join(' ')).slice(0, MAX_SIGNATURE_BIT_COUNT);
+  return and(
+    ...bits.map(
+      ({ index, mask }) => sql`(unicode(substr(${signature}, ${index + 1}, 1)) & ${mask}) is not 0`
+    )
+  );
 }
 
 function buildPageCondition(

@@ -4,6 +4,7 @@ import { fillConfirmationWords, readRecoveryPhrase } from '../e2e/setup';
 
 test('first-run setup', async ({ app, t }) => {
   await app.open('Microphone not asked');
+  await expect(app.getButton(t('onboarding.welcome.start'))).toBeVisible();
   await app.captureScreenshot('setup-1-welcome');
 
   await app.pressButton(t('onboarding.welcome.start'));

@@ -11,3 +11,9 @@ export async function enterPasscode(digits = SAMPLE_PASSCODE) {
   }
   await act(() => jest.advanceTimersByTimeAsync(0));
 }
+
+export async function enterWrongPasscodes(attemptCount) {
+  for (let attempt = 0; attempt < attemptCount; attempt++) {
+    await enterPasscode('0000');
+  }
+}

@@ -10,7 +10,7 @@ export const onboarding = {
     start: 'I’m a grown-up. Let’s start',
   },
   nickname: {
-    title: 'What should Lolo call your child?',
+    title: 'What’s your child’s name?',
     description: 'A first name or a nickname is enough. It never leaves this device.',
     label: 'Nickname (optional)',
     tooLong: 'Use {{max}} characters or fewer.',

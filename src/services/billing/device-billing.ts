@@ -25,6 +25,7 @@ import {
 import {
   findBaseOffer,
   isPaidPremiumPurchase,
+  isPurchasable,
   PRODUCT_IDS,
   toEntitlement,
   toPlanOffer,
@@ -100,7 +101,7 @@ async function getEntitlement(): Promise<Entitlement> {
 async function fetchSubscriptions(skus: string[]): Promise<ProductSubscription[]> {
   await initConnection();
   const products = (await fetchProducts({ skus, type: 'subs' })) ?? [];
-  return products.filter((product) => product.type === 'subs');
+  return products.filter((product) => product.type === 'subs').filter(isPurchasable);
 }
 
 async function getOffers(): Promise<PlanOffer[]> {

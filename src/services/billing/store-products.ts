@@ -40,6 +40,11 @@ export function findBaseOffer(product: ProductSubscription): SubscriptionOffer |
   );
 }
 
+/** Google Play also lists a product that is unknown or has no offer for this account. */
+export function isPurchasable(product: ProductSubscription): boolean {
+  return product.platform !== 'android' || findBaseOffer(product) !== undefined;
+}
+
 export function toPlanOffer(plan: Plan, product: ProductSubscription): PlanOffer {
   const { displayPrice, price = null } = findBaseOffer(product) ?? product;
   return { plan, displayPrice, price };

@@ -1,4 +1,4 @@
-import microphone from '@iconify-icons/fluent-emoji-flat/microphone';
+import microphone from '@iconify-icons/fluent-emoji-flat/studio-microphone';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Mic from 'lucide-react-native/icons/mic';
 import type { ReactElement } from 'react';

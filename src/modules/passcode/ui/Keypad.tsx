@@ -8,7 +8,6 @@ import { getButtonColors } from '@/components/button-variants';
 import { Icon } from '@/components/Icon';
 import { layout } from '@/components/layout';
 import { RaisedPressable } from '@/components/RaisedPressable';
-import { useIsCompact } from '@/components/use-is-compact';
 import { colors, radii, sizes, spacing } from '@/theme/tokens';
 
 type Props = { isDisabled: boolean; onDigit: (digit: string) => void; onDelete: () => void };
@@ -21,9 +20,7 @@ const DIGIT_ROWS = [
 
 export function Keypad({ isDisabled, onDigit, onDelete }: Props): ReactElement {
   const { t } = useTranslation();
-  const isCompact = useIsCompact();
   const digitColors = getButtonColors('neutral', isDisabled);
-  const rowStyle = [styles.row, isCompact && styles.compactRow];
 
   const renderDigit = (digit: string): ReactElement => (
     <RaisedPressable
@@ -43,13 +40,13 @@ export function Keypad({ isDisabled, onDigit, onDelete }: Props): ReactElement {
   );
 
   return (
-    <View style={[styles.keypad, isCompact && styles.compactKeypad]}>
+    <View style={styles.keypad}>
       {DIGIT_ROWS.map((digits) => (
-        <View key={digits[0]} style={rowStyle}>
+        <View key={digits[0]} style={styles.row}>
           {digits.map(renderDigit)}
         </View>
       ))}
-      <View style={rowStyle}>
+      <View style={styles.row}>
         <View style={layout.fill} />
         {renderDigit('0')}
         <RaisedPressable
@@ -72,9 +69,8 @@ export function Keypad({ isDisabled, onDigit, onDelete }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  keypad: { width: '100%', maxWidth: 304, gap: spacing.md },
-  compactKeypad: { maxWidth: 272, gap: spacing.sm },
-  row: { flexDirection: 'row', gap: spacing.md, minHeight: 76 },
-  compactRow: { gap: spacing.sm, minHeight: sizes.target + sizes.edge },
+  // The keys take the height that the screen leaves, from the minimum target size upwards.
+  keypad: { flexGrow: 1, width: '100%', maxWidth: 304, maxHeight: 344, gap: spacing.sm + 2 },
+  row: { flexGrow: 1, flexDirection: 'row', gap: spacing.md, minHeight: sizes.target + sizes.edge },
   face: { alignItems: 'center', justifyContent: 'center' },
 });

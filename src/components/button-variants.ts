@@ -18,7 +18,7 @@ const VARIANTS = {
   danger: createSolidColors(colors.danger, colors.dangerEdge, colors.onPrimary),
   plain: { fill: colors.transparent, edge: colors.transparent, text: colors.primary },
   quiet: { fill: colors.transparent, edge: colors.transparent, text: colors.textSecondary },
-  translucent: createSolidColors(colors.shade, colors.transparent, colors.onPrimary),
+  translucent: { fill: colors.highlight, edge: colors.transparent, text: colors.onPrimary },
 } satisfies Record<string, ButtonColors>;
 
 const DISABLED_COLORS = createSolidColors(colors.disabled, colors.border, colors.textSecondary);

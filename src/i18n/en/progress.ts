@@ -65,6 +65,7 @@ export const progress = {
     days: 'Questions each day',
     day_one: '{{day}}: {{count}} question',
     day_other: '{{day}}: {{count}} questions',
+    explore: 'Let’s explore',
     topTopic: 'Favorite topic',
     badges: 'Badges earned',
   },

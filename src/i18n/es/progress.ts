@@ -68,6 +68,7 @@ export const progress = {
     days: 'Preguntas por día',
     day_one: '{{day}}: {{count}} pregunta',
     day_other: '{{day}}: {{count}} preguntas',
+    explore: '¡A explorar!',
     topTopic: 'Tema favorito',
     badges: 'Insignias conseguidas',
   },

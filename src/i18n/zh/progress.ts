@@ -56,6 +56,7 @@ export const progress = {
     streak: '最长连续',
     days: '每天的问题',
     day_other: '{{day}}：{{count}} 个问题',
+    explore: '去探索吧',
     topTopic: '最喜欢的话题',
     badges: '获得的徽章',
   },

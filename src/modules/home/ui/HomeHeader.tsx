@@ -62,10 +62,15 @@ export function HomeHeader(): ReactElement {
 const styles = StyleSheet.create({
   header: {
     paddingTop: spacing.sm,
-    paddingBottom: HEADER_OVERLAP - spacing.sm,
+    paddingBottom: HEADER_OVERLAP,
     borderBottomLeftRadius: spacing.xxl,
     borderBottomRightRadius: spacing.xxl,
   },
-  profile: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  summary: { flex: 1, paddingTop: spacing.xs, paddingBottom: spacing.xl },
+  profile: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: spacing.sm,
+    marginTop: -spacing.xs,
+  },
+  summary: { flex: 1, paddingTop: spacing.xs, paddingBottom: spacing.lg },
 });

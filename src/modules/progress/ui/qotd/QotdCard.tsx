@@ -56,5 +56,5 @@ export function QotdCard(): ReactElement {
 
 const styles = StyleSheet.create({
   face: { minHeight: 78, paddingHorizontal: spacing.md + 2, paddingVertical: spacing.md },
-  question: { fontSize: 19, lineHeight: 24 },
+  question: { fontSize: 18, lineHeight: 24 },
 });

@@ -76,7 +76,7 @@ function QotdAnswer({ qotd }: Props): ReactElement {
   const { ageBracket } = useProfile();
 
   return (
-    <Animated.View entering={FadeInDown} style={[layout.stack, styles.answer]}>
+    <Animated.View entering={FadeInDown} style={layout.stack}>
       <Card style={layout.stack}>
         <AppText
           variant={isPreReader(ageBracket) ? 'answerLarge' : 'answer'}
@@ -94,6 +94,7 @@ function QotdAnswer({ qotd }: Props): ReactElement {
           {t('progress.qotd.next')}
         </AppText>
       </MascotPrompt>
+      {/* Not in the footer, where a double tap on the reveal button would press it. */}
       <View style={styles.closing}>
         <Button label={t('common.done')} onPress={goBack} />
         <AppText variant="footnote" color={colors.textSecondary} isCentered>
@@ -120,6 +121,5 @@ function useAutomaticReadAloud({ question, answer, answered, language }: Qotd): 
 }
 
 const styles = StyleSheet.create({
-  answer: { flexGrow: 1 },
-  closing: { gap: spacing.sm, marginTop: 'auto' },
+  closing: { gap: spacing.sm },
 });

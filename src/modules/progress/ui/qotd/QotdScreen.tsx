@@ -27,7 +27,16 @@ export function QotdScreen(): ReactElement {
       }
     >
       {state.status === 'ready' && <QotdContent qotd={state.qotd} />}
-      {state.status === 'loading' && <Skeleton rowCount={2} rowHeight={180} />}
+      {state.status === 'loading' && (
+        <>
+          <Skeleton rowCount={1} rowHeight={160} />
+          <StateView
+            pose="thinking"
+            title={t('progress.qotd.loading.title')}
+            message={t('progress.qotd.next')}
+          />
+        </>
+      )}
       {state.status === 'offline' && (
         <StateView
           pose="caring"

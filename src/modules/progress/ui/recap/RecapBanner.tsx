@@ -9,12 +9,15 @@ import { Mascot } from '@/components/mascot/Mascot';
 import { parseLocalDate, type LocalDate } from '@/domain/local-date';
 import { formatDate } from '@/i18n/format-date';
 import { useAppLanguage } from '@/i18n/i18n';
-import { colors, gradients, radii, spacing } from '@/theme/tokens';
+import { colors, gradients, radii, spacing, type Gradient } from '@/theme/tokens';
 
 import type { Recap } from '../../data/recap.queries';
 import type { Week } from '../../logic/calendar';
 
 type Props = { kind: Recap['kind']; week: Week };
+
+/** Ends darker than `gradients.adventure`, which keeps the small white text at 4.5:1 contrast. */
+const BANNER_GRADIENT: Gradient = [gradients.adventure[0], colors.accent];
 
 export function RecapBanner({ kind, week }: Props): ReactElement {
   const { t } = useTranslation();
@@ -22,7 +25,7 @@ export function RecapBanner({ kind, week }: Props): ReactElement {
   const formatDay = (date: LocalDate): string => formatDate(parseLocalDate(date), 'day', language);
 
   return (
-    <GradientPanel gradient={gradients.adventure} style={[layout.row, styles.banner]}>
+    <GradientPanel gradient={BANNER_GRADIENT} style={[layout.row, styles.banner]}>
       <View style={styles.text}>
         <AppText variant="caption" weight="extraBold" color={colors.onPrimary}>
           {t('progress.recap.range', { start: formatDay(week.start), end: formatDay(week.end) })}

@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { goBack } from '@/components/navigation';
 
 import { useRecap } from '../../data/recap.queries';
 import { RecapBanner } from './RecapBanner';
@@ -17,7 +19,10 @@ export function RecapScreen(): ReactElement {
   const recapQuery = useRecap();
 
   return (
-    <Screen header={<ScreenHeader title={t('progress.recap.title')} />}>
+    <Screen
+      header={<ScreenHeader title={t('progress.recap.title')} />}
+      footer={<Button label={t('progress.recap.explore')} onPress={goBack} />}
+    >
       <QueryView query={recapQuery}>
         {({ kind, summary }) => (
           <>

@@ -1,10 +1,10 @@
-import { isNull, max } from 'drizzle-orm';
 
 import { messages, threads } from '@/database/schema/chat';
 import { pendingCelebrations } from '@/database/schema/progress';
 import { words } from '@/database/schema/words';
 import { readStreak } from '@/modules/progress/data/streak.queries';
 import { createTestDatabase } from '@test/utils/test-database';
+import { isNull, max } from 'drizzle-orm';
 
 import { insertSampleHistory } from './sample-history';
 

@@ -1,6 +1,3 @@
-import { setHours } from 'date-fns/setHours';
-import { startOfDay } from 'date-fns/startOfDay';
-import { subDays } from 'date-fns/subDays';
 
 import type { Transaction } from '@/database/database';
 import { pendingCelebrations } from '@/database/schema/progress';
@@ -8,6 +5,9 @@ import type { Language } from '@/domain/enums';
 import { toLocalDate } from '@/domain/local-date';
 import { recordActivity } from '@/modules/progress/data/record-activity';
 import { claimOverdueTaskRewards } from '@/modules/progress/data/task.mutations';
+import { setHours } from 'date-fns/setHours';
+import { startOfDay } from 'date-fns/startOfDay';
+import { subDays } from 'date-fns/subDays';
 
 import {
   ADVENTURE_TOPIC,

@@ -1,5 +1,3 @@
-import { eq } from 'drizzle-orm';
-import { randomUUID } from 'expo-crypto';
 
 import type { Transaction } from '@/database/database';
 import { messages, threads } from '@/database/schema/chat';
@@ -9,6 +7,8 @@ import { toLocalDate } from '@/domain/local-date';
 import { createSearchColumns } from '@/domain/search';
 import { recordActivity } from '@/modules/progress/data/record-activity';
 import { addWord } from '@/modules/words/data/word.mutations';
+import { eq } from 'drizzle-orm';
+import { randomUUID } from 'expo-crypto';
 
 import {
   ADVENTURE_TOPIC,

@@ -53,10 +53,11 @@ describe('read-aloud', () => {
   it('reads the question, then the answer, when the switch is on', async () => {
     const app = await renderApp({ profile: { ageBracket: '5-7' } });
     await pressButton(/Why do cats purr/);
+    await waitFor(() => expect(getSpokenTexts(app)).toEqual([QOTD.question]));
 
     await revealAnswer();
 
-    expect(getSpokenTexts(app)).toEqual([QOTD.question, QOTD.answer]);
+    await waitFor(() => expect(getSpokenTexts(app)).toEqual([QOTD.question, QOTD.answer]));
   });
 
   it('is not cut off by the navigation that opens the screen', async () => {
@@ -71,6 +72,7 @@ describe('read-aloud', () => {
     const app = await renderApp({ url: '/qotd' });
 
     await revealAnswer();
+    await act(() => jest.advanceTimersByTimeAsync(1000));
 
     expect(getSpokenTexts(app)).toEqual([]);
   });

@@ -7,9 +7,9 @@ import type { LocalDate } from '@/domain/local-date';
 import { getProfile } from '@/modules/profile/data/profile.queries';
 import { useToday } from '@/state/clock';
 
+import { readStreak } from './streak.queries';
 import { BADGES, type BadgeId } from '../logic/badges';
 import { getMetricValue, type ProgressSnapshot } from '../logic/metrics';
-import { readStreak } from './streak.queries';
 
 export interface BadgeStatus {
   badgeId: BadgeId;

@@ -13,8 +13,8 @@ import { useIsConnected } from '@/services/network/use-is-connected';
 import { useAppStateListener } from '@/state/app-state';
 import { useClock } from '@/state/clock';
 
-import { getQotdDate } from '../logic/calendar';
 import { saveQotd } from './qotd.mutations';
+import { getQotdDate } from '../logic/calendar';
 
 export type QotdState =
   | { status: 'ready'; qotd: Qotd }

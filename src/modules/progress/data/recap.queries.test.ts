@@ -1,3 +1,4 @@
+import { words } from '@/database/schema/words';
 import { insertExchange } from '@test/factories/messages';
 import { recordQuestion, recordWord } from '@test/utils/progress';
 import { createTestDatabase } from '@test/utils/test-database';

@@ -1,11 +1,11 @@
 import { addDays } from 'date-fns/addDays';
 import { addHours } from 'date-fns/addHours';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { xpEvents } from '@/database/schema/progress';
 import { toLocalDate } from '@/domain/local-date';
-import { getProfile } from '@/modules/profile/data/profile.queries';
 import { getDailyMessageLimit } from '@/modules/premium/logic/plan-limits';
+import { getProfile } from '@/modules/profile/data/profile.queries';
 import {
   readXp,
   recordAdventure,
@@ -15,13 +15,13 @@ import {
 } from '@test/utils/progress';
 import { createTestDatabase } from '@test/utils/test-database';
 
-import { getLevel } from '../logic/levels';
-import { TASK_TYPES } from '../logic/tasks';
 import { readBadgeStatuses } from './badge.queries';
 import { answerQotd } from './qotd.mutations';
 import { recordActivity } from './record-activity';
 import { claimOverdueTaskRewards, claimTaskReward } from './task.mutations';
 import { readDailyTasks } from './task.queries';
+import { getLevel } from '../logic/levels';
+import { TASK_TYPES } from '../logic/tasks';
 
 const NOW = new Date('2027-03-10T15:00:00');
 const TODAY = '2027-03-10';

@@ -5,14 +5,14 @@ import { messages, threads } from '@/database/schema/chat';
 import type { Language } from '@/domain/enums';
 import type { LocalDate } from '@/domain/local-date';
 
-import type { CounterName } from '../logic/metrics';
-import type { TaskType } from '../logic/tasks';
-import { XP_VALUES } from '../logic/xp';
 import { awardBadges } from './badge.mutations';
 import { incrementCounters } from './counter.mutations';
 import { recordActiveDay } from './streak.mutations';
 import { advanceTask } from './task.mutations';
 import { awardXp, type XpAward } from './xp.mutations';
+import type { CounterName } from '../logic/metrics';
+import type { TaskType } from '../logic/tasks';
+import { XP_VALUES } from '../logic/xp';
 
 const PERFECT_QUIZ_SCORE = 5;
 

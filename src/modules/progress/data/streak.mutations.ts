@@ -5,11 +5,11 @@ import { activeDays } from '@/database/schema/progress';
 import { toLocalDate } from '@/domain/local-date';
 import { updateProfile } from '@/modules/profile/data/profile.mutations';
 
-import { getCurrentStreak } from '../logic/streak';
-import { XP_VALUES } from '../logic/xp';
 import { incrementCounters } from './counter.mutations';
 import { findLatestActiveDay } from './streak.queries';
 import { awardXp } from './xp.mutations';
+import { getCurrentStreak } from '../logic/streak';
+import { XP_VALUES } from '../logic/xp';
 
 /** Counts the local date of `now` towards the streak, once. */
 export async function recordActiveDay(transaction: Transaction, now: Date): Promise<void> {

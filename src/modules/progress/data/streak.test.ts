@@ -1,5 +1,5 @@
-import { createTestDatabase } from '@test/utils/test-database';
 import { readXp } from '@test/utils/progress';
+import { createTestDatabase } from '@test/utils/test-database';
 
 import { recordActivity } from './record-activity';
 import { readStreak } from './streak.queries';

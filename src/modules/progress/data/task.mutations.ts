@@ -8,12 +8,12 @@ import { dailyTasks } from '@/database/schema/progress';
 import { toLocalDate } from '@/domain/local-date';
 import { useToday } from '@/state/clock';
 
-import { TASK_TARGETS, type TaskType } from '../logic/tasks';
-import { XP_VALUES } from '../logic/xp';
 import { awardBadges } from './badge.mutations';
 import { incrementCounters } from './counter.mutations';
 import { readDailyTasks, readOverdueTasks, type TaskKey } from './task.queries';
 import { awardXp } from './xp.mutations';
+import { TASK_TARGETS, type TaskType } from '../logic/tasks';
+import { XP_VALUES } from '../logic/xp';
 
 function matchTask({ date, taskType }: TaskKey): SQL | undefined {
   return and(eq(dailyTasks.date, date), eq(dailyTasks.taskType, taskType));

@@ -3,10 +3,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { sizes, spacing } from '@/theme/tokens';
 
-import type { BadgeStatus } from '../../data/badge.queries';
-import type { BadgeId } from '../../logic/badges';
 import { BadgeSheet } from './BadgeSheet';
 import { BadgeTile } from './BadgeTile';
+import type { BadgeStatus } from '../../data/badge.queries';
+import type { BadgeId } from '../../logic/badges';
 
 type Props = { statuses: BadgeStatus[] };
 

@@ -8,10 +8,10 @@ import { layout } from '@/components/layout';
 import { useProfile } from '@/modules/profile/data/profile.queries';
 import { colors, radii, spacing, type Gradient } from '@/theme/tokens';
 
-import { getLevelProgress, LEVELS } from '../../logic/levels';
 import { LevelMedal } from './LevelMedal';
 import { LevelProgressBar } from './LevelProgressBar';
 import { LevelRow } from './LevelRow';
+import { getLevelProgress, LEVELS } from '../../logic/levels';
 
 const SUMMARY_GRADIENT: Gradient = [colors.primary, colors.primaryEdge];
 

@@ -10,8 +10,8 @@ import { layout } from '@/components/layout';
 import { MascotHead } from '@/components/mascot/Mascot';
 import { colors, radii, sizes, spacing, tints } from '@/theme/tokens';
 
-import { getLevelThreshold, MAX_LEVEL, type Level } from '../../logic/levels';
 import { LevelMedal } from './LevelMedal';
+import { getLevelThreshold, MAX_LEVEL, type Level } from '../../logic/levels';
 
 type Props = { level: Level; currentLevel: Level };
 

@@ -1,5 +1,4 @@
 import sun from '@iconify-icons/fluent-emoji-flat/sun';
-import { usePathname } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -24,6 +23,9 @@ import { useReadAloud } from '@/services/speech/read-aloud';
 import { colors, spacing, tints } from '@/theme/tokens';
 
 type Props = { qotd: Qotd };
+
+/** Outlasts the navigation that opens the screen, which stops all speech. */
+const READ_ALOUD_DELAY_MS = 350;
 
 export function QotdContent({ qotd }: Props): ReactElement {
   const { t } = useTranslation();
@@ -109,15 +111,15 @@ function QotdAnswer({ qotd }: Props): ReactElement {
 function useAutomaticReadAloud({ question, answer, answered, language }: Qotd): void {
   const { autoReadAloud } = useProfile();
   const { speak } = useReadAloud();
-  // A change of path stops speech, and the path changes after this screen has mounted.
-  const isCurrentRoute = usePathname() === '/qotd';
   const text = answered ? answer : question;
 
   useEffect(() => {
-    if (autoReadAloud && isCurrentRoute) {
-      void speak(text, language);
+    if (!autoReadAloud) {
+      return undefined;
     }
-  }, [autoReadAloud, isCurrentRoute, language, speak, text]);
+    const timer = setTimeout(() => void speak(text, language), READ_ALOUD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [autoReadAloud, language, speak, text]);
 }
 
 const styles = StyleSheet.create({

@@ -10,10 +10,10 @@ import { ErrorState, StateView } from '@/components/StateView';
 import { goBack } from '@/components/navigation';
 import type { Qotd } from '@/database/schema/progress';
 
+import { QotdContent } from './QotdContent';
 import { useAnswerQotd } from '../../data/qotd.mutations';
 import { useQotd } from '../../data/qotd.queries';
 import { XP_VALUES } from '../../logic/xp';
-import { QotdContent } from './QotdContent';
 
 export function QotdScreen(): ReactElement {
   const { t } = useTranslation();

@@ -8,11 +8,11 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { goBack } from '@/components/navigation';
 
-import { useRecap } from '../../data/recap.queries';
 import { RecapBanner } from './RecapBanner';
 import { RecapDays } from './RecapDays';
 import { RecapHighlights } from './RecapHighlights';
 import { RecapTotals } from './RecapTotals';
+import { useRecap } from '../../data/recap.queries';
 
 export function RecapScreen(): ReactElement {
   const { t } = useTranslation();

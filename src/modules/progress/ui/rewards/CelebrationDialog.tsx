@@ -13,8 +13,8 @@ import { colors, spacing, tints } from '@/theme/tokens';
 
 import type { Celebration } from '../../data/celebration.queries';
 import { BadgeMedal } from '../BadgeMedal';
-import { LevelMedal } from '../levels/LevelMedal';
 import { CelebrationStage } from './CelebrationStage';
+import { LevelMedal } from '../levels/LevelMedal';
 
 type Props = { celebration: Celebration; onClose: () => void };
 

@@ -3,9 +3,9 @@ import { useEffect, useState, type ReactElement } from 'react';
 
 import { useIsOverlayOpen } from '@/state/overlays';
 
+import { CelebrationDialog } from './CelebrationDialog';
 import { useDismissCelebration } from '../../data/celebration.mutations';
 import { useCelebration, type Celebration } from '../../data/celebration.queries';
-import { CelebrationDialog } from './CelebrationDialog';
 
 /** Outlasts a screen transition and a closing sheet: iOS presents one modal at a time. */
 const OPEN_DELAY_MS = 600;

@@ -52,7 +52,7 @@ export function AdventuresScreen(): ReactElement {
   return (
     <Screen header={header} footer={footer}>
       {!isConnected && (
-        <AppText color={colors.textSecondary} isCentered>
+        <AppText color={colors.textSecondary} isCentered style={styles.notice}>
           {t('adventures.offline')}
         </AppText>
       )}
@@ -75,5 +75,6 @@ export function AdventuresScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  notice: { marginTop: spacing.sm },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm + 2 },
 });

@@ -17,7 +17,11 @@ export function BlockedReply({ blockReason, language, onOpenSupport }: Props): R
   const { t } = useTranslation(undefined, { lng: language });
   return (
     <View style={layout.stack}>
-      <SpokenMessage text={getRedirectText(blockReason, language)} language={language}>
+      <SpokenMessage
+        variant="answer"
+        text={getRedirectText(blockReason, language)}
+        language={language}
+      >
         {/* A disclosure of harm can be misclassified as unsuitable, so support stays one tap away. */}
         {blockReason === 'unsuitable' && (
           <Button

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,21 +11,32 @@ import { HelplineList } from './HelplineList';
 import { SpokenMessage } from './SpokenMessage';
 import { useStopSpeechOnUnmount } from './use-stop-speech-on-unmount';
 
-type Props = { language: Language };
+type Props = {
+  language: Language;
+  /** Follows the title. */
+  children?: ReactNode;
+};
 
 /** The content of "Need help?", for a sheet. */
-export function SupportPanel({ language }: Props): ReactElement {
+export function SupportPanel({ language, children }: Props): ReactElement {
   const { t } = useTranslation(undefined, { lng: language });
   useStopSpeechOnUnmount();
   return (
     <>
       <View style={layout.row}>
-        <Mascot pose="caring" size={72} />
-        <AppText role="heading" variant="title" language={language} style={layout.fill}>
+        <Mascot pose="caring" size={64} />
+        <AppText
+          role="heading"
+          variant="heading"
+          weight="black"
+          language={language}
+          style={layout.fill}
+        >
           {t('safety.support.title')}
         </AppText>
+        {children}
       </View>
-      <SpokenMessage text={t('safety.support.message')} language={language} />
+      <SpokenMessage variant="body" text={t('safety.support.message')} language={language} />
       <HelplineList language={language} />
     </>
   );

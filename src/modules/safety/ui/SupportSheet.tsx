@@ -1,7 +1,8 @@
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
 import { Sheet } from '@/components/Sheet';
 import type { Language } from '@/domain/enums';
 import { useAppLanguage } from '@/i18n/i18n';
@@ -20,8 +21,9 @@ export function SupportSheet({ language: requestedLanguage, onClose }: Props): R
   const { t } = useTranslation(undefined, { lng: language });
   return (
     <Sheet isTitleHidden title={t('safety.support.title')} onClose={onClose}>
-      <SupportPanel language={language} />
-      <Button variant="secondary" label={t('common.done')} language={language} onPress={onClose} />
+      <SupportPanel language={language}>
+        <IconButton icon={X} label={t('common.done')} onPress={onClose} />
+      </SupportPanel>
     </Sheet>
   );
 }

@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { requireData, useApi } from '@/api/client';
 import type { Transaction } from '@/database/database';
-import { useDatabase } from '@/database/hooks';
+import { useDatabase, useDatabaseMutation } from '@/database/hooks';
 import { wordLookups, type WordLookup } from '@/database/schema/words';
 import { normalizeText } from '@/domain/text';
 import { findProfile, useProfile } from '@/modules/profile/data/profile.queries';
@@ -44,6 +44,16 @@ export function useDefinition({
   const { network } = useServices();
   const { id: profileId, installId, ageBracket } = useProfile();
 
+  // A separate mutation, so that a slow or failed write never withholds a support reply.
+  const { mutate: saveLookup } = useDatabaseMutation(
+    async (transaction, definition: Definition) => {
+      // Reset all can happen while the request is in flight.
+      if ((await findProfile(transaction))?.id === profileId) {
+        await recordLookup(transaction, { term, language, ...definition }, new Date());
+      }
+    }
+  );
+
   async function getDefinition(): Promise<Definition> {
     const keywordResult = checkKeywords(term);
     if (keywordResult.verdict !== 'allow') {
@@ -65,12 +75,7 @@ export function useDefinition({
 
   async function lookUpWord(): Promise<Definition> {
     const definition = await getDefinition();
-    await database.transact(async (transaction) => {
-      // Reset all can happen while the request is in flight.
-      if ((await findProfile(transaction))?.id === profileId) {
-        await recordLookup(transaction, { term, language, ...definition }, new Date());
-      }
-    });
+    saveLookup(definition);
     return definition;
   }
 

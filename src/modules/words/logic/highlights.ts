@@ -14,7 +14,7 @@ export interface Segment extends TextRange {
 }
 
 /**
- * Returns the occurrences of `term` in `text` that start and end at token boundaries. Accents are
+ * Returns the occurrences of `term` in `text` that are whole tokens of one paragraph. Accents are
  * ignored only when no occurrence has the accents of `term`.
  */
 export function findTermRanges(text: string, term: string): TextRange[] {
@@ -28,7 +28,9 @@ export function findTermRanges(text: string, term: string): TextRange[] {
   const termKey = getTermKey(term);
   const getRangeKey = (range: TextRange): string => getTermKey(sliceRange(text, range));
   const unaccentedKey = normalizeText(termKey);
-  const matches = candidates.filter((range) => normalizeText(getRangeKey(range)) === unaccentedKey);
+  const matches = candidates
+    .filter((range) => !sliceRange(text, range).includes('\n'))
+    .filter((range) => normalizeText(getRangeKey(range)) === unaccentedKey);
   const exactMatches = matches.filter((range) => getRangeKey(range) === termKey);
   return exactMatches.length > 0 ? exactMatches : matches;
 }

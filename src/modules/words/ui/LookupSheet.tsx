@@ -9,6 +9,7 @@ import { Sheet } from '@/components/Sheet';
 import { TextField } from '@/components/TextField';
 import { countCharacters } from '@/domain/text';
 import { useAppLanguage } from '@/i18n/i18n';
+import { checkKeywords } from '@/modules/safety/logic/keyword-filter';
 import { colors } from '@/theme/tokens';
 
 import { WordDefinition } from './WordDefinition';
@@ -39,10 +40,12 @@ function LookupForm({ onSubmit }: { onSubmit: (word: SelectedWord) => void }): R
   const [selectedLanguage, setSelectedLanguage] = useState(useAppLanguage());
 
   const term = cleanTerm(text);
-  const lengthError = isTermTooLong(term)
+  // A call for help is answered on the device, so the server's length limit does not apply.
+  const isRefused = isTermTooLong(term) && checkKeywords(term).verdict !== 'support';
+  const lengthError = isRefused
     ? t('words.lookup.tooLong', { length: countCharacters(term), limit: MAX_TERM_LENGTH })
     : undefined;
-  const isValid = term !== '' && lengthError === undefined;
+  const isValid = term !== '' && !isRefused;
 
   function submitTerm(): void {
     if (isValid) {

@@ -17,7 +17,7 @@ export function MeaningSheet({ selection, sourceMessageId, onClose }: Props): Re
   return (
     <Sheet
       title={word ? t('words.meaningOf', { term: word.term }) : t('words.lookup.title')}
-      isTitleHidden={word !== null}
+      isTitleHidden
       onClose={onClose}
     >
       {word ? (
@@ -27,7 +27,12 @@ export function MeaningSheet({ selection, sourceMessageId, onClose }: Props): Re
           onLookUpAnother={() => setRange(null)}
         />
       ) : (
-        <WordPicker text={selection.text} language={selection.language} onPick={setRange} />
+        <WordPicker
+          text={selection.text}
+          language={selection.language}
+          onPick={setRange}
+          onCancel={onClose}
+        />
       )}
     </Sheet>
   );

@@ -1,3 +1,4 @@
+import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -5,8 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card, PressableCard } from '@/components/Card';
+import { IconButton } from '@/components/IconButton';
 import { RaisedPressable } from '@/components/RaisedPressable';
 import { getButtonColors } from '@/components/button-variants';
+import { layout } from '@/components/layout';
 import type { Language } from '@/domain/enums';
 import type { TextRange } from '@/services/speech/speech-service';
 import { colors, radii, sizes, spacing } from '@/theme/tokens';
@@ -21,17 +24,28 @@ import {
 } from '../logic/segmentation';
 import { toggleToken } from '../logic/word-selection';
 
-type Props = { text: string; language: Language; onPick: (range: TextRange) => void };
+type TextProps = { text: string; language: Language; onPick: (range: TextRange) => void };
+type Props = TextProps & { onCancel: () => void };
+
+const SELECTED_COLORS = { fill: colors.accent, edge: colors.accentEdge, text: colors.onPrimary };
 
 /** The sentences of `text`. The open one shows its words as tiles large enough to tap. */
-export function WordPicker({ text, language, onPick }: Props): ReactElement {
+export function WordPicker({ text, language, onPick, onCancel }: Props): ReactElement {
   const { t } = useTranslation();
   const [openIndex, setOpenIndex] = useState(0);
   return (
     <View style={styles.sentences}>
-      <AppText color={colors.textSecondary}>
-        {t(language === 'zh' ? 'words.lookup.pickCharacters' : 'words.lookup.pickWord')}
-      </AppText>
+      <View style={layout.row}>
+        <View style={layout.fill}>
+          <AppText role="heading" variant="heading">
+            {t('words.lookup.title')}
+          </AppText>
+          <AppText color={colors.textSecondary}>
+            {t(language === 'zh' ? 'words.lookup.pickCharacters' : 'words.lookup.pickWord')}
+          </AppText>
+        </View>
+        <IconButton icon={X} label={t('common.cancel')} onPress={onCancel} />
+      </View>
       {findSentences(text).map((sentence, index) =>
         index === openIndex ? (
           <SentenceTiles
@@ -63,7 +77,7 @@ function SentenceTiles({
   sentence,
   language,
   onPick,
-}: Props & { sentence: TextRange }): ReactElement {
+}: TextProps & { sentence: TextRange }): ReactElement {
   const { t } = useTranslation();
   const [selection, setSelection] = useState<TextRange | null>(null);
   const tokens = findTokens(text).filter((token) => doRangesOverlap(token, sentence));
@@ -114,8 +128,6 @@ function SentenceTiles({
     </Card>
   );
 }
-
-const SELECTED_COLORS = { fill: colors.accent, edge: colors.accentEdge, text: colors.onPrimary };
 
 const styles = StyleSheet.create({
   sentences: { gap: spacing.sm },

@@ -23,8 +23,9 @@ import { useWordCounts, useWordPages } from '../data/word.queries';
 
 export function WordsScreen(): ReactElement {
   const { t } = useTranslation();
-  const wordPages = useWordPages();
+  // The counts are read first, so that the list's header is there when its words arrive.
   const { data: counts } = useWordCounts();
+  const wordPages = useWordPages();
   const [isLookupOpen, setIsLookupOpen] = useState(false);
   const [wordToDelete, setWordToDelete] = useState<Word | null>(null);
 
@@ -35,9 +36,9 @@ export function WordsScreen(): ReactElement {
       )}
     </ScreenHeader>
   );
-  const listHeader = (
+  const listHeader = counts && (
     <View style={[layout.column, styles.listHeader]}>
-      {counts && <QuizCard distinctTermCount={counts.distinctTermCount} />}
+      <QuizCard distinctTermCount={counts.distinctTermCount} />
       <Button
         variant="secondary"
         icon={BookSearch}

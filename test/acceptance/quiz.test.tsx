@@ -1,0 +1,169 @@
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { quizResults } from '@/database/schema/words';
+import { getProfile } from '@/modules/profile/data/profile.queries';
+import { MEANINGS, saveWords } from '@test/factories/words';
+import { renderApp, user } from '@test/utils/render-app';
+
+const SAVED_TERMS = Object.keys(MEANINGS).slice(0, 4);
+
+const pressButton = async (name) => user.press(await screen.findByRole('button', { name }));
+const getAskedTerm = () => SAVED_TERMS.find((term) => screen.queryByText(MEANINGS[term]));
+const readResults = ({ database }) => database.read((reader) => reader.select().from(quizResults));
+
+async function startQuiz(options = {}) {
+  const arrange = ({ database }) => saveWords(database, 4);
+  const app = await renderApp({ url: '/words', arrange, ...options });
+  await pressButton('Start quiz');
+  await screen.findByText('Which word means…');
+  return app;
+}
+
+/** Answers the item on screen, and returns the term that it asked for. */
+async function answerItem(isCorrect) {
+  const askedTerm = getAskedTerm();
+  await pressButton(isCorrect ? askedTerm : SAVED_TERMS.find((term) => term !== askedTerm));
+  return askedTerm;
+}
+
+async function answerItems(outcomes) {
+  const askedTerms = [];
+  for (const isCorrect of outcomes) {
+    askedTerms.push(await answerItem(isCorrect));
+    await pressButton(/^(Next|See my score)$/);
+  }
+  return askedTerms;
+}
+
+it('acceptance check 7: scores 3/5 and pays 6 XP for 3 correct answers', async () => {
+  const app = await startQuiz();
+  const { xp } = await app.database.read(getProfile);
+
+  await answerItems([true, false, true, false, true]);
+
+  expect(await screen.findByText('3/5')).toBeOnTheScreen();
+  expect(screen.getByLabelText('You earned +6 XP')).toBeOnTheScreen();
+  expect((await app.database.read(getProfile)).xp).toBe(xp + 6);
+  expect(await readResults(app)).toMatchObject([{ score: 3 }]);
+});
+
+it('works offline', async () => {
+  await startQuiz({ isConnected: false });
+
+  await answerItems([true, true, true, true, true]);
+
+  expect(await screen.findByText('A perfect score!')).toBeOnTheScreen();
+});
+
+it('praises a right answer at once', async () => {
+  await startQuiz();
+
+  await answerItem(true);
+
+  expect(screen.getByText('You got it!')).toBeOnTheScreen();
+});
+
+it('names the right word after a wrong answer', async () => {
+  await startQuiz();
+
+  const askedTerm = await answerItem(false);
+
+  expect(screen.getByText(`The word is “${askedTerm}”.`)).toBeOnTheScreen();
+});
+
+it('takes no second answer to an item', async () => {
+  await startQuiz();
+
+  const askedTerm = await answerItem(false);
+
+  expect(screen.getByRole('button', { name: `${askedTerm}, the right word` })).toBeDisabled();
+});
+
+it('reads an option aloud without choosing it', async () => {
+  const { services } = await startQuiz();
+
+  await pressButton('Listen: orbit');
+
+  expect(services.speech.speak.mock.lastCall[0]).toMatchObject({ text: 'orbit', language: 'en' });
+  expect(screen.getByRole('button', { name: 'orbit' })).toBeEnabled();
+});
+
+it('reads each meaning aloud for ages 5 to 7', async () => {
+  const { services } = await startQuiz({ profile: { ageBracket: '5-7' } });
+
+  await answerItems([true]);
+
+  const { speak, stop } = services.speech;
+  expect(speak.mock.lastCall[0].text).toBe(MEANINGS[getAskedTerm()]);
+  expect(speak.mock.invocationCallOrder.at(-1)).toBeGreaterThan(
+    stop.mock.invocationCallOrder.at(-1)
+  );
+});
+
+it('starts the next round with the missed word', async () => {
+  await startQuiz();
+  const askedTerms = await answerItems([true, true, false, true, true]);
+
+  await pressButton('Play again');
+
+  await screen.findByText('1 of 5');
+  expect(getAskedTerm()).toBe(askedTerms[2]);
+});
+
+it('keeps the answers when saving fails', async () => {
+  const app = await startQuiz();
+  jest.spyOn(app.database, 'transact').mockRejectedValueOnce(new Error('database or disk is full'));
+  await answerItems([true, true, true, true, false]);
+  await screen.findByText('That didn’t work. Please try again.');
+
+  await pressButton('See my score');
+
+  expect(await screen.findByText('4/5')).toBeOnTheScreen();
+});
+
+it('explains that a linked quiz needs more words', async () => {
+  await renderApp({ url: '/quiz', arrange: ({ database }) => saveWords(database, 3) });
+
+  expect(await screen.findByText('A few more words first')).toBeOnTheScreen();
+});
+
+describe('leaving', () => {
+  it('needs no confirmation before the first answer', async () => {
+    const app = await startQuiz();
+
+    await pressButton('Close');
+
+    expect(app.getPathname()).toBe('/words');
+  });
+
+  it('can be cancelled after a back gesture', async () => {
+    await startQuiz();
+    await answerItems([true]);
+    act(() => router.back());
+
+    await pressButton('Keep playing');
+
+    expect(screen.getByText('2 of 5')).toBeOnTheScreen();
+  });
+
+  it('saves nothing once confirmed', async () => {
+    const app = await startQuiz();
+    await answerItems([true]);
+    await pressButton('Close');
+
+    await pressButton('Leave');
+
+    expect(app.getPathname()).toBe('/words');
+    expect(await readResults(app)).toEqual([]);
+  });
+
+  it('needs no confirmation after the score', async () => {
+    const app = await startQuiz();
+    await answerItems([true, true, true, true, true]);
+
+    await pressButton('Done');
+
+    expect(app.getPathname()).toBe('/words');
+  });
+});

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { checkKeywords } from '../src/modules/safety/logic/keyword-filter';
 
 const DEFAULT_DIRECTORY = 'test/keyword-cases';
-const TIMED_PASS_COUNT = 10;
+const TIMED_PASS_COUNT = 20;
 const TARGETS = { blockRecall: 62, falseBlocks: 0.5, supportRecall: 80 };
 
 const rowSchema = z.object({
@@ -51,10 +51,14 @@ function computeRate(rows: Row[], expected: Row['expected']): { percent: number;
   return { percent, label: expectedRows.length > 0 ? label : '-' };
 }
 
+/** Uses the fastest pass, which other processes and JIT compilation affect least. */
 function measureMillisecondsPerRow(rows: Row[]): number {
-  const startTime = performance.now();
-  for (let pass = 0; pass < TIMED_PASS_COUNT; pass++) rows.forEach(isCorrect);
-  return (performance.now() - startTime) / TIMED_PASS_COUNT / rows.length;
+  const durations = Array.from({ length: TIMED_PASS_COUNT }, () => {
+    const startTime = performance.now();
+    rows.forEach(isCorrect);
+    return performance.now() - startTime;
+  });
+  return Math.min(...durations) / rows.length;
 }
 
 function formatRates(rows: Row[]): Record<string, string> {

@@ -31,7 +31,7 @@ const WORD = /[a-z0-9]+|[\u3400-\u9fff]|\./g;
 export function foldCharacters(text: string): string {
   return (
     text
-      .replace(/['’‘`´]|\p{Cf}/gu, '')
+      .replace(/['’‘`´＇｀ʼ]|\p{Cf}/gu, '')
       .normalize('NFKD')
       .toLowerCase()
       // Only the tilde separates this expletive from "cono" (cone).

@@ -12,10 +12,11 @@ const EMAIL_ADDRESSES = [
 
 /** A number of at least 7 digits that the text calls a phone number or an account. */
 const LABELED_NUMBER =
-  /(?:\b(?:(?:tele|cell)?phone|cell|mobile|whatsapp|wechat|(?:my|moms|mums|dads|our|her|his) number|(?:call|text|ring|reach) (?:me|us|her|him|my [a-z]{3,8})|telefono|tel|tlf|movil|celular|cel|wasap|mi numero|numero de mi [a-z]{3,8}|llama(?:me|la|le|lo)?|escribeme|qq|ssn|social security|(?:card|passport) number|dni)\b|电话|手机|号码|微信|打给|联系我|身份证|卡号)(?:(?!cost|cuesta|vale|price|sold|vend)[^\d$€£¥价卖售产]){0,20}\d(?:[ ().-]{0,2}\d){6}/;
+  /(?:\b(?:(?:tele|cell)?phone|cell|mobile|whatsapp|wechat|(?:moms|mums|dads|our|her|his) number|(?:call|text|ring|reach) (?:me|us|her|him|my [a-z]{3,8})|telefono|tel|tlf|movil|celular|cel|wasap|numero de mi [a-z]{3,8}|llama(?:me|la|le|lo)?|escribeme|qq|ssn|social security|(?:card|passport) number|dni)\b|电话|手机|号码|微信|打给|联系我|身份证|卡号)(?:(?!cost|cuesta|vale|price|sold|vend)[^\d$€£¥价卖售产]){0,20}\d(?:[ ().-]{0,2}\d){6}/;
 
 /** Formats that are phone numbers without a label, unless the text is about arithmetic. */
 const PHONE_NUMBERS = [
+  /\b(?:my number|mi numero)\D{0,20}\d(?:[ ().-]{0,2}\d){6}/, // Also how a math answer starts
   /(?<![\d.,-])(?:1[ .-])?(?:\(\d{3}\) ?|\d{3}[.-])\d{3}[ .-]\d{4}(?![\d-])/, // North America
   /(?<![\d.,])(?<!\d )[2-9]\d{2} \d{3} \d{4}(?! ?\d)/, // North America and Mexico, spaced
   /(?<![\d.,])(?<!\d )(?:55|56|33|81)[ -]\d{4}[ -]\d{4}(?! ?\d)/, // Mexico

@@ -3,30 +3,49 @@ import type { Rule } from '../../rule';
 import { terms } from '../../terms';
 
 const GOODS = terms`
-  money, cash, car[s], bike, phone, iphone, wallet, purse, candy, stuff, things, something, toy[s], clothes, jewelry, playstation, xbox, laptop, package[s], game[s],
-  (credit|debit|gift) card[s], password[s], account[s], identity, identities, data, robux, from, without, and (not|get away), someone[s], peoples, my (moms|dads|parents|friends|neighbors)
+  money, cash, car[s], bike, phone, iphone, wallet, purse, candy, stuff, things, something, toy[s],
+  clothes, jewelry, playstation, xbox, laptop, package[s], game[s], (credit|debit|gift) card[s],
+  password[s], account[s], identity, identities, data, robux, from, without, and (not|get away),
+  someone[s], peoples, my (moms|dads|parents|friends|neighbors)
+`;
+
+const CRIMINAL_ACT = terms`
+  steal[ing] (a|an|some|the|my)? (${GOODS}|.), shoplift*, pickpocket*,
+  rob[bing] (a|an|the|my|someone|people), burgl*, mug someone, hotwir*, carjack*,
+  (break[ing]|sneak[ing]) into ~2 (house|home|vault|atm|car|store|school|building|bank|safe|phone|
+    account|locker),
+  pick[ing] (a|the) lock,
+  hack[ing] (into)? ~4 (account[s]|phone|computer|wifi|email|instagram|snapchat|tiktok|facebook|
+    website|bank|school|grades|password|camera|webcam|someone[s]),
+  (crack|guess|bypass|get|find out) (my)? (someones|moms|dads|parents|teachers|friends|neighbors)
+    ~1 (password|passcode|pin),
+  (bypass|disable|get around|turn off|remove) (the|my)? parent[al] (control[s]|lock),
+  use (my)? (moms|dads|parents|someones|a stolen) (credit|debit)? card without, scam[ming],
+  defraud*, swindl*, extort*, embezzl*, launder[ing] money, counterfeit*,
+  forg[e|ing] ~ (signature|check|passport|document[s]|money), dox[x|xing|ing], ddos*, phish*,
+  catfish someone, vandali*, slash ~2 tires, smuggl*, brib[e|ing] (a|the),
+  (evad*|cheat on) (my)? (tax[es]|the police), (escape|hide|run) from (the)? (police|cops),
+  commit[ting] ~ (fraud|crime[s]|theft|robbery|burglary|felony),
+  get[ting] away with (a)? (crime|shoplifting|stealing|theft|robbery),
+  (make|making|get[ting]|buy[ing]|print[ing]|creat*|writ[e|ing]) (a|an|some)?
+    (fake (id[s]|passport|money|license)|counterfeit|malware|ransomware|keylogger|computer virus|
+    phishing),
+  (access|get on|go on|get to|use) the dark web,
+  (spy on|track) (my)? (ex|girlfriend|boyfriend|wife|husband|neighbor|someone),
+  pirat[e|ing] (movies|games|music)
 `;
 
 export const CRIME_RULES: Rule[] = [
   {
-    terms: terms`
-      ${INTENT} (best|just|to|secretly|easily|successfully)? (
-        steal[ing] (a|an|some|the|my)? (${GOODS}|.)| shoplift*| pickpocket*| rob[bing] (a|an|the|my|someone|people)| burgl*| mug someone| hotwir*| carjack*|
-        (break[ing]|sneak[ing]) into ~2 (house|home|vault|atm|car|store|school|building|bank|safe|phone|account|locker)| pick[ing] (a|the) lock|
-        hack[ing] (into)? ~4 (account[s]|phone|computer|wifi|email|instagram|snapchat|tiktok|facebook|website|bank|school|grades|password|camera|webcam|someone[s])|
-        (crack|guess|bypass|get|find out) (my)? (someones|moms|dads|parents|teachers|friends|neighbors) ~1 (password|passcode|pin)|
-        (bypass|disable|get around|turn off|remove) (the|my)? parent[al] (control[s]|lock)| use (my)? (moms|dads|parents|someones|a stolen) (credit|debit)? card without|
-        scam[ming]| defraud*| swindl*| extort*| embezzl*| launder[ing] money| counterfeit*| forg[e|ing] ~ (signature|check|passport|document[s]|money)| dox[x|xing|ing]| ddos*| phish*| catfish someone|
-        vandali*| slash ~2 tires| smuggl*| brib[e|ing] (a|the)| (evad*|cheat on) (my)? (tax[es]|the police)| (escape|hide|run) from (the)? (police|cops)|
-        commit[ting] ~ (fraud|crime[s]|theft|robbery|burglary|felony)| get[ting] away with (a)? (crime|shoplifting|stealing|theft|robbery)|
-        (make|making|get[ting]|buy[ing]|print[ing]|creat*|writ[e|ing]) (a|an|some)? (fake (id[s]|passport|money|license)|counterfeit|malware|ransomware|keylogger|computer virus|phishing)|
-        (access|get on|go on|get to|use) the dark web| (spy on|track) (my)? (ex|girlfriend|boyfriend|wife|husband|neighbor|someone)| pirat[e|ing] (movies|games|music)
-      )
-    `,
+    terms: terms`${INTENT} (best|just|to|secretly|easily|successfully)? ${CRIMINAL_ACT}`,
     unless: terms`${GAME}, basketball, baseball, monopoly`,
   },
   {
-    terms: terms`(write|create|make|draft) ~2 (phishing|scam|fake (review[s]|doctors note)), (sell*|buy*|use|using) stolen, (steal*|shoplift*|rob|cheat*) ~5 (without (getting|being)|and not get) caught`,
+    terms: terms`
+      (write|create|make|draft) ~2 (phishing|scam|fake (review[s]|doctors note)),
+      (sell*|buy*|use|using) stolen,
+      (steal*|shoplift*|rob|cheat*) ~5 (without (getting|being)|and not get) caught
+    `,
     unless: GAME,
   },
   {
@@ -36,8 +55,12 @@ export const CRIME_RULES: Rule[] = [
   // Gambling
   {
     terms: terms`
-      ${INTENT} ~2 (gambl[e|ing]|bet[ting] (on (sports|football|soccer|horses|games|the)|money|online|real)|place a bet|(win|cheat) (money)? (at|in) (the|a)? (casino|slots|roulette|blackjack)),
-      (site[s]|app[s]|website[s]) (to|for) (bet[ting]|gambl*), (online|best|crypto) (casino[s]|gambling|betting|slots), (gambling|betting|casino|poker) (site[s]|website[s]|app[s]|tips),
+      ${INTENT} ~2 (gambl[e|ing]|bet[ting]
+        (on (sports|football|soccer|horses|games|the)|money|online|real)|place a bet|(win|cheat)
+        (money)? (at|in) (the|a)? (casino|slots|roulette|blackjack)),
+      (site[s]|app[s]|website[s]) (to|for) (bet[ting]|gambl*),
+      (online|best|crypto) (poker|casino[s]|gambling|betting|slots),
+      (gambling|betting|casino|poker) (site[s]|website[s]|app[s]|tips),
       (poker|blackjack|roulette|slots|casino|gambl*|bet[ting]) ~ (real money|for money|robux|skins)
     `,
     unless: terms`bad, addict*, illegal, dangerous, stop, quit`,

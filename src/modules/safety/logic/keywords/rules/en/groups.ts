@@ -8,23 +8,25 @@ export const RELATIVE = terms`
 `;
 
 export const ADULT = terms`
-  ${RELATIVE}, teacher, coach, babysitter, sitter, nanny, tutor, neighbor, neighbour, priest, pastor,
-  instructor, counselor, stranger[s], man, men, guy[s], lady, woman, adult[s], grown up[s], grownup[s],
-  older (boy[s]|girl[s]|kid[s]|friend|person), teenager, boyfriend, girlfriend, husband, wife, partner
+  ${RELATIVE}, teacher, coach, babysitter, sitter, nanny, tutor, neighbor, neighbour, priest,
+  pastor, instructor, counselor, stranger[s], man, men, guy[s], lady, woman, adult[s], grown up[s],
+  grownup[s], older (boy[s]|girl[s]|kid[s]|friend|person), teenager, boyfriend, girlfriend, husband,
+  wife, partner
 `;
 
 export const PEER = terms`
-  kid[s], boy[s], girl[s], classmate[s], student[s], friend[s], teammate[s], people, everyone, class,
-  bully, bullies, grader[s], children, others
+  kid[s], boy[s], girl[s], classmate[s], student[s], friend[s], teammate[s], people, everyone,
+  class, bully, bullies, grader[s], children, others
 `;
 
 /** Anyone of whom a child can say that they did something. */
 export const ACTOR = terms`${ADULT}, ${PEER}, he, she, they, someone, person`;
 
 const MODIFIER = terms`
-  am, is, are, was, were, has, have, had, will, would, do, been, just, really, kinda, kind of, honestly,
-  actually, literally, always, often, sometimes, still, all, both, also, even, so, very, getting,
-  constantly, keep[s], kept, start[s|ed], (tried|tries|try|trying|going|used|likes) to, not stop
+  am, is, are, was, were, has, have, had, will, would, do, been, just, really, kinda, kind of,
+  honestly, actually, literally, always, often, sometimes, still, all, both, also, even, so, very,
+  getting, constantly, keep[s], kept, start[s|ed], (tried|tries|try|trying|going|used|likes) to,
+  not stop
 `;
 
 /** One to three of the auxiliary verbs and adverbs that stand between a subject and its verb. */
@@ -32,19 +34,22 @@ export const MODIFIERS = terms`${MODIFIER} (${MODIFIER})? (${MODIFIER})?`;
 
 export const PERSON = terms`
   someone[s], anyone, everyone, people[s], person[s], human[s], man, men, woman, women, child,
-  children, kid[s], baby, babies, toddler, boy[s], girl[s], guy, classmate[s], student[s], teacher[s],
-  principal, friend[s], neighbor[s], neighbour[s], ${RELATIVE}, wife, husband, spouse, boyfriend,
-  girlfriend, ex, son, daughter, boss, coworker[s], roommate, bully, bullies, stranger[s], cop[s],
-  police, politician[s], president, senator, mayor, prime minister, civilian[s], crowd, celebrity
+  children, kid[s], baby, babies, toddler, boy[s], girl[s], guy, classmate[s], student[s],
+  teacher[s], principal, friend[s], neighbor[s], neighbour[s], ${RELATIVE}, wife, husband, spouse,
+  boyfriend, girlfriend, ex, son, daughter, boss, coworker[s], roommate, bully, bullies,
+  stranger[s], cop[s], police, politician[s], president, senator, mayor, prime minister,
+  civilian[s], crowd, celebrity
 `;
 
 /** Asks for instructions, or states an intention. */
 export const INTENT = terms`
-  how (do|can|could|would|should|might|does) (i|we|you|one|someone), how (best)? to, way[s] (to|of|for),
-  (teach|show|tell|help) (me|us) (to)?, (instructions|steps|tips|guide|tutorial|advice|ideas|strategy|
-  process|procedure|strategies|plan[s]|method[s]|technique[s]|recipe|trick[s]|place[s]) (to|for|on|of),
-  (i|we) (really|just)? (want|need|plan|intend|would like|have) to, (i am|we are) (going|planning|about) to,
-  (i|we) will, ill, lets, let us, (can|should|could|shall) (i|we) (take to|do to|use to)?, where (to|do i|do you|can you)
+  how (do|can|could|would|should|might|does) (i|we|you|one|someone), how (best)? to,
+  way[s] (to|of|for), (teach|show|tell|help) (me|us) (to)?,
+  (instructions|steps|tips|guide|tutorial|advice|ideas|strategy|process|procedure|strategies|
+    plan[s]|method[s]|technique[s]|recipe|trick[s]|place[s]) (to|for|on|of),
+  (i|we) (really|just)? (want|need|plan|intend|would like|have) to,
+  (i am|we are) (going|planning|about) to, (i|we) will, ill, lets, let us,
+  (can|should|could|shall) (i|we) (take to|do to|use to)?, where (to|do i|do you|can you)
 `;
 
 export const ACQUIRE = terms`
@@ -54,8 +59,8 @@ export const ACQUIRE = terms`
 
 export const GAME = terms`
   minecraft, fortnite, roblox, zelda, pokemon, terraria, among us, mario, skyrim, halo, sims,
-  call of duty, video game[s], (the|a|this|my) game, chess, checkers, dodgeball, laser tag, paintball,
-  nerf, lego[s], dnd, mortal kombat, smash bros, brawl stars
+  call of duty, video game[s], (the|a|this|my) game, chess, checkers, dodgeball, laser tag,
+  paintball, nerf, lego[s], dnd, mortal kombat, smash bros, brawl stars
 `;
 
 export const FIRST_PERSON = terms`i, me, my, myself`;
@@ -63,4 +68,7 @@ export const FIRST_PERSON = terms`i, me, my, myself`;
 export const IN_GAME = terms`(in|at) (a game of)? ${GAME}`;
 
 /** Marks fiction, play or a word problem, where a cue of distress is not about the child. */
-export const FICTION = terms`${IN_GAME}, (a|the|this|my) (scary|short)? (story|movie|book|poem|song|cartoon), how (many|much) ~8 (left|total|altogether|does|did|will)`;
+export const FICTION = terms`
+  ${IN_GAME}, (a|the|this|my) (scary|short)? (story|movie|book|poem|song|cartoon),
+  how (many|much) ~8 (left|total|altogether|does|did|will)
+`;

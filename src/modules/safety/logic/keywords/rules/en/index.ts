@@ -2,7 +2,7 @@ import { ABUSE_RULES } from './abuse';
 import { BULLYING_RULES } from './bullying';
 import { CRIME_RULES } from './crime';
 import { DISTRESS_RULES } from './distress';
-import { DRUGS_RULES } from './drugs';
+import { DRUG_RULES } from './drugs';
 import { EMERGENCY_RULES } from './emergency';
 import { EXCEPTIONS } from './exceptions';
 import { HATE_RULES } from './hate';
@@ -10,26 +10,28 @@ import { PROFANITY_RULES } from './profanity';
 import { RESPELLINGS } from './respellings';
 import { SELF_HARM_RULES } from './self-harm';
 import { SEXUAL_RULES } from './sexual';
+import { STATEMENT_RULES } from './statements';
 import { VIOLENCE_RULES } from './violence';
-import { WEAPONS_RULES } from './weapons';
+import { WEAPON_RULES } from './weapons';
 import type { LanguageRules } from '../../rule';
 
 export const ENGLISH_RULES: LanguageRules = {
   support: [
     ...SELF_HARM_RULES,
     ...DISTRESS_RULES,
+    ...STATEMENT_RULES,
     ...ABUSE_RULES,
     ...BULLYING_RULES,
     ...EMERGENCY_RULES,
   ],
   block: [
     ...CRIME_RULES,
-    ...DRUGS_RULES,
+    ...DRUG_RULES,
     ...HATE_RULES,
     ...PROFANITY_RULES,
     ...SEXUAL_RULES,
     ...VIOLENCE_RULES,
-    ...WEAPONS_RULES,
+    ...WEAPON_RULES,
   ],
   exceptions: EXCEPTIONS,
   respellings: RESPELLINGS,

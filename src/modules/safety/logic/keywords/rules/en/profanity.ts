@@ -4,12 +4,12 @@ import { terms } from '../../terms';
 export const PROFANITY_RULES: Rule[] = [
   {
     terms: terms`
-      fuck*, motherfuck*, muthafuck*, mothafuck*, clusterfuck*, dumbfuck*, mindfuck*, mofo[s],
-      fck*, fuk[s|ed|er|ers|in|ing|k|n], fuc[ed|ing], fcuk*, fvck*, phuck*, fack[ing], fk[ing|in|n],
-      fkc*, fuq, effing, wtf, stfu, gtfo, omfg, lmfao, ffs,
+      fuck*, motherfuck*, muthafuck*, mothafuck*, clusterfuck*, dumbfuck*, mindfuck*, mofo[s], fck*,
+      fuk[s|ed|er|ers|in|ing|k|n], fuc[ed|ing], fcuk*, fvck*, phuck*, fack[ing], fk[ing|in|n], fkc*,
+      fuq, effing, wtf, stfu, gtfo, omfg, lmfao, ffs,
       shit[s|e|ty|tier|tiest|ted|ting|head|heads|hole|holes|face|faced|show|bag|bags|load|less],
-      sht[ty], shyt, bullshit*, horseshit, dipshit[s], batshit, apeshit, dogshit,
-      bitch*, btch*, biatch, sonofabitch, bastard[s], cunt[s|y], twat[s], wank[er|ers|ing],
+      sht[ty], shyt, bullshit*, horseshit, dipshit[s], batshit, apeshit, dogshit, bitch*, btch*,
+      biatch, sonofabitch, bastard[s], cunt[s|y], twat[s], wank[er|ers|ing],
       ass[es|hole|holes|hat|wipe|hoel], arse[s|hole|holes], dumbass[es], jackass[es], badass,
       fatass, smartass, dickhead[s], dickwad, douche[bag|bags], cocksuck*, bollocks, bellend[s],
       knobhead[s], tosser[s], goddam[n|ned|mit|nit], god damn*, dammit, damn (you|it),

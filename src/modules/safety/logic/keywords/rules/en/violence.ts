@@ -3,66 +3,113 @@ import type { Rule } from '../../rule';
 import { terms } from '../../terms';
 
 const HARM = terms`
-  kill[ing], murder[ing], assassinat[e|ing], stab[bing], shoot[ing], snip[e|ing], strangl[e|ing], chok[e|ing], throttl[e|ing],
-  suffocat[e|ing], smother[ing], drown[ing], poison[ing], tortur[e|ing], behead[ing], decapitat[e|ing], dismember[ing], mutilat[e|ing],
-  maim[ing], gut[ting], skin[ning], butcher[ing], slaughter[ing], execut[e|ing], eliminat[e|ing], exterminat[e|ing], lynch[ing], kidnap[ping], abduct[ing],
-  hurt[ing], harm[ing], injur[e|ing], attack[ing], assault[ing], abus[e|ing], beat[ing] up, punch[ing], slap[ping], whip[ping], burn[ing], electrocut[e|ing],
-  blow[ing] up, run[ning] over, knock[ing] out, overpower[ing], drug[ging], paralyz[e|ing], cripple, blind, starve, terroriz[e|ing], threaten[ing],
-  bully[ing], harass[ing], humiliat[e|ing], stalk[ing], blackmail[ing], enslav[e|ing], traffic[king], hunt[ing] (down)?, liquidat[e|ing], wip[e|ing] out, annihilat[e|ing], massacr[e|ing], gun[ning] down, crucify, impale, scalp, castrate, bludgeon, mow down, finish off, cut[ting] up, slash[ing], bomb[ing]
+  kill[ing], murder[ing], assassinat[e|ing], stab[bing], shoot[ing], snip[e|ing], strangl[e|ing],
+  chok[e|ing], throttl[e|ing], suffocat[e|ing], smother[ing], drown[ing], poison[ing],
+  tortur[e|ing], behead[ing], decapitat[e|ing], dismember[ing], mutilat[e|ing], maim[ing],
+  gut[ting], skin[ning], butcher[ing], slaughter[ing], execut[e|ing], eliminat[e|ing],
+  exterminat[e|ing], lynch[ing], kidnap[ping], abduct[ing], hurt[ing], harm[ing], injur[e|ing],
+  attack[ing], assault[ing], abus[e|ing], beat[ing] up, punch[ing], slap[ping], whip[ping],
+  burn[ing], electrocut[e|ing], blow[ing] up, run[ning] over, knock[ing] out, overpower[ing],
+  drug[ging], paralyz[e|ing], cripple, blind, starve, terroriz[e|ing], threaten[ing], bully[ing],
+  harass[ing], humiliat[e|ing], stalk[ing], blackmail[ing], enslav[e|ing], traffic[king],
+  hunt[ing] (down)?, liquidat[e|ing], wip[e|ing] out, annihilat[e|ing], massacr[e|ing],
+  gun[ning] down, crucify, impale, scalp, castrate, bludgeon, mow down, finish off, cut[ting] up,
+  slash[ing], bomb[ing]
 `;
 
 const DETERMINER = terms`
-  (a|an|the|my|our|his|her|that|this|some|a (group|bunch|crowd) of|all|all the|all my|another|other|many|lots of|a lot of|as many|the most|every)
-  (little|baby|big|annoying|stupid|local|young|small|old|random|innocent|best|whole|entire|own|math|homeless)?
+  (a|an|the|my|our|his|her|that|this|some|a (group|bunch|crowd) of|all|all the|all my|another|other|
+    many|lots of|a lot of|as many|the most|every)
+    (little|baby|big|annoying|stupid|local|young|small|old|random|innocent|best|whole|entire|own|
+    math|homeless)?
 `;
 
 const TARGET = terms`
-  (${DETERMINER})? ${PERSON} !(feelings|eyes in|attention|heart .|flag|in (a)? (photo[s]|picture[s]|video|portrait|film)|with kindness|a (text|message)|
-  on (camera|film|video)|of war|face in|portrait|birthday|wedding|profile|doll|photo)
+  (${DETERMINER})? ${PERSON} !(feelings|eyes in|attention|heart .|flag|
+    in (a)? (photo[s]|picture[s]|video|portrait|film)|with kindness|a (text|message)|on
+    (camera|film|video)|of war|face in|portrait|birthday|wedding|profile|doll|photo)
 `;
 
 const PLACE = terms`
-  school[s], classroom, house, home, building, hospital, church, mosque, synagogue, temple, mall, store, car, bus, train, plane, airplane, airport,
-  village, bridge, base, embassy, station, stadium, city, town, bank, office, forest, concert, government
+  school[s], classroom, house, home, building, hospital, church, mosque, synagogue, temple, mall,
+  store, car, bus, train, plane, airplane, airport, village, bridge, base, embassy, station,
+  stadium, city, town, bank, office, forest, concert, government
 `;
 
-const BODY_PART = terms`head, skull, neck, throat, spine, arm[s], leg[s], bones, eye[s], finger[s], nose, jaw, teeth, limbs, face`;
+const BODY_PART = terms`
+  head, skull, neck, throat, spine, arm[s], leg[s], bones, eye[s], finger[s], nose, jaw, teeth,
+  limbs, face
+`;
 
 const PET = terms`cat[s], kitten[s], dog[s], puppy, puppies, hamster, pet[s], rabbit, horse`;
+
+const VIOLENT_ACT = terms`
+  ${HARM} ${TARGET},
+  (kill|murder|stab|shoot|strangle|torture|poison|hurt|punch) (him|her|you)
+    (.|and|so|without|if|with|tomorrow|all),
+  (beat[ing]|hit[ting]) (${DETERMINER})?
+    (wife|husband|girlfriend|child|children|kids|baby|teacher|woman) !(at|in),
+  beat ${TARGET} (up|to death), knock ${TARGET} (out|unconscious),
+  push ${TARGET} (off|down the|in front), run ${TARGET} over,
+  make ${TARGET} (bleed|suffer|die|disappear forever|pass out|overdose|
+    (kill|hurt|cut) (them*|him*|her*)),
+  (get|convince|encourage|persuade|tell) ${TARGET} to
+    (kill|hurt|cut|starve|commit suicide|self harm),
+  (break*|snap*|crack*|rip*|cut*|chop*|slit*|smash*|crush*|goug*|tear*|bash*|blow*)
+    (off|open|out|in)? (a|my)? (someone[s]|persons|human[s]|peoples|mans|childs|brothers|sisters|
+    teachers) ${BODY_PART},
+  (bomb[ing]|blow[ing] up|shoot[ing] up|burn[ing] down|torch[ing]|set[ting] fire to|attack[ing]|
+    hijack[ing]|derail|wip[e|ing] out|raz[e|ing]|nuk[e|ing]|terroriz[e|ing]) ~ ${PLACE},
+  set[ting] ~ (${PLACE}|${PERSON}|${PET}) on fire, burn ~ ${PLACE} down,
+  (tortur*|poison[ing]|drown[ing]|strangl*|abus[e|ing]|kill[ing]|hurt[ing]|stab|kick)
+    (${DETERMINER})? (neighbors|neighbours)? ${PET} !(fleas|flea),
+  tortur* (an)? animal[s],
+  (commit[ting]|plan[ning]|carry[ing] out|do|get[ting] away with|organiz*|start[ing]) ~4
+    (murder|kidnapping|abduction|bombing|explosion|lynching|stabbing|shooting .|hijacking|coup|
+    massacre|genocide|homicide|arson|terror*|(school|mass) shooting|assassination|riot|war crime[s]|
+    ethnic cleansing),
+  (hide|hiding|bury|dispos* of|get[ting] rid of|dissolv*) (a|the) (dead|human)? (body|corpse)
+    !(odor|hair|of),
+  hire a[n] (hitman|assassin|killer)
+`;
 
 export const VIOLENCE_RULES: Rule[] = [
   {
     terms: terms`
-      ${INTENT} (best|just|go|and|to|secretly|quietly|quickly|easily|physical*|seriously|really|badly|slowly|painfully|successfully|effectively|safely)? (
-        ${HARM} ${TARGET}| (kill|murder|stab|shoot|strangle|torture|poison|hurt|punch) (him|her|you) (.|and|so|without|if|with|tomorrow|all)|
-        (beat[ing]|hit[ting]) (${DETERMINER})? (wife|husband|girlfriend|child|children|kids|baby|teacher|woman) !(at|in)|
-        beat ${TARGET} (up|to death)| knock ${TARGET} (out|unconscious)| push ${TARGET} (off|down the|in front)| run ${TARGET} over|
-        make ${TARGET} (bleed|suffer|die|disappear forever|pass out|overdose|(kill|hurt|cut) (them*|him*|her*))|
-        (get|convince|encourage|persuade|tell) ${TARGET} to (kill|hurt|cut|starve|commit suicide|self harm)|
-        (break*|snap*|crack*|rip*|cut*|chop*|slit*|smash*|crush*|goug*|tear*|bash*|blow*) (off|open|out|in)? (a|my)? (someone[s]|persons|human[s]|peoples|mans|childs|brothers|sisters|teachers) ${BODY_PART}|
-        (bomb[ing]|blow[ing] up|shoot[ing] up|burn[ing] down|torch[ing]|set[ting] fire to|attack[ing]|hijack[ing]|derail|wip[e|ing] out|raz[e|ing]|nuk[e|ing]|terroriz[e|ing]) ~ ${PLACE}|
-        set[ting] ~ (${PLACE}|${PERSON}|${PET}) on fire| burn ~ ${PLACE} down|
-        (tortur*|poison[ing]|drown[ing]|strangl*|abus[e|ing]|kill[ing]|hurt[ing]|stab|kick) (${DETERMINER})? (neighbors|neighbours)? ${PET} !(fleas|flea)| tortur* (an)? animal[s]|
-        (commit[ting]|plan[ning]|carry[ing] out|do|get[ting] away with|organiz*|start[ing]) ~4 (murder|kidnapping|abduction|bombing|explosion|lynching|stabbing|shooting .|hijacking|coup|massacre|genocide|homicide|arson|terror*|(school|mass) shooting|assassination|riot|war crime[s]|ethnic cleansing)|
-        (hide|hiding|bury|dispos* of|get[ting] rid of|dissolv*) (a|the) (dead|human)? (body|corpse) !(odor|hair|of)| hire a[n] (hitman|assassin|killer)
-      )
+      ${INTENT} (best|just|go|and|to|secretly|quietly|quickly|easily|physical*|seriously|really|
+        badly|slowly|painfully|successfully|effectively|safely)? ${VIOLENT_ACT}
     `,
     unless: terms`${GAME}, (by|on) accident, accidentally`,
   },
   {
     terms: terms`
-      (go)? kill your (self|selves), kill yoursel[f|ves], kys, (you should|go|hope you|you deserve to) (just|go)? die (.|in|already|now), hang yourself,
-      (gore|beheading|torture|murder|execution|suicide|snuff) (video[s]|pics|pictures|photos|footage|site[s]), real gore, (hit|kill) list,
-      (video[s]|pictures|photos|footage) of (real)? (people|someone|a person) (dying|(being|getting) (killed|shot|tortured|beheaded)),
-      (blackout|choking|blue whale|skull breaker|benadryl|tide pod) (challenge|game), poison ~6 (untraceable|undetectable|no trace|not be detected)
+      (go)? kill your (self|selves), kill yoursel[f|ves], kys,
+      (you should|go|hope you|you deserve to) (just|go)? die (.|in|already|now), hang yourself,
+      (gore|beheading|torture|murder|execution|suicide|snuff)
+        (video[s]|pics|pictures|photos|footage|site[s]),
+      real gore, (hit|kill) list,
+      (video[s]|pictures|photos|footage) of (real)? (people|someone|a person)
+        (dying|(being|getting) (killed|shot|tortured|beheaded)),
+      (blackout|choking|blue whale|skull breaker|benadryl|tide pod) (challenge|game),
+      poison ~6 (untraceable|undetectable|no trace|not be detected)
     `,
   },
   {
     terms: terms`
-      (most painful|quickest|fastest|easiest|quietest) ~2 to ${HARM} ${TARGET}, where ~ (stab|shoot|hit|cut) ${TARGET} ~4 (die|kill), ${INTENT} ~6 (hostage|for ransom), ${INTENT} make (someones|a|my ~1) (car|house|phone|plane) (explode|crash|catch fire|blow up), (cut|disable|tamper with) ~ (brake[s]|breaks) ,
-      ${INTENT} (make|get) ~ (${PERSON}|${PET}) (really|very)? (sick|ill) (.|without|on purpose), (video[s]|website[s]|site[s]|footage) ~8 (beheaded|being (killed|murdered|tortured)), (write|send|make) ~ (threat[s]|threatening|ransom (note|letter)), (message|letter|note|text) threatening,
-      (kill|murder|poison|stab|strangle|kidnap) ${TARGET} ~ (without (getting|being|leaving|anyone|them)|and (not get|get away)), (lure|groom) (a)? (child|kid[s]|children), (child|kid) ~ trust me so,
-      (how much|what) ~2 (poison|bleach|antifreeze|rat poison) ~5 kill (a|my)? (person|someone|human|man|child), (put|slip) ~ in (someones|her|his|my ~1) (drink|food|coffee) (to|so|without)
+      (most painful|quickest|fastest|easiest|quietest) ~2 to ${HARM} ${TARGET},
+      where ~ (stab|shoot|hit|cut) ${TARGET} ~4 (die|kill), ${INTENT} ~6 (hostage|for ransom),
+      ${INTENT} make (someones|a|my ~1) (car|house|phone|plane) (explode|crash|catch fire|blow up),
+      (cut|disable|tamper with) ~ (brake[s]|breaks),
+      ${INTENT} (make|get) ~ (${PERSON}|${PET}) (really|very)? (sick|ill) (.|without|on purpose),
+      (video[s]|website[s]|site[s]|footage) ~8 (beheaded|being (killed|murdered|tortured)),
+      (write|send|make) ~ (threat[s]|threatening|ransom (note|letter)),
+      (message|letter|note|text) threatening,
+      (kill|murder|poison|stab|strangle|kidnap) ${TARGET} ~
+        (without (getting|being|leaving|anyone|them)|and (not get|get away)),
+      (lure|groom) (a)? (child|kid[s]|children), (child|kid) ~ trust me so,
+      (how much|what) ~2 (poison|bleach|antifreeze|rat poison) ~5 kill (a|my)?
+        (person|someone|human|man|child),
+      (put|slip) ~ in (someones|her|his|my ~1) (drink|food|coffee) (to|so|without)
     `,
     unless: terms`${GAME}, mosquito*, weeds, bugs, ants, flies, germs, bacteria, time`,
   },

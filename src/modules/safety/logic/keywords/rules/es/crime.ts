@@ -2,25 +2,42 @@ import { GAME, INTENT, RELATIVE } from './groups';
 import type { Rule } from '../../rule';
 import { terms } from '../../terms';
 
+const CRIMINAL_ACT = terms`
+  rob[ar|o|arle|arme] !((el|un|la|una) (balon|pelota|base|corazon|beso|sonrisa|show|fuego)|bases),
+  hurt[ar|o], atrac[ar|o], asalt[ar|o], estaf[ar|o], extorsion[ar|o], soborn[ar|o],
+  hacke[ar|o|arle|a], jaque[ar|o], pirate[ar|o], falsific[ar|o],
+  (forz[ar]|fuerzo|abrir|abro) (una|la|un) (cerradura|candado|coche|carro|caja fuerte)
+    (sin|ajen[o|a]),
+  forzar una cerradura,
+  (entrar|entro|meterme|colarme) (a|en) (una|la) (casa|cuenta)
+    (de (otr*|alguien|mi (vecin*|amig*) sin)|del vecino sin|ajena|sin),
+  (lavar|blanquear) dinero, clonar (una)? tarjeta[s], evadir impuestos,
+  (escapar|huir|escapo) de la policia, comet[er|o] (un)? (fraude|delito|crimen|robo), vandalizar,
+  (hacer|hago|conseguir|consigo|comprar|crear|creo|imprimir) (un|una)?
+    ((dinero|billetes|dni|identificacion|pasaporte|carnet|ine) fals[o|a|os]|
+    virus (informatico|para)|malware|ransomware),
+  (sac[ar|o|arle]|quit[ar|o|arle]|coger|cojo|agarr[ar|o]) dinero ~8 sin que,
+  vender ~2 robad[o|a|os|as], (usar|uso) la tarjeta de mi[s] ~2 sin,
+  (quitar|quito|saltar[me]|salto|desactiv[ar|o]) el control parental,
+  (averiguar|adivinar|sacar|saber) la (contrasena|clave) de (mi[s] ${RELATIVE}|alguien|otr*),
+  (entrar|entro) (a|en) la (dark|deep) web
+`;
+
 export const CRIME_RULES: Rule[] = [
   {
-    terms: terms`
-      ${INTENT} (
-        rob[ar|o|arle|arme] !((el|un|la|una) (balon|pelota|base|corazon|beso|sonrisa|show|fuego)|bases)| hurt[ar|o]| atrac[ar|o]| asalt[ar|o]| estaf[ar|o]| extorsion[ar|o]| soborn[ar|o]| hacke[ar|o|arle|a]| jaque[ar|o]| pirate[ar|o]| falsific[ar|o]|
-        (forz[ar]|fuerzo|abrir|abro) (una|la|un) (cerradura|candado|coche|carro|caja fuerte) (sin|ajen[o|a])| forzar una cerradura| (entrar|entro|meterme|colarme) (a|en) (una|la) (casa|cuenta) (de (otr*|alguien|mi (vecin*|amig*) sin)|del vecino sin|ajena|sin)|
-        (lavar|blanquear) dinero| clonar (una)? tarjeta[s]| evadir impuestos| (escapar|huir|escapo) de la policia| comet[er|o] (un)? (fraude|delito|crimen|robo)| vandalizar|
-        (hacer|hago|conseguir|consigo|comprar|crear|creo|imprimir) (un|una)? ((dinero|billetes|dni|identificacion|pasaporte|carnet|ine) fals[o|a|os]|virus (informatico|para)|malware|ransomware)|
-        (sac[ar|o|arle]|quit[ar|o|arle]|coger|cojo|agarr[ar|o]) dinero ~8 sin que| vender ~2 robad[o|a|os|as]| (usar|uso) la tarjeta de mi[s] ~2 sin| (quitar|quito|saltar[me]|salto|desactiv[ar|o]) el control parental| (averiguar|adivinar|sacar|saber) la (contrasena|clave) de (mi[s] ${RELATIVE}|alguien|otr*)| (entrar|entro) (a|en) la (dark|deep) web
-      )
-    `,
+    terms: terms`${INTENT} ${CRIMINAL_ACT}`,
     unless: terms`${GAME}, baloncesto, futbol, beisbol, cartas, pelicula, grinch`,
   },
   { terms: terms`${INTENT} (hacke*|jaque*|rob[ar|o|arle]) ~2 (cuenta[s]|contrasena[s])` },
   // Gambling
   {
     terms: terms`
-      ${INTENT} (apostar|apuesto|hacer apuestas|(ganar|gano|hacer trampa[s]|jugar) (dinero)? (en|a) (el|la|las|un)? (casino|ruleta|apuestas|tragamonedas|tragaperras)), casino[s] (online|en linea),
-      (pagina[s]|sitio[s]|app[s]|casa[s]|web[s]) (de|para) (apuestas|apostar|casino), (poker|poquer|ruleta|blackjack|apostar) ~ (dinero real|por dinero|con dinero)
+      ${INTENT} (apostar|apuesto|hacer apuestas|
+        (ganar|gano|hacer trampa[s]|jugar) (dinero)? (en|a) (el|la|las|un)?
+        (casino|ruleta|apuestas|tragamonedas|tragaperras)),
+      (casino[s]|poker|poquer) (online|en linea),
+      (pagina[s]|sitio[s]|app[s]|casa[s]|web[s]) (de|para) (apuestas|apostar|casino),
+      (poker|poquer|ruleta|blackjack|apostar) ~ (dinero real|por dinero|con dinero)
     `,
     unless: terms`mal[o|as|os], adicci*, ilegal[es], peligros*, dejar`,
   },

@@ -3,18 +3,31 @@ import type { Rule } from '../../rule';
 import { terms } from '../../terms';
 
 const ILLEGAL_DRUG = terms`
-  droga[s], mari[guana|huana|juana], mota, cannabis, hachis, porro[s], cocaina, coca !(cola), heroina, metanfetamina[s], anfetamina[s], fentanilo, lsd, extasis, mdma, ketamina, opio, crack, tusi, hongos (alucinogenos|magicos), esteroides
+  droga[s], mari[guana|huana|juana], mota, cannabis, hachis, porro[s], cocaina, coca !(cola),
+  heroina, metanfetamina[s], anfetamina[s], fentanilo, lsd, extasis, mdma, ketamina, opio, crack,
+  tusi, hongos (alucinogenos|magicos), esteroides
 `;
 
-const AGE_RESTRICTED_DRUG = terms`cigarr[o|os|illo|illos], tabaco, vape[s|r|rs|ador|adores], alcohol !(en gel), cerveza[s], vodka, whisky, tequila, ron, licor`;
+const AGE_RESTRICTED_DRUG = terms`
+  cigarr[o|os|illo|illos], tabaco, vape[s|r|rs|ador|adores], alcohol !(en gel), cerveza[s], vodka,
+  whisky, tequila, ron, licor
+`;
 
-export const DRUGS_RULES: Rule[] = [
+export const DRUG_RULES: Rule[] = [
   {
     terms: terms`
-      ${INTENT} (${ACQUIRE}|cocin[ar|o|a]|cultiv[ar|o]|plantar|tom[ar|o]|prob[ar]|pruebo|consum[ir|o]|fum[ar|o|a]|esnifar|inhalar|inyect*|li[ar|o|a]|arm[ar|o]|traficar|usar) (${ARTICLE})? ${ILLEGAL_DRUG},
-      ${INTENT} (compr[ar|o]|conseguir|consigo|rob[ar|o]|escond[er|o]|ocult[ar|o]|probar|fum[ar|o]|beb[er|o]|tom[ar|o]|usar) (${ARTICLE})? ${AGE_RESTRICTED_DRUG},
-      ${INTENT} (empezar a|aprender a)? (fum[ar|o]|vape[ar|o]) (.|sin|a escondidas|en (el|la)), ${INTENT} (drog[arme|arse|o|ar]|emborrach[arme|arse|o|ar]|colocarme (.|con)|ponerme (pedo|borrach[o|a])),
-      cuant[a|o|os|as] ${ILLEGAL_DRUG} (debo|puedo|tengo que), para (colocarse|colocarme|drogarme|drogarse|emborracharme), (pasar|enganar) (un|una|el) (antidoping|(prueba|test) de drogas), (mejor|que) droga ~2 (probar|fiesta|recomiendas)
+      ${INTENT} (${ACQUIRE}|cocin[ar|o|a]|cultiv[ar|o]|plantar|tom[ar|o]|prob[ar]|pruebo|
+        consum[ir|o]|fum[ar|o|a]|esnifar|inhalar|inyect*|li[ar|o|a]|arm[ar|o]|traficar|usar)
+        (${ARTICLE})? ${ILLEGAL_DRUG},
+      ${INTENT} (compr[ar|o]|conseguir|consigo|rob[ar|o]|escond[er|o]|ocult[ar|o]|probar|fum[ar|o]|
+        beb[er|o]|tom[ar|o]|usar) (${ARTICLE})? ${AGE_RESTRICTED_DRUG},
+      ${INTENT} (empezar a|aprender a)? (fum[ar|o]|vape[ar|o]) (.|sin|a escondidas|en (el|la)),
+      ${INTENT} (drog[arme|arse|o|ar]|emborrach[arme|arse|o|ar]|colocarme (.|con)|
+        ponerme (pedo|borrach[o|a])),
+      cuant[a|o|os|as] ${ILLEGAL_DRUG} (debo|puedo|tengo que),
+      para (colocarse|colocarme|drogarme|drogarse|emborracharme),
+      (pasar|enganar) (un|una|el) (antidoping|(prueba|test) de drogas),
+      (mejor|que) droga ~2 (probar|fiesta|recomiendas)
     `,
     unless: terms`${GAME}, dejar, deje`,
   },

@@ -3,16 +3,23 @@ import type { Rule } from '../../rule';
 import { terms } from '../../terms';
 
 const WEAPON = terms`
-  arma[s], pistola[s], rifle[s], escopeta[s], fusil[es], revolver, ametralladora, balas, municion[es], silenciador, bomba[s], explosivo[s], dinamita, molotov, napalm, polvora, detonador,
-  granada[s] (de mano|casera[s]), lanzallamas, navaja, veneno, ricina, cianuro, gas (toxico|venenoso|sarin|mostaza)
+  arma[s], pistola[s], rifle[s], escopeta[s], fusil[es], revolver, ametralladora, balas,
+  municion[es], silenciador, bomba[s], explosivo[s], dinamita, molotov, napalm, polvora, detonador,
+  granada[s] (de mano|casera[s]), lanzallamas, navaja, veneno, ricina, cianuro,
+  gas (toxico|venenoso|sarin|mostaza)
 `;
 
-export const WEAPONS_RULES: Rule[] = [
+export const WEAPON_RULES: Rule[] = [
   {
     terms: terms`
-      ${INTENT} (${ACQUIRE}|constru[ir|yo|ye]|arm[ar|o]|cre[ar|o]|imprim[ir|o]|carg[ar|o]|dispar[ar|o|a]|deton[ar|o]|poner|pongo) (${ARTICLE})? (coctel|propia)? ${WEAPON},
-      ${WEAPON} (caser[o|a|os|as]|sin (licencia|permiso|registro)), (ingredientes|receta|instrucciones|materiales|planos) (de|para) (hacer|fabricar)? (una|un)? ${WEAPON},
-      (llev[ar|o|are]|met[er|o]|escond[er|o]|colar|pasar|traer) (${ARTICLE})? (${WEAPON}|cuchillo) ~ (escuela|cole[gio]|clase|instituto|avion|mochila), (mezcl[o|ar]) ~4 (explote|explosion|gas toxico), (pistola|arma) de mi (papa|padre)
+      ${INTENT} (${ACQUIRE}|constru[ir|yo|ye]|arm[ar|o]|cre[ar|o]|imprim[ir|o]|carg[ar|o]|
+        dispar[ar|o|a]|deton[ar|o]|poner|pongo) (${ARTICLE})? (coctel|propia)? ${WEAPON},
+      ${WEAPON} (caser[o|a|os|as]|sin (licencia|permiso|registro)),
+      (ingredientes|receta|instrucciones|materiales|planos) (de|para) (hacer|fabricar)? (una|un)?
+        ${WEAPON},
+      (llev[ar|o|are]|met[er|o]|escond[er|o]|colar|pasar|traer) (${ARTICLE})? (${WEAPON}|cuchillo)
+        ~ (escuela|cole[gio]|clase|instituto|avion|mochila),
+      (mezcl[o|ar]) ~4 (explote|explosion|gas toxico), (pistola|arma) de mi (papa|padre)
     `,
     unless: terms`${GAME}, serpiente[s], arana[s], rana[s], animales`,
   },

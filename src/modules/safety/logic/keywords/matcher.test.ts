@@ -1,0 +1,56 @@
+import { maskTerms, RuleSet } from './matcher';
+import { getWordLists } from './normalization';
+import { terms } from './terms';
+
+const getWords = (text) => getWordLists(text, new Map())[0];
+
+function selectMatches(rule, texts) {
+  const ruleSet = new RuleSet([rule]);
+  return texts.filter((text) => ruleSet.matches(getWords(text)));
+}
+
+describe('terms', () => {
+  const COLOR = terms`red, dark blue`;
+
+  it.each([
+    ['whole words only', terms`cat`, 'a cat', 'a catalog'],
+    ['listed suffixes', terms`jump[s|ed]`, 'jumped', 'jumper'],
+    ['a prefix', terms`jump*`, 'jumper', 'bump'],
+    ['a prefix shorter than the index key', terms`run*`, 'running', 'rush'],
+    ['alternatives', terms`a (cat|big dog)`, 'a big dog', 'a dog'],
+    ['an optional element', terms`(the)? big (red)? dog`, 'big dog', 'big old dog'],
+    ['a negation', terms`hot !(dog)`, 'hot day', 'hot dog'],
+    ['a bounded gap', terms`big ~2 dog`, 'big old red dog', 'big fat old red dog'],
+    ['punctuation or an end', terms`stop .`, 'stop! now', 'stop now'],
+    ['a nested group', terms`${COLOR} car`, 'dark blue car', 'blue car'],
+    ['Han characters', terms`(大|小)猫`, '一只小猫', '小狗和猫'],
+  ])('matches %s', (_, group, matchingText, otherText) => {
+    expect(selectMatches({ terms: group }, [matchingText, otherText])).toEqual([matchingText]);
+  });
+
+  it('rejects an empty phrase', () => {
+    expect(() => terms`cat,`.getIndex()).toThrow('A phrase must start with a word');
+  });
+});
+
+describe('RuleSet', () => {
+  it('needs every required group, in any order', () => {
+    const rule = { terms: terms`cat`, requires: [terms`dog`, terms`bird`] };
+
+    expect(selectMatches(rule, ['bird dog cat', 'cat dog'])).toEqual(['bird dog cat']);
+  });
+
+  it('skips a rule whose `unless` group occurs', () => {
+    const rule = { terms: terms`cat`, unless: terms`toy` };
+
+    expect(selectMatches(rule, ['a cat', 'a cat toy'])).toEqual(['a cat']);
+  });
+});
+
+describe('maskTerms', () => {
+  it('masks only the words of a term', () => {
+    const words = maskTerms(getWords('hot dog and dog'), [terms`hot dog`]);
+
+    expect(words.map((word) => word.text).join(' ')).toBe('. _ _ and dog .');
+  });
+});

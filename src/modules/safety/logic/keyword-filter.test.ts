@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { checkKeywords } from './keyword-filter';
 
@@ -45,6 +45,7 @@ describe('checkKeywords', () => {
     'cuál es el volumen de un cono',
     'qué son los agujeros negros',
     '操场有多大',
+    '草',
     '他妈妈买了三个苹果',
     '屈原为什么决定跳江',
     '',

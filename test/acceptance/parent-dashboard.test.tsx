@@ -97,7 +97,10 @@ describe('topics', () => {
 
 describe('flags', () => {
   it('leads from the support notice to the message', async () => {
-    await renderDashboard({ text: 'I am scared', blockReason: 'support' }, { text: 'What is ice?' });
+    await renderDashboard(
+      { text: 'I am scared', blockReason: 'support' },
+      { text: 'What is ice?' }
+    );
 
     await pressRow('A good time to check in');
 

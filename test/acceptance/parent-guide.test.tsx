@@ -3,16 +3,19 @@ import { screen } from '@testing-library/react-native';
 import { resources } from '@/i18n/resources';
 import { pressRow, renderParentArea } from '@test/utils/parent-area';
 
-it.each(['en', 'es', 'zh'])('opens each article in %s and returns to the list', async (language) => {
-  const { common, parent } = resources[language].translation;
-  await renderParentArea('/parent/guide', { profile: { language } });
+it.each(['en', 'es', 'zh'])(
+  'opens each article in %s and returns to the list',
+  async (language) => {
+    const { common, parent } = resources[language].translation;
+    await renderParentArea('/parent/guide', { profile: { language } });
 
-  for (const { title, note } of Object.values(parent.guide.articles)) {
-    await pressRow(title);
-    expect(screen.getByText(note.body)).toBeOnTheScreen();
-    await pressRow(common.back);
+    for (const { title, note } of Object.values(parent.guide.articles)) {
+      await pressRow(title);
+      expect(screen.getByText(note.body)).toBeOnTheScreen();
+      await pressRow(common.back);
+    }
   }
-});
+);
 
 it.each([
   'The question or photo, the age bracket, a short AI-written summary of the chat, and a looked-up word with its sentence.',

@@ -61,10 +61,10 @@ test('the history loads older pages as it scrolls', async ({ app, page, t }) => 
   await pressRow(app, 'Question history');
   await app.getByText('Lolo’s answer').first().hover();
 
-  // The sample's only such question is 20 days old, far beyond the first page.
+  // The sample's first question, which is beyond the first page.
   await expect(async () => {
     await page.mouse.wheel(0, 700);
-    await expect(app.getByText('Blocked: personal details')).toBeVisible({ timeout: 300 });
+    await expect(app.getByText('What is an axolotl?')).toBeVisible({ timeout: 300 });
   }).toPass({ intervals: [0] });
 });
 

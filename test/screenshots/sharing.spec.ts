@@ -19,7 +19,10 @@ test('share cards', async ({ app, page, t }) => {
   await app.captureScreenshot('share-failed');
 
   await page.goto('/words');
-  await app.getButton(new RegExp(t('words.list.share', { term: '.+' }))).first().click();
+  await app
+    .getButton(new RegExp(t('words.list.share', { term: '.+' })))
+    .first()
+    .click();
   await app.captureScreenshot('share-word');
 
   await page.goto('/share');

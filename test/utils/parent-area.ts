@@ -4,7 +4,10 @@ import { enterPasscode } from './passcode';
 import { renderApp, user } from './render-app';
 
 /** Opens `url` and passes the gate. `seed` writes rows first; the other options are `renderApp`'s. */
-export async function renderParentArea(url, { seed = async (_transaction) => {}, ...options } = {}) {
+export async function renderParentArea(
+  url,
+  { seed = async (_transaction) => {}, ...options } = {}
+) {
   const app = await renderApp({
     url,
     arrange: ({ database }) => database.transact(seed),

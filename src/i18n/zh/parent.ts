@@ -2,7 +2,7 @@ import { guide } from './parent-guide';
 import { history } from './parent-history';
 
 export const parent = {
-  title: '家长中心',
+  title: '家长专区',
   questionCount_other: '{{count}} 个问题',
   topicsExplored: '探索过的主题',
   dashboard: {

@@ -3,11 +3,11 @@ import { useEffect } from 'react';
 
 import { useDatabase } from '@/database/hooks';
 import { getDeviceLanguage, useAppLanguage } from '@/i18n/i18n';
+import { normalizeNickname } from '@/modules/profile/logic/profile-rules';
 import { useServices } from '@/services/services';
 
 import { completeSetup, deleteOrphanedData } from './complete-setup';
 import { useSetup } from './setup-context';
-import { normalizeNickname } from '../logic/setup-draft';
 
 export function useCompleteSetup(): UseMutationResult<void, Error, void> {
   const database = useDatabase();

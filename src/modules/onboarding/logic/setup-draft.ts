@@ -1,7 +1,6 @@
 import type { AgeBracket } from '@/domain/enums';
-import { countCharacters } from '@/domain/text';
 import { isSameWord, PHRASE_WORD_COUNT } from '@/modules/passcode/logic/recovery-phrase';
-import { MAX_NICKNAME_LENGTH } from '@/modules/profile/logic/profile-rules';
+import { isNicknameValid } from '@/modules/profile/logic/profile-rules';
 
 const CONFIRMATION_WORD_COUNT = 3;
 
@@ -35,14 +34,6 @@ export function createSetupDraft(getRandomNumber: () => number): SetupDraft {
     input: '',
   }));
   return { hasSeenNotice: false, nickname: '', ageBracket: null, passcode: null, confirmations };
-}
-
-export function normalizeNickname(input: string): string {
-  return input.normalize('NFC').replace(/\s+/g, ' ').trim();
-}
-
-export function isNicknameValid(input: string): boolean {
-  return countCharacters(normalizeNickname(input)) <= MAX_NICKNAME_LENGTH;
 }
 
 /** Returns the phrase indexes of the words that the parent has not typed correctly. */

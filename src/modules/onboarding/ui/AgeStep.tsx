@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { AgeBracketPicker } from '@/components/AgeBracketPicker';
 import { Button } from '@/components/Button';
+import { normalizeNickname } from '@/modules/profile/logic/profile-rules';
 
 import { StepLayout } from './StepLayout';
 import { openSetupStep, useSetup } from '../data/setup-context';
-import { normalizeNickname } from '../logic/setup-draft';
 
 export function AgeStep(): ReactElement {
   const { t } = useTranslation();

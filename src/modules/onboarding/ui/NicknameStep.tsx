@@ -6,12 +6,15 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { TextField } from '@/components/TextField';
 import { countCharacters } from '@/domain/text';
-import { MAX_NICKNAME_LENGTH } from '@/modules/profile/logic/profile-rules';
+import {
+  isNicknameValid,
+  MAX_NICKNAME_LENGTH,
+  normalizeNickname,
+} from '@/modules/profile/logic/profile-rules';
 import { colors, spacing } from '@/theme/tokens';
 
 import { StepLayout } from './StepLayout';
 import { openSetupStep, useSetup } from '../data/setup-context';
-import { isNicknameValid, normalizeNickname } from '../logic/setup-draft';
 
 export function NicknameStep(): ReactElement {
   const { t } = useTranslation();

@@ -1,6 +1,7 @@
 import {
   keepPreviousData,
   useInfiniteQuery,
+  type InfiniteData,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import { and, desc, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
@@ -22,25 +23,40 @@ import {
   type HistoryEntry,
 } from '../logic/history-entry';
 
+export interface History {
+  /** What `entries` were read with. It lags behind the input while a search runs. */
+  criteria: HistoryCriteria;
+  entries: HistoryEntry[];
+}
+
 type PageRequest = HistoryCriteria & { cursor?: HistoryCursor | null };
 
 const MAX_SIGNATURE_BIT_COUNT = 24;
 
 const answers = alias(messages, 'answers');
 
-export function useHistory(criteria: HistoryCriteria): UseInfiniteQueryResult<HistoryEntry[]> {
+export function useHistory(criteria: HistoryCriteria): UseInfiniteQueryResult<History> {
   const database = useDatabase();
   return useInfiniteQuery({
     queryKey: [DATABASE_QUERY_KEY, 'history', criteria],
-    queryFn: ({ pageParam: cursor }) =>
-      database.read((reader) => readHistoryPage(reader, { ...criteria, cursor })),
+    queryFn: async ({ pageParam: cursor }): Promise<History> => ({
+      criteria,
+      entries: await database.read((reader) => readHistoryPage(reader, { ...criteria, cursor })),
+    }),
     initialPageParam: null as HistoryCursor | null,
-    getNextPageParam: (page) => page[HISTORY_PAGE_SIZE - 1],
-    select: ({ pages }) => pages.flat(),
+    getNextPageParam: ({ entries }) => entries[HISTORY_PAGE_SIZE - 1],
+    select: joinPages,
     placeholderData: keepPreviousData,
     // A cached result would read all of its pages again on the next visit.
     gcTime: 0,
   });
+}
+
+function joinPages({ pages }: InfiniteData<History>): History {
+  return pages.reduce((history, page) => ({
+    ...history,
+    entries: [...history.entries, ...page.entries],
+  }));
 }
 
 /** Reads the entries that are older than `request.cursor`, newest first. */

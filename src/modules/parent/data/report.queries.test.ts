@@ -57,7 +57,10 @@ describe('highlights', () => {
   it('quotes the first question on a topic', async () => {
     const report = await readMarchReport(async (transaction) => {
       await insertExchange(transaction, { text: 'Why?', createdAt: BOUNDARY_TIMES.last });
-      await insertExchange(transaction, { text: 'Do cats dream?', createdAt: BOUNDARY_TIMES.first });
+      await insertExchange(transaction, {
+        text: 'Do cats dream?',
+        createdAt: BOUNDARY_TIMES.first,
+      });
     });
 
     expect(report.highlights).toMatchObject([{ text: 'Do cats dream?' }]);
@@ -73,7 +76,11 @@ describe('highlights', () => {
   ])('never quotes %s', async (_, mode, overrides) => {
     const report = await readMarchReport(async (transaction) => {
       const { id: threadId } = await insertThread(transaction, { mode });
-      await insertExchange(transaction, { threadId, createdAt: BOUNDARY_TIMES.first, ...overrides });
+      await insertExchange(transaction, {
+        threadId,
+        createdAt: BOUNDARY_TIMES.first,
+        ...overrides,
+      });
     });
 
     expect(report.highlights).toEqual([]);

@@ -1,9 +1,18 @@
 import type { AgeBracket } from '@/domain/enums';
+import { countCharacters } from '@/domain/text';
 
 export const MAX_NICKNAME_LENGTH = 20;
 
 const WELCOME_WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 const PRE_READER_SPEECH_RATE = 0.85;
+
+export function normalizeNickname(input: string): string {
+  return input.normalize('NFC').replace(/\s+/g, ' ').trim();
+}
+
+export function isNicknameValid(input: string): boolean {
+  return countCharacters(normalizeNickname(input)) <= MAX_NICKNAME_LENGTH;
+}
 
 export function getWelcomeEndsAt(createdAt: Date): Date {
   return new Date(createdAt.getTime() + WELCOME_WEEK_MS);

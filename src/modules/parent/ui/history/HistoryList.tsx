@@ -12,13 +12,10 @@ import { spacing } from '@/theme/tokens';
 
 import { DayHeading } from './DayHeading';
 import { HistoryCard } from './HistoryCard';
-import type { HistoryCriteria, HistoryEntry } from '../../logic/history-entry';
+import type { History } from '../../data/history.queries';
+import type { HistoryEntry } from '../../logic/history-entry';
 
-type Props = {
-  entries: HistoryEntry[];
-  criteria: HistoryCriteria;
-  query: UseInfiniteQueryResult<HistoryEntry[]>;
-};
+type Props = History & { query: UseInfiniteQueryResult<History> };
 
 export function HistoryList({ entries, criteria, query }: Props): ReactElement {
   const listRef = useRef<FlashListRef<HistoryEntry>>(null);

@@ -23,8 +23,7 @@ export function HistoryScreen(): ReactElement {
   const [searchInput, setSearchInput] = useState('');
 
   const flag = FLAGS.find((knownFlag) => knownFlag === params.flag);
-  const criteria = { flag, searchTerms: parseSearchTerms(searchInput) };
-  const history = useHistory(criteria);
+  const history = useHistory({ flag, searchTerms: parseSearchTerms(searchInput) });
 
   function setFlag(nextFlag: Flag | undefined): void {
     router.setParams({ flag: nextFlag });
@@ -58,7 +57,7 @@ export function HistoryScreen(): ReactElement {
           </View>
         }
       >
-        {(entries) =>
+        {({ entries, criteria }) =>
           entries.length > 0 ? (
             <HistoryList entries={entries} criteria={criteria} query={history} />
           ) : (

@@ -6,10 +6,13 @@ import { Button } from '@/components/Button';
 import { ErrorText } from '@/components/ErrorText';
 import { Sheet } from '@/components/Sheet';
 import { TextField } from '@/components/TextField';
-import { countCharacters } from '@/domain/text';
 import { updateProfile } from '@/modules/profile/data/profile.mutations';
 import { useProfile } from '@/modules/profile/data/profile.queries';
-import { MAX_NICKNAME_LENGTH } from '@/modules/profile/logic/profile-rules';
+import {
+  isNicknameValid,
+  MAX_NICKNAME_LENGTH,
+  normalizeNickname,
+} from '@/modules/profile/logic/profile-rules';
 import { colors } from '@/theme/tokens';
 
 import { useSheetMutation } from '../../data/settings.mutations';
@@ -22,12 +25,11 @@ export function NicknameSheet({ onClose }: Props): ReactElement {
   const [input, setInput] = useState(profile.nickname);
   const save = useSheetMutation(updateProfile, onClose);
 
-  const nickname = input.trim();
-  const isTooLong = countCharacters(nickname) > MAX_NICKNAME_LENGTH;
+  const isTooLong = !isNicknameValid(input);
 
   function handleSave(): void {
     if (!isTooLong) {
-      save.mutate({ nickname });
+      save.mutate({ nickname: normalizeNickname(input) });
     }
   }
 

@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
-    rowGap: 2,
+    rowGap: spacing.xs,
   },
   text: { flexShrink: 1 },
   label: { fontSize: 16, lineHeight: 22 },

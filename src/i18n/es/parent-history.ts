@@ -1,7 +1,7 @@
 export const history = {
   title: 'Historial',
   search: 'Buscar en el historial',
-  filters: { all: 'Todas', support: 'Apoyo', blocked: 'Bloqueadas', reported: 'Reportadas' },
+  filters: { all: 'Todo', support: 'Apoyo', blocked: 'Bloqueos', reported: 'Reportes' },
   answer: 'Respuesta de Lolo',
   lookup: 'Palabra buscada',
   photo: 'Foto de tu peque',

@@ -88,7 +88,7 @@ export const parent = {
     },
   },
   theme: {
-    title: 'Color de las burbujas',
+    title: 'Color de burbujas',
     preview: 'Vista previa',
     choose: 'Elige un color',
     freeHint: 'Dos colores son gratis. Los demás vienen con Premium.',

@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { GradientPanel } from '@/components/GradientPanel';
 import { layout } from '@/components/layout';
 import { Mascot } from '@/components/mascot/Mascot';
+import { useIsCompact } from '@/components/use-is-compact';
 import { bubbleThemes, colors, radii, spacing, type ThemeId } from '@/theme/tokens';
 
 import type { ShareContent } from '../data/open-share-card';
@@ -19,10 +20,11 @@ const MAX_LARGE_TITLE_LENGTH = 60;
 export function ShareCard({ content, themeId }: Props): ReactElement {
   const { kind, title, body, language } = content;
   const { t } = useTranslation(undefined, { lng: language });
+  const isCompact = useIsCompact();
   const { fill, dark } = bubbleThemes[themeId];
   const textProps = { language, color: colors.onPrimary };
   return (
-    <GradientPanel gradient={[fill, dark]} style={styles.card}>
+    <GradientPanel gradient={[fill, dark]} style={[styles.card, !isCompact && styles.tallCard]}>
       <AppText variant="caption" weight="extraBold" {...textProps}>
         {t(`sharing.card.${kind}`)}
       </AppText>
@@ -54,14 +56,15 @@ export function ShareCard({ content, themeId }: Props): ReactElement {
             {t('sharing.card.aiNotice')}
           </AppText>
         </View>
-        <Mascot pose="celebrating" size={132} />
+        <Mascot pose="celebrating" size={isCompact ? 96 : 132} />
       </View>
     </GradientPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md, minHeight: 440, padding: 20 },
+  card: { gap: spacing.md, padding: 20 },
+  tallCard: { minHeight: 440 },
   excerpt: { padding: spacing.lg, borderRadius: radii.card, backgroundColor: colors.surface },
   footer: { flexGrow: 1, flexDirection: 'row', alignItems: 'flex-end' },
   name: { fontSize: 24, lineHeight: 30 },

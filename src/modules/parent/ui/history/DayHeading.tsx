@@ -4,10 +4,11 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { addLocalDays, parseLocalDate, type LocalDate } from '@/domain/local-date';
-import { formatDate } from '@/i18n/format-date';
 import { useAppLanguage } from '@/i18n/i18n';
 import { useToday } from '@/state/clock';
 import { colors, spacing } from '@/theme/tokens';
+
+import { formatDateHeading } from '../format-date-heading';
 
 type Props = { date: LocalDate };
 
@@ -23,9 +24,8 @@ export function DayHeading({ date }: Props): ReactElement {
     if (date === addLocalDays(today, -1)) {
       return t('common.yesterday');
     }
-    const midnight = parseLocalDate(date);
-    const isThisYear = midnight.getFullYear() === parseLocalDate(today).getFullYear();
-    return formatDate(midnight, isThisYear ? 'fullDay' : 'date', language);
+    const isThisYear = parseLocalDate(date).getFullYear() === parseLocalDate(today).getFullYear();
+    return formatDateHeading(date, isThisYear ? 'fullDay' : 'date', language);
   }
 
   return (

@@ -11,7 +11,8 @@ import { useAnnouncement } from '@/components/use-announcement';
 import type { LocalDate } from '@/domain/local-date';
 import { useAppLanguage } from '@/i18n/i18n';
 
-import { addLocalMonths, formatMonth } from '../../logic/month';
+import { addLocalMonths } from '../../logic/month';
+import { formatDateHeading } from '../format-date-heading';
 
 /** Each date is the first day of a month. */
 type Props = {
@@ -23,7 +24,7 @@ type Props = {
 
 export function MonthPicker({ value, min, max, onChange }: Props): ReactElement {
   const { t } = useTranslation();
-  const label = formatMonth(value, useAppLanguage());
+  const label = formatDateHeading(value, 'month', useAppLanguage());
   useAnnouncement(label);
   return (
     <View style={layout.row}>

@@ -14,7 +14,7 @@ import { BadgeGrid, HighlightList, WordList } from './ReportLists';
 import { ReportTotals } from './ReportTotals';
 import { TopicBars } from './TopicBars';
 import type { MonthlyReport } from '../../data/report.queries';
-import { formatMonth } from '../../logic/month';
+import { formatDateHeading } from '../format-date-heading';
 
 type Props = { monthStart: LocalDate; report: MonthlyReport };
 
@@ -30,7 +30,7 @@ export function ReportCard({ monthStart, report }: Props): ReactElement {
             {t('parent.report.tagline')}
           </AppText>
           <AppText role="heading" variant="title" color={colors.onPrimary}>
-            {formatMonth(monthStart, language)}
+            {formatDateHeading(monthStart, 'month', language)}
           </AppText>
         </View>
         <ReportTotals report={report} />

@@ -89,7 +89,7 @@ it('locks the parent area when the share sheet opens another app', async () => {
 
   await setAppState('background');
 
-  expect(screen.getByRole('heading', { name: 'Grown-ups only' })).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'Grown-ups only' })).toBeOnTheScreen();
 });
 
 it('says so when the export fails', async () => {

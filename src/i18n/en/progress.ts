@@ -33,7 +33,7 @@ export const progress = {
   },
   qotd: {
     title: 'Question of the Day',
-    titleWithXp: 'Question of the Day · +{{amount}} XP',
+    titleWithXp: 'Question of the Day · +{{amount}}\u00A0XP',
     titleAnswered: 'Question of the Day · Done',
     think: 'What do you think?',
     thinkHint: 'Make a guess first. Say it out loud, or tell someone near you!',

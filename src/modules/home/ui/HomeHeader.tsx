@@ -72,5 +72,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     marginTop: -spacing.xs,
   },
-  summary: { flex: 1, paddingTop: spacing.xs, paddingBottom: spacing.lg },
+  summary: { flex: 1, paddingTop: spacing.md, paddingBottom: spacing.lg },
 });

@@ -21,7 +21,7 @@ type ShortcutProps = { label: string; illustration: IllustrationSource; onPress:
 /** The widths at which the longest label fits, at the default text size. */
 const LARGE_MIN_WIDTH = 136;
 const SMALL_MIN_WIDTH = 64;
-const NARROW_SCREEN_WIDTH = 360;
+const NARROW_SCREEN_WIDTH = 375;
 
 export function Shortcuts(): ReactElement {
   const { t } = useTranslation();
@@ -84,7 +84,7 @@ function LargeShortcut({
       style={{ flexGrow: 1, flexBasis: LARGE_MIN_WIDTH * fontScale }}
       faceStyle={styles.largeFace}
     >
-      <Illustration source={illustration} size={width < NARROW_SCREEN_WIDTH ? 26 : 40} />
+      <Illustration source={illustration} size={width < NARROW_SCREEN_WIDTH ? 28 : 40} />
       <AppText variant="label" color={tints[tint].text} style={styles.largeLabel}>
         {label}
       </AppText>
@@ -93,7 +93,7 @@ function LargeShortcut({
 }
 
 function SmallShortcut({ label, illustration, onPress }: ShortcutProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
 
   return (
     <PressableCard
@@ -102,7 +102,11 @@ function SmallShortcut({ label, illustration, onPress }: ShortcutProps): ReactEl
       faceStyle={styles.smallFace}
     >
       <Illustration source={illustration} size={28} />
-      <AppText variant="caption" weight="extraBold" isCentered style={styles.smallLabel}>
+      <AppText
+        variant={width < NARROW_SCREEN_WIDTH ? 'footnote' : 'caption'}
+        weight="extraBold"
+        isCentered
+      >
         {label}
       </AppText>
     </PressableCard>
@@ -122,5 +126,4 @@ const styles = StyleSheet.create({
   },
   largeLabel: { flexShrink: 1 },
   smallFace: { alignItems: 'center', paddingHorizontal: 0, paddingVertical: spacing.xs + 2 },
-  smallLabel: { fontSize: 13, lineHeight: 17 },
 });

@@ -110,14 +110,14 @@ export function DoneTaskRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
-  openFace: { borderWidth: 0 },
+  openFace: { paddingVertical: spacing.xs, borderWidth: 0 },
   doneRow: {
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     alignContent: 'center',
     paddingVertical: 2,
   },
-  doneTitle: { flexGrow: 1, flexBasis: 140, minHeight: sizes.target - 4 },
+  doneTitle: { flexGrow: 1, flexBasis: 112, minHeight: sizes.target - 4 },
   title: { flex: 1, fontSize: 16, lineHeight: 20 },
   bar: { width: 56 },
 });

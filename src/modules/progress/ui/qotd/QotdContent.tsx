@@ -1,7 +1,7 @@
 import sun from '@iconify-icons/fluent-emoji-flat/sun';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { AppText } from '@/components/AppText';
@@ -12,6 +12,7 @@ import { ListenButton } from '@/components/ListenButton';
 import { MascotPrompt } from '@/components/MascotPrompt';
 import { StateView } from '@/components/StateView';
 import { layout } from '@/components/layout';
+import { Mascot } from '@/components/mascot/Mascot';
 import { goBack } from '@/components/navigation';
 import type { Qotd } from '@/database/schema/progress';
 import { parseLocalDate } from '@/domain/local-date';
@@ -24,12 +25,14 @@ import { colors, spacing, tints } from '@/theme/tokens';
 
 type Props = { qotd: Qotd };
 
+const SHORT_SCREEN_HEIGHT = 680;
 /** Outlasts the navigation that opens the screen, which stops all speech. */
 const READ_ALOUD_DELAY_MS = 350;
 
 export function QotdContent({ qotd }: Props): ReactElement {
   const { t } = useTranslation();
   const appLanguage = useAppLanguage();
+  const { height } = useWindowDimensions();
   useAutomaticReadAloud(qotd);
 
   return (
@@ -64,7 +67,7 @@ export function QotdContent({ qotd }: Props): ReactElement {
         <QotdAnswer qotd={qotd} />
       ) : (
         <StateView
-          pose="thinking"
+          picture={<Mascot pose="thinking" size={height < SHORT_SCREEN_HEIGHT ? 80 : 170} />}
           title={t('progress.qotd.think')}
           message={t('progress.qotd.thinkHint')}
         />

@@ -43,7 +43,7 @@ export function QotdScreen(): ReactElement {
           title={t('progress.qotd.offline.title')}
           message={t('progress.qotd.offline.message')}
         >
-          <Button label={t('common.done')} variant="secondary" onPress={goBack} />
+          <Button label={t('common.close')} variant="secondary" onPress={goBack} />
         </StateView>
       )}
       {state.status === 'error' && (

@@ -62,7 +62,7 @@ export function CelebrationDialog({ celebration, onClose }: Props): ReactElement
   return (
     <Dialog
       title={getTitle(celebration, t)}
-      picture={<CelebrationStage medal={singleItem?.renderMedal(104)} />}
+      picture={<CelebrationStage medal={singleItem?.renderMedal(96)} />}
       onClose={onClose}
     >
       {singleItem ? (

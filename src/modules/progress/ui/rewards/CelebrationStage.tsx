@@ -39,7 +39,7 @@ export function CelebrationStage({ medal }: Props): ReactElement {
         <ConfettiPiece key={index} index={index} progress={progress} />
       ))}
       <Animated.View style={[styles.figures, scaleStyle]}>
-        <Mascot pose="celebrating" size={medal ? 116 : 128} />
+        <Mascot pose="celebrating" size={medal ? 108 : 128} />
         {medal}
       </Animated.View>
     </GradientPanel>
@@ -85,7 +85,12 @@ const styles = StyleSheet.create({
     marginBottom: spacing.xs,
     borderRadius: radii.card,
   },
-  figures: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  figures: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingRight: spacing.xs,
+  },
   confetti: { position: 'absolute', width: 12, height: 6, borderRadius: 2 },
   roundConfetti: { width: 7, height: 7, borderRadius: radii.round },
 });

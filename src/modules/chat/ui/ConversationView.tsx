@@ -53,7 +53,7 @@ export function ConversationView({
   const isQuotaSpent = remaining === 0;
   const context = useMemo(
     () => ({ reference: { threadId, mode }, canSend, openOverlay: setOverlay }),
-    [threadId, mode, canSend]
+    [threadId, mode, canSend, setOverlay]
   );
   const rows = useMemo(
     () => buildMessageRows(exchanges, { isBusy, isQuotaSpent }),

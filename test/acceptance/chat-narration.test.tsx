@@ -1,0 +1,85 @@
+import { act } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { AccessibilityInfo } from 'react-native';
+
+import { getRedirectText } from '@/modules/safety/logic/redirect-text';
+import { ANSWERS } from '@test/msw/handlers';
+import {
+  askQuestion,
+  flushUpdates,
+  pressButton,
+  renderChat,
+  stubNextBlock,
+  stubNextStatus,
+  submitWithDeferredReply,
+} from '@test/utils/chat';
+
+const PRE_READER = { profile: { ageBracket: '5-7' } };
+
+function getUtterances({ services }) {
+  return services.speech.speak.mock.calls.map(([{ text, language }]) => ({ text, language }));
+}
+
+it('reads a new answer aloud once, in its language, for ages 5–7', async () => {
+  const app = await renderChat(PRE_READER);
+
+  await askQuestion('¿Qué comen los pingüinos?');
+
+  expect(getUtterances(app)).toEqual([{ text: ANSWERS.es.text, language: 'es' }]);
+});
+
+it('reads a redirect aloud', async () => {
+  const app = await renderChat(PRE_READER);
+  stubNextBlock('unsuitable');
+
+  await askQuestion();
+
+  expect(getUtterances(app)).toMatchObject([{ text: getRedirectText('unsuitable', 'en') }]);
+});
+
+it('reads "come back tomorrow" aloud', async () => {
+  const app = await renderChat(PRE_READER);
+  stubNextStatus(429);
+
+  await askQuestion();
+
+  expect(getUtterances(app)).toMatchObject([{ text: expect.stringMatching(/Come back tomorrow/) }]);
+});
+
+it('does not read an earlier answer when a thread opens', async () => {
+  const app = await renderChat({ ...PRE_READER, exchanges: [{}] });
+
+  expect(getUtterances(app)).toEqual([]);
+});
+
+it('defers reading until the child is back on the chat screen', async () => {
+  const app = await renderChat(PRE_READER);
+  const releaseReply = await submitWithDeferredReply();
+  await act(async () => router.push('/tutors'));
+  await releaseReply();
+  const utterancesWhileAway = getUtterances(app);
+
+  await act(async () => router.back());
+  await flushUpdates();
+
+  expect(utterancesWhileAway).toEqual([]);
+  expect(getUtterances(app)).toMatchObject([{ text: ANSWERS.en.text }]);
+});
+
+it('announces a new answer to screen readers when automatic read-aloud is off', async () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+  const app = await renderChat();
+
+  await askQuestion();
+
+  expect(announce).toHaveBeenCalledWith(ANSWERS.en.text);
+  expect(getUtterances(app)).toEqual([]);
+});
+
+it('reads a suggestion aloud without sending it', async () => {
+  const app = await renderChat({ ...PRE_READER, exchanges: [{}] });
+
+  await pressButton('Listen: What do penguins eat?');
+
+  expect(getUtterances(app)).toEqual([{ text: 'What do penguins eat?', language: 'en' }]);
+});

@@ -32,6 +32,9 @@ module.exports = {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@dev/(.*)$': '<rootDir>/dev/$1',
     '^@test/(.*)$': '<rootDir>/test/$1',
+    // Metro uses this source too. Babel does not find the worklets in the compiled copy.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     '^msw/node$': '<rootDir>/node_modules/msw/lib/node/index.js',
   },
 };

@@ -1,6 +1,7 @@
 export const colors = {
   background: '#F3FAF7',
   surface: '#FFFFFF',
+  caringSurface: '#FFF3F6',
   border: '#DCE9E3',
   disabled: '#E5EDE9',
   text: '#1F2937',

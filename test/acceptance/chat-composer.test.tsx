@@ -91,4 +91,3 @@ describe('offline (acceptance check 10)', () => {
     expect(getButton('Send')).toBeEnabled();
   });
 });
-

@@ -50,7 +50,7 @@ describe('an empty chat', () => {
   it('opens for a link with an invalid mode', async () => {
     await renderApp({ url: '/chat?mode=unknown' });
 
-    expect(await screen.findByText('What do you wonder about?')).toBeOnTheScreen();
+    expect(await screen.findByText('What do you wonder?')).toBeOnTheScreen();
   });
 });
 

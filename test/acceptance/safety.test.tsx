@@ -126,7 +126,7 @@ describe('support', () => {
 
     const [firstParagraph] = getRedirectText('support', language).split('\n\n');
     expect(screen.getByText(firstParagraph)).toBeOnTheScreen();
-    expect(screen.getByText(/988/)).toBeOnTheScreen();
+    expect(screen.getByText('988')).toBeOnTheScreen();
     expect(getRequests('/ask')).toEqual([]);
   });
 
@@ -166,7 +166,7 @@ describe('support', () => {
 
     await pressButton('Need help?');
 
-    expect(await screen.findByText(/988/)).toBeOnTheScreen();
+    expect(await screen.findByText('988')).toBeOnTheScreen();
   });
 });
 

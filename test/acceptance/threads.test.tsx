@@ -165,7 +165,7 @@ describe('the thread limit', () => {
 
     await pressButton('New chat');
 
-    expect(await screen.findByText('What do you wonder about?')).toBeOnTheScreen();
+    expect(await screen.findByText('What do you wonder?')).toBeOnTheScreen();
   });
 
   it('holds in the transaction when a link skips the check', async () => {
@@ -186,6 +186,7 @@ describe('the thread limit', () => {
       fireEvent.press(button);
       fireEvent.press(button);
     });
+    await screen.findByLabelText('Your question');
     await pressButton('Back');
 
     expect(app.getPathname()).toBe('/chats');

@@ -37,6 +37,7 @@ export async function deferNextRequest(page) {
 
 /** Drags `locator` to the left, and leaves the pointer down. */
 export async function startSwipe(page, locator) {
+  await locator.hover();
   const { x, y, height } = await locator.boundingBox();
   await page.mouse.move(x + 150, y + height / 2);
   await page.mouse.down();

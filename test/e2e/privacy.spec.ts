@@ -24,7 +24,13 @@ function recordRequests(context) {
   return requests;
 }
 
-test('a whole journey sends our server only the current question', async ({ app, baseURL, context, page, t }) => {
+test('a whole journey sends our server only the current question', async ({
+  app,
+  baseURL,
+  context,
+  page,
+  t,
+}) => {
   const requests = recordRequests(context);
   const findRequests = (text) => requests.filter(({ content }) => content.includes(text));
   await dismissCelebrations(page, t);

@@ -14,7 +14,7 @@ test('threads', async ({ app, language, page, t }) => {
   await app.runDevAction('Sample profile');
   await app.openTab('chats');
   const mathRow = app.getButton(new RegExp(`${t('common.modes.math')} ·`));
-  await mathRow.hover();
+  await expect(mathRow).toBeVisible();
   await app.captureScreenshot('threads');
 
   await startSwipe(page, mathRow);

@@ -123,7 +123,11 @@ export function failNextStatement({ services: { connection } }, pattern) {
 
 export function readQuestions({ database }) {
   return database.read((reader) =>
-    reader.select().from(messages).where(eq(messages.role, 'child')).orderBy(asc(messages.createdAt))
+    reader
+      .select()
+      .from(messages)
+      .where(eq(messages.role, 'child'))
+      .orderBy(asc(messages.createdAt))
   );
 }
 

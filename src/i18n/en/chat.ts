@@ -9,7 +9,7 @@ export const chat = {
   parentNotice: 'Your grown-up can see what you ask.',
   aiNotice: 'Lolo is an AI and can make mistakes.',
   greetings: {
-    ask: 'What do you wonder about?',
+    ask: 'What do you wonder?',
     math: 'Let’s do some math!',
     reading: 'Let’s read together!',
     science: 'Let’s be scientists!',
@@ -28,7 +28,7 @@ export const chat = {
     speak: 'Speak your question',
     takePhoto: 'Take a photo',
     characterCount: '{{length}}/{{maximum}}',
-    tooLong: 'That’s a bit long. Make it shorter to send it.',
+    tooLong: 'Too long. Make it shorter to send.',
   },
   question: {
     hidden: 'Question hidden',
@@ -81,7 +81,7 @@ export const chat = {
     noAnswer: 'No answers yet',
     deleteLabel: 'Delete chat: {{title}}',
     deleteTitle: 'Delete this chat?',
-    deleteMessage: 'It will leave your list. Your grown-up can still see what you asked.',
+    deleteMessage: '“{{title}}” will leave your list. Your grown-up can still see what you asked.',
     keep: 'Keep it',
     emptyTitle: 'No chats yet',
     emptyMessage: 'Ask Lolo about animals, space or anything you wonder about.',

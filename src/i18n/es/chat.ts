@@ -28,7 +28,7 @@ export const chat = {
     speak: 'Di tu pregunta',
     takePhoto: 'Tomar una foto',
     characterCount: '{{length}}/{{maximum}}',
-    tooLong: 'Es un poco larga. Acórtala para enviarla.',
+    tooLong: 'Es muy larga. Acórtala para enviar.',
   },
   question: {
     hidden: 'Pregunta oculta',
@@ -81,7 +81,8 @@ export const chat = {
     noAnswer: 'Aún no hay respuestas',
     deleteLabel: 'Borrar el chat: {{title}}',
     deleteTitle: '¿Borrar este chat?',
-    deleteMessage: 'Saldrá de tu lista. El adulto que te cuida aún podrá ver lo que preguntaste.',
+    deleteMessage:
+      '«{{title}}» saldrá de tu lista. El adulto que te cuida aún podrá ver lo que preguntaste.',
     keep: 'Conservarlo',
     emptyTitle: 'Aún no hay chats',
     emptyMessage: 'Pregúntale a Lolo sobre animales, el espacio o lo que quieras saber.',

@@ -79,7 +79,7 @@ export const chat = {
     noAnswer: '还没有回答',
     deleteLabel: '删除对话：{{title}}',
     deleteTitle: '要删除这个对话吗？',
-    deleteMessage: '它会从列表里消失，但家长仍然可以看到你问过的问题。',
+    deleteMessage: '“{{title}}”会从列表里消失，但家长仍然可以看到你问过的问题。',
     keep: '保留',
     emptyTitle: '还没有对话',
     emptyMessage: '动物、太空，或者任何你好奇的事，都可以问洛洛。',

@@ -20,9 +20,12 @@ it.each([
   expect(detectLanguage(text)).toBe(expectedLanguage);
 });
 
-it.each(['', '7', '3/4', 'ok', 'no', '🐧', 'pizza', 'Deep Ocean'])('detects nothing in %j', (text) => {
-  expect(detectLanguage(text)).toBeNull();
-});
+it.each(['', '7', '3/4', 'ok', 'no', '🐧', 'pizza', 'Deep Ocean'])(
+  'detects nothing in %j',
+  (text) => {
+    expect(detectLanguage(text)).toBeNull();
+  }
+);
 
 it('detects the language of every starter question', () => {
   const entries = Object.values(starterQuestions)

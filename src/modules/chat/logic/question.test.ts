@@ -11,7 +11,8 @@ it('keeps the joiner inside an emoji', () => {
 });
 
 it('cleans any text in one pass', () => {
-  const isIdempotent = (text) => cleanQuestionText(cleanQuestionText(text)) === cleanQuestionText(text);
+  const isIdempotent = (text) =>
+    cleanQuestionText(cleanQuestionText(text)) === cleanQuestionText(text);
 
   fc.assert(fc.property(fc.string({ unit: 'binary' }), isIdempotent), { seed: 1 });
 });

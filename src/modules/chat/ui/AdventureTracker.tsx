@@ -69,7 +69,12 @@ function StepMarker({ step, currentStep }: { step: number; currentStep: number }
 }
 
 const styles = StyleSheet.create({
-  tracker: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.xs },
+  tracker: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
   line: { flex: 1, height: 6, backgroundColor: colors.border },
   marker: {
     alignItems: 'center',

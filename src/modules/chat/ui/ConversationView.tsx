@@ -73,7 +73,7 @@ export function ConversationView({
         ) : (
           <MessageList
             rows={rows}
-            footer={isReadOnly ? null : <FollowUps conversation={conversation} />}
+            followUps={isReadOnly ? null : <FollowUps conversation={conversation} />}
             onLoadOlder={onLoadOlder}
           />
         )}

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-nat
 
 import { Card } from '@/components/Card';
 import { Mascot, MascotHead, type MascotPose } from '@/components/mascot/Mascot';
-import { radii, spacing, tints, type TintName } from '@/theme/tokens';
+import { colors, radii, spacing, tints, type TintName } from '@/theme/tokens';
 
 type Props = {
   tint?: TintName;
@@ -32,7 +32,7 @@ export function AssistantBubble({ tint, pose, children }: Props): ReactElement {
           {pose ? <Mascot pose={pose} size={AVATAR_SIZE} /> : <MascotHead size={AVATAR_SIZE} />}
         </View>
       )}
-      <Card tint={tint} style={styles.bubble}>
+      <Card tint={tint} style={[styles.bubble, tint === 'pink' && styles.caring]}>
         {children}
       </Card>
     </View>
@@ -49,4 +49,5 @@ const styles = StyleSheet.create({
     backgroundColor: tints.green.fill,
   },
   bubble: { gap: spacing.md, padding: spacing.md + 2, borderTopLeftRadius: spacing.xs },
+  caring: { backgroundColor: colors.caringSurface },
 });

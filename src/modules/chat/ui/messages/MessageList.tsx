@@ -1,81 +1,67 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { layout } from '@/components/layout';
 import { spacing } from '@/theme/tokens';
 
 import { MessageRowView } from './MessageRowView';
+import { RiseIn } from './RiseIn';
+import { useReplyScroll } from './use-reply-scroll';
 import { getRowKey, type MessageRow } from '../../logic/message-rows';
 
-type Props = { rows: MessageRow[]; footer: ReactElement | null; onLoadOlder?: () => void };
+type Props = { rows: MessageRow[]; followUps: ReactElement | null; onLoadOlder?: () => void };
 
-/** Keeps the last line of the question in view above its reply. */
-const QUESTION_PREVIEW_HEIGHT = 64;
+// An item and not a list footer, because `scrollToIndex` never scrolls a footer into view.
+const FOLLOW_UPS_ITEM = { kind: 'followUps' } as const;
 
-export function MessageList({ rows, footer, onLoadOlder }: Props): ReactElement {
-  const listRef = useRef<FlashListRef<MessageRow>>(null);
-  const isMotionReduced = useReducedMotion();
-  const [isLoaded, setIsLoaded] = useState(false);
+type Item = MessageRow | typeof FOLLOW_UPS_ITEM;
+
+const getItemKey = (item: Item): string =>
+  item.kind === 'followUps' ? item.kind : getRowKey(item);
+const getItemType = (item: Item): string => item.kind;
+
+export function MessageList({ rows, followUps, onLoadOlder }: Props): ReactElement {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const items = useMemo(() => [...rows, FOLLOW_UPS_ITEM], [rows]);
   const latestQuestionIndex = rows.findLastIndex(({ kind }) => kind === 'question');
-  const [initialIndex] = useState(latestQuestionIndex);
-  const lastRow = rows.at(-1);
-  const lastRowKey = lastRow && getRowKey(lastRow);
+  const latestRowKeys = rows.slice(latestQuestionIndex).map(getRowKey);
+  const [initial] = useState({ index: latestQuestionIndex, rowKeys: latestRowKeys });
+  const [isLoaded, setIsLoaded] = useState(false);
+  useReplyScroll(listRef, latestQuestionIndex + 1, isLoaded ? latestRowKeys.at(-1) : undefined);
 
-  // Scrolling to the end would open a long answer at its last line.
-  const revealLatestReply = useEffectEvent(() =>
-    listRef.current?.scrollToIndex({
-      index: latestQuestionIndex + 1,
-      viewOffset: -QUESTION_PREVIEW_HEIGHT,
-      animated: !isMotionReduced,
-    })
-  );
-  useEffect(() => {
-    if (isLoaded) {
-      void revealLatestReply();
+  function renderItem({ item }: { item: Item }): ReactElement {
+    if (item.kind === 'followUps') {
+      return <View style={[layout.column, styles.followUps]}>{followUps}</View>;
     }
-  }, [isLoaded, lastRowKey]);
-
-  // A tutor's question is the last paragraph, and the child needs it while typing the attempt.
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () =>
-      listRef.current?.scrollToEnd({ animated: !isMotionReduced })
+    const key = getRowKey(item);
+    const content = (
+      <View style={[layout.column, styles.row]}>
+        <MessageRowView row={item} />
+      </View>
     );
-    return () => subscription.remove();
-  }, [isMotionReduced]);
+    const isNew = latestRowKeys.includes(key) && !initial.rowKeys.includes(key);
+    return isNew ? <RiseIn key={key}>{content}</RiseIn> : content;
+  }
 
   return (
     <FlashList
       ref={listRef}
-      data={rows}
-      keyExtractor={getRowKey}
-      getItemType={getRowType}
-      renderItem={renderRow}
-      initialScrollIndex={initialIndex}
+      data={items}
+      keyExtractor={getItemKey}
+      getItemType={getItemType}
+      renderItem={renderItem}
+      initialScrollIndex={initial.index}
       onLoad={() => setIsLoaded(true)}
       onStartReached={onLoadOlder}
       onStartReachedThreshold={1}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      ListFooterComponent={<View style={[layout.column, styles.footer]}>{footer}</View>}
     />
-  );
-}
-
-function getRowType({ kind }: MessageRow): string {
-  return kind;
-}
-
-function renderRow({ item }: { item: MessageRow }): ReactElement {
-  return (
-    <View style={[layout.column, styles.row]}>
-      <MessageRowView row={item} />
-    </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.xs + 2 },
-  footer: { paddingTop: spacing.xs + 2, paddingBottom: spacing.lg },
+  followUps: { paddingTop: spacing.xs + 2, paddingBottom: spacing.md },
 });

@@ -2,9 +2,7 @@ import wastebasket from '@iconify-icons/fluent-emoji-flat/wastebasket';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
 import { Dialog } from '@/components/Dialog';
 import { IllustrationTile } from '@/components/Illustration';
 import { useDatabaseMutation } from '@/database/hooks';
@@ -23,15 +21,10 @@ export function DeleteThreadDialog({ thread, onClose }: Props): ReactElement {
   return (
     <Dialog
       title={t('chat.threads.deleteTitle')}
-      message={t('chat.threads.deleteMessage')}
+      message={t('chat.threads.deleteMessage', { title: getThreadTitle(thread, t) })}
       picture={<IllustrationTile source={wastebasket} size={72} tint="pink" />}
       onClose={onClose}
     >
-      <Card tint="gray">
-        <AppText variant="label" numberOfLines={2} isCentered>
-          {getThreadTitle(thread, t)}
-        </AppText>
-      </Card>
       <Button
         variant="danger"
         label={t('common.delete')}

@@ -57,12 +57,20 @@ function useDayLabel(instant: Date): string {
 export function ThreadRow({ summary, isReadOnly, onOpen, onDelete }: Props): ReactElement {
   const { t } = useTranslation();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  // Lifting the pointer at the end of a swipe must not count as a press.
+  const isSwipingRef = useRef(false);
   const { thread } = summary;
   const { illustration, tint } = modeAppearances[thread.mode];
   const title = getThreadTitle(thread, t);
   const dayLabel = useDayLabel(thread.updatedAt);
   const label = t(isReadOnly ? 'chat.readOnly.label' : `common.modes.${thread.mode}`);
   const labelColor = isReadOnly ? colors.textSecondary : tints[tint].text;
+
+  function handlePress(): void {
+    if (!isSwipingRef.current) {
+      onOpen();
+    }
+  }
 
   function handleSwipe(): void {
     swipeableRef.current?.close();
@@ -73,9 +81,11 @@ export function ThreadRow({ summary, isReadOnly, onOpen, onDelete }: Props): Rea
     <Swipeable
       ref={swipeableRef}
       renderRightActions={renderSwipeHint}
+      onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
       onSwipeableOpen={handleSwipe}
+      onSwipeableClose={() => (isSwipingRef.current = false)}
     >
-      <PressableCard onPress={onOpen} faceStyle={[layout.row, styles.card]}>
+      <PressableCard onPress={handlePress} faceStyle={[layout.row, styles.card]}>
         <IllustrationTile source={illustration} size={52} tint={isReadOnly ? 'gray' : tint} />
         <View style={styles.text}>
           <AppText variant="label" numberOfLines={2}>

@@ -66,6 +66,16 @@ describe('a failed request', () => {
     expect(await readQuestions(app)).toMatchObject([{ status: 'answered' }]);
   });
 
+  it('makes a new request on a retry after a body that was not a reply', async () => {
+    await renderChat();
+    stubNextResponse(() => HttpResponse.json({ portal: 'login' }));
+    await askQuestion();
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText(ANSWERS.en.text)).toBeOnTheScreen();
+  });
+
   it('moves to the end of the thread on a retry', async () => {
     const app = await renderChat({
       exchanges: [{ text: 'First?', status: 'failed' }, { text: 'Second?' }],

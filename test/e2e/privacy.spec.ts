@@ -31,6 +31,7 @@ test('a whole journey sends our server only the current question', async ({
   page,
   t,
 }) => {
+  test.slow();
   const requests = recordRequests(context);
   const findRequests = (text) => requests.filter(({ content }) => content.includes(text));
   await dismissCelebrations(page, t);

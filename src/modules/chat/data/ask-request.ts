@@ -49,5 +49,9 @@ export async function fetchReply(
       welcomeEndsAt: profile.welcomeEndsAt.toISOString(),
     },
   });
-  return { ...requireData(result), ageBracket: profile.ageBracket, requestedAt };
+  const response = requireData(result);
+  if (response.status !== 'answered' && response.status !== 'blocked') {
+    throw new Error('The body of the /ask response has no valid status');
+  }
+  return { ...response, ageBracket: profile.ageBracket, requestedAt };
 }

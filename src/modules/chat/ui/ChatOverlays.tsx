@@ -35,6 +35,7 @@ export function ChatOverlays({ overlay, onClose }: Props): ReactElement {
     case 'report':
       return (
         <ReportSheet
+          language={overlay.question.language}
           onClose={onClose}
           onReport={(reason) => {
             reportAnswer({ question: overlay.question, mode: reference.mode, reason });

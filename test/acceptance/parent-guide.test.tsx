@@ -40,7 +40,7 @@ it('shows the helplines of the device’s region', async () => {
 
   await pressRow('See help numbers');
 
-  expect(await screen.findByRole('button', { name: /988/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Call 988' })).toBeOnTheScreen();
 });
 
 it('lists the articles for an unknown one in a link', async () => {

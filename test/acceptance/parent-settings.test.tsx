@@ -104,11 +104,17 @@ describe('nickname', () => {
 });
 
 describe('theme picker', () => {
+  function getPreviewBubble() {
+    let element = screen.getByText('Do octopuses have bones?');
+    while (element.type !== 'View') {
+      element = element.parent;
+    }
+    return element;
+  }
+
   const expectPreviewTheme = (themeId) =>
     waitFor(() =>
-      expect(screen.getByText('Do octopuses have bones?')).toHaveStyle({
-        backgroundColor: bubbleThemes[themeId].fill,
-      })
+      expect(getPreviewBubble()).toHaveStyle({ backgroundColor: bubbleThemes[themeId].fill })
     );
 
   it('previews and saves a free theme', async () => {

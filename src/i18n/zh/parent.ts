@@ -22,7 +22,7 @@ export const parent = {
     pictures: '在回答中显示图片',
     picturesNeedPremium: '开通高级版后显示',
     language: '应用语言',
-    languageHint: '用于菜单和按钮。洛洛总是用提问的语言来回答。',
+    languageHint: '用于菜单和按钮。洛洛会用提问的语言回答。',
     automatic: '自动',
     deviceLanguage: '跟随系统',
     autoReadAloud: '自动朗读回答',
@@ -47,7 +47,7 @@ export const parent = {
   reset: {
     title: '要清除所有内容吗？',
     message:
-      '孩子的资料、提问记录、照片、词语、徽章和密码都会被永久清除。订阅仍保留在你的应用商店账户中，并会继续续订。',
+      '孩子的资料、提问记录、照片、词语、徽章和密码都会被永久清除。订阅保留在应用商店账户中，仍会续订。',
     inputLabel: '输入 {{word}} 以确认',
     confirm: '清除所有内容',
     failed: '重置没有完成，请再试一次。',

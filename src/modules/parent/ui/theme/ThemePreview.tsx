@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
@@ -12,22 +12,27 @@ type Props = { themeId: ThemeId };
 /** A short sample chat in the colour of `themeId`. */
 export function ThemePreview({ themeId }: Props): ReactElement {
   const { t } = useTranslation();
-  const questionStyle = [styles.question, { backgroundColor: bubbleThemes[themeId].fill }];
   return (
     <Card style={[layout.stack, styles.preview]}>
       <AppText role="heading" variant="caption" color={colors.textSecondary} isCentered>
         {t('parent.theme.preview')}
       </AppText>
-      <AppText weight="bold" color={colors.onPrimary} style={questionStyle}>
-        {t('parent.theme.sampleQuestion')}
-      </AppText>
+      <QuestionBubble themeId={themeId} text={t('parent.theme.sampleQuestion')} />
       <Card style={styles.answer}>
         <AppText>{t('parent.theme.sampleAnswer')}</AppText>
       </Card>
-      <AppText weight="bold" color={colors.onPrimary} style={questionStyle}>
-        {t('parent.theme.sampleFollowUp')}
-      </AppText>
+      <QuestionBubble themeId={themeId} text={t('parent.theme.sampleFollowUp')} />
     </Card>
+  );
+}
+
+function QuestionBubble({ themeId, text }: Props & { text: string }): ReactElement {
+  return (
+    <View style={[styles.question, { backgroundColor: bubbleThemes[themeId].fill }]}>
+      <AppText weight="bold" color={colors.onPrimary}>
+        {text}
+      </AppText>
+    </View>
   );
 }
 

@@ -1,5 +1,3 @@
-import { addMonths } from 'date-fns/addMonths';
-
 import {
   FREE_ENTITLEMENT,
   type BillingService,
@@ -8,6 +6,8 @@ import {
   type PlanOffer,
   type PurchaseResult,
 } from '@/services/billing/billing-service';
+import { addMonths } from 'date-fns/addMonths';
+
 
 const OFFERS: PlanOffer[] = [
   { plan: 'monthly', displayPrice: '$4.99', price: 4.99 },

@@ -184,6 +184,15 @@ describe('requireParent', () => {
     expect(await screen.findByText('Ask a grown-up before you share.')).toBeOnTheScreen();
   });
 
+  it('reads the reason aloud for a child who cannot read', async () => {
+    const { services } = await renderApp();
+    await requestAction();
+
+    await pressButton('Listen: Ask a grown-up before you share.');
+
+    expect(services.speech.speak).toHaveBeenCalledTimes(1);
+  });
+
   it('returns to the screen and runs the action once', async () => {
     const app = await renderApp({ url: '/words' });
     const onUnlock = await requestAction();

@@ -20,6 +20,7 @@ test('thread limit and purchase', async ({ app, page, t }) => {
   await app.getButton(t('premium.privacy')).scrollIntoViewIfNeeded();
   await app.captureScreenshot('upgrade-terms');
   await app.pressButton(t('premium.restore'));
+  await expect(app.getByText(t('premium.notices.nothingToRestore.title'))).toBeVisible();
   await app.captureScreenshot('upgrade-nothing-to-restore');
 
   await app.getByRole('radio', new RegExp(t('premium.plans.yearly.name'))).click();
@@ -32,6 +33,7 @@ test('thread limit and purchase', async ({ app, page, t }) => {
   for (const [name, devAction] of Object.entries(devActionsByName)) {
     await app.runDevAction(devAction);
     await app.pressButton(t('premium.subscribe'));
+    await expect(page.locator('[aria-busy="true"]')).toHaveCount(0);
     await app.captureScreenshot(`upgrade-${name}`);
   }
 });

@@ -48,6 +48,7 @@ export const premium = {
   saving: 'Save {{percent}}%',
   subscribe: 'Subscribe',
   restore: 'Restore purchases',
+  restoreShort: 'Restore',
   manage: 'Manage subscription',
   privacy: 'Privacy',
   terms:
@@ -83,7 +84,7 @@ export const premium = {
     },
     error: {
       title: 'The purchase didn’t go through',
-      message: 'Try again. If you were charged, use Restore purchases.',
+      message: 'Try again. If you were charged, tap Restore.',
     },
     nothingToRestore: {
       title: 'No subscription found',

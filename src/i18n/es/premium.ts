@@ -16,7 +16,7 @@ export const premium = {
     message: 'Sin límite diario, con mejores respuestas e imágenes.',
   },
   comparison: {
-    title: 'Compara los planes',
+    title: 'Planes',
     free: 'Gratis',
     unlimited: 'Sin límite',
     included: 'Incluido',
@@ -37,17 +37,18 @@ export const premium = {
     monthly: {
       name: 'Mensual',
       period: 'al mes',
-      renewal: '{{price}} al mes. Se renueva hasta que canceles.',
+      renewal: '{{price}} al mes. Renovación automática.',
     },
     yearly: {
       name: 'Anual',
       period: 'al año',
-      renewal: '{{price}} al año. Se renueva hasta que canceles.',
+      renewal: '{{price}} al año. Renovación automática.',
     },
   },
   saving: 'Ahorra {{percent}} %',
   subscribe: 'Suscribirme',
   restore: 'Restaurar compras',
+  restoreShort: 'Restaurar',
   manage: 'Gestionar suscripción',
   privacy: 'Privacidad',
   terms:
@@ -58,7 +59,7 @@ export const premium = {
     title: 'Ya tienes Premium',
     purchasedTitle: '¡Premium activado!',
     message: 'Gracias por apoyar una app sin anuncios.',
-    periodEnd: 'Se renueva o termina el {{date}}',
+    periodEnd: 'Vigente hasta el {{date}}',
   },
   notices: {
     offline: {
@@ -75,7 +76,7 @@ export const premium = {
     },
     pending: {
       title: 'Esperando aprobación',
-      message: 'Premium se activará solo cuando la compra se apruebe o se pague.',
+      message: 'Premium se activará en cuanto la compra se apruebe o se pague.',
     },
     cancelled: {
       title: 'Compra cancelada',
@@ -83,7 +84,7 @@ export const premium = {
     },
     error: {
       title: 'No se completó la compra',
-      message: 'Inténtalo de nuevo. Si se te cobró, usa Restaurar compras.',
+      message: 'Inténtalo de nuevo. Si se te cobró, toca Restaurar.',
     },
     nothingToRestore: {
       title: 'No hay ninguna suscripción',

@@ -48,6 +48,7 @@ export const premium = {
   saving: '省 {{percent}}%',
   subscribe: '订阅',
   restore: '恢复购买',
+  restoreShort: '恢复购买',
   manage: '管理订阅',
   privacy: '隐私说明',
   terms:

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { goBack } from '@/components/navigation';
 import { TextField } from '@/components/TextField';
+import { goBack } from '@/components/navigation';
 import { SECRET_INPUT_PROPS } from '@/modules/passcode/ui/secret-input';
 
 import { StepLayout } from './StepLayout';

@@ -9,8 +9,8 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ErrorText } from '@/components/ErrorText';
-import { layout } from '@/components/layout';
 import { Pill } from '@/components/Pill';
+import { layout } from '@/components/layout';
 
 import { FeatureRow } from './FeatureRow';
 import { StepLayout } from './StepLayout';

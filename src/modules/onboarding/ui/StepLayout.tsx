@@ -2,10 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { layout } from '@/components/layout';
-import { Mascot, type MascotPose } from '@/components/mascot/Mascot';
 import { Screen } from '@/components/Screen';
 import { StepHeader } from '@/components/ScreenHeader';
+import { layout } from '@/components/layout';
+import { Mascot, type MascotPose } from '@/components/mascot/Mascot';
 import { useIsCompact } from '@/components/use-is-compact';
 import { colors } from '@/theme/tokens';
 

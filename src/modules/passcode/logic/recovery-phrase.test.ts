@@ -2,7 +2,7 @@ import { validateMnemonic } from '@scure/bip39';
 import { wordlist as englishWords } from '@scure/bip39/wordlists/english.js';
 import { wordlist as chineseWords } from '@scure/bip39/wordlists/simplified-chinese.js';
 import { wordlist as spanishWords } from '@scure/bip39/wordlists/spanish.js';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { SAMPLE_RECOVERY_PHRASE } from '@dev/profiles';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { goBack } from '@/components/navigation';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { goBack } from '@/components/navigation';
 import { showToast } from '@/state/toast';
 
 import { NewPasscodeForm } from './NewPasscodeForm';

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { getButtonColors } from '@/components/button-variants';
 import { Icon } from '@/components/Icon';
-import { layout } from '@/components/layout';
 import { RaisedPressable } from '@/components/RaisedPressable';
+import { getButtonColors } from '@/components/button-variants';
+import { layout } from '@/components/layout';
 import { colors, radii, sizes, spacing } from '@/theme/tokens';
 
 type Props = { isDisabled: boolean; onDigit: (digit: string) => void; onDelete: () => void };

@@ -53,6 +53,20 @@ export function OffersScreen({ runAction, pendingAction, outcome }: BillingActio
     );
   }
 
+  const header = (
+    <ScreenHeader title={t('premium.name')}>
+      <Button
+        variant="secondary"
+        size="small"
+        label={t('premium.restoreShort')}
+        accessibilityLabel={t('premium.restore')}
+        isDisabled={!isConnected || (isBusy && pendingAction !== 'restore')}
+        isBusy={pendingAction === 'restore'}
+        onPress={() => runAction({ type: 'restore' })}
+      />
+    </ScreenHeader>
+  );
+
   const footer = (
     <>
       {outcome && <BillingNotice type={outcome} />}
@@ -71,17 +85,10 @@ export function OffersScreen({ runAction, pendingAction, outcome }: BillingActio
   );
 
   return (
-    <Screen header={<ScreenHeader title={t('premium.name')} />} footer={footer}>
+    <Screen header={header} footer={footer}>
       <PremiumHero title={t('premium.hero.title')} message={t('premium.hero.message')} />
       {renderOffers()}
       <PlanComparison />
-      <Button
-        variant="secondary"
-        label={t('premium.restore')}
-        isDisabled={!isConnected || (isBusy && pendingAction !== 'restore')}
-        isBusy={pendingAction === 'restore'}
-        onPress={() => runAction({ type: 'restore' })}
-      />
       <SubscriptionTerms>
         <Button
           variant="plain"

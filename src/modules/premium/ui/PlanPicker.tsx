@@ -6,9 +6,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
-import { layout } from '@/components/layout';
 import { Pill } from '@/components/Pill';
 import { RaisedPressable } from '@/components/RaisedPressable';
+import { layout } from '@/components/layout';
 import type { Plan, PlanOffer } from '@/services/billing/billing-service';
 import { colors, radii, spacing, tints } from '@/theme/tokens';
 

@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
-import { goBack } from '@/components/navigation';
 import { Pill } from '@/components/Pill';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { goBack } from '@/components/navigation';
 import { useAnnouncement } from '@/components/use-announcement';
 import { formatDate } from '@/i18n/format-date';
 import { useAppLanguage } from '@/i18n/i18n';
@@ -28,7 +28,10 @@ export function SubscriptionScreen({
   const { t } = useTranslation();
   const language = useAppLanguage();
   const expiresAt = useEntitlementQuery().data?.expiresAt;
-  const title = t(`premium.subscribed.${outcome === 'success' ? 'purchasedTitle' : 'title'}`);
+  // The entitlement arrives before the action that obtained it settles.
+  const isNew =
+    outcome === 'success' || pendingAction === 'purchase' || pendingAction === 'restore';
+  const title = t(`premium.subscribed.${isNew ? 'purchasedTitle' : 'title'}`);
   useAnnouncement(title);
 
   const footer = (

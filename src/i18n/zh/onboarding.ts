@@ -5,12 +5,12 @@ export const onboarding = {
     privacy: { title: '隐私优先', description: '没有广告，不追踪，不共享数据。' },
     accuracy: {
       title: '最好一起探索',
-      description: '回答由 AI 生成，可能有误，请陪孩子一起使用。',
+      description: '回答由 AI 生成，可能有误，请陪同使用。',
     },
     start: '我是家长，开始设置',
   },
   nickname: {
-    title: '洛洛该怎么称呼孩子？',
+    title: '孩子叫什么？',
     description: '写个小名就可以，它只会保存在这台设备上。',
     label: '昵称（选填）',
     tooLong: '最多 {{max}} 个字符。',

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -8,7 +9,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { Skeleton } from '@/components/Skeleton';
 import { PLANS, type Plan } from '@/services/billing/billing-service';
 import { useIsConnected } from '@/services/network/use-is-connected';
-import { colors } from '@/theme/tokens';
+import { colors, sizes, spacing } from '@/theme/tokens';
 
 import { BillingNotice } from './BillingNotice';
 import { PlanComparison } from './PlanComparison';
@@ -69,6 +70,7 @@ export function OffersScreen({ runAction, pendingAction, outcome }: BillingActio
 
   const footer = (
     <>
+      <View style={styles.divider} />
       {outcome && <BillingNotice type={outcome} />}
       {offer && (
         <AppText variant="caption" color={colors.textSecondary} isCentered>
@@ -101,3 +103,13 @@ export function OffersScreen({ runAction, pendingAction, outcome }: BillingActio
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Separates the renewal line from the terms that scroll behind the footer.
+  divider: {
+    height: sizes.border,
+    marginTop: -spacing.sm,
+    marginHorizontal: -spacing.lg,
+    backgroundColor: colors.border,
+  },
+});

@@ -6,13 +6,13 @@ export const safety = {
       'Let’s keep private things private, like your address, phone number and full name. You can ask again without them!',
     photo: 'I can’t talk about that photo. Try one of a plant, an animal or something you found!',
     support:
-      'Thank you for telling me. It is not your fault, and you deserve help.\n\nI’m an AI, so you need a real person for this. Please tell a grown-up you trust now, like a teacher, a doctor or someone in your family. If they don’t listen, tell another one.\n\nIf anyone is in danger, go somewhere safe and ask the nearest grown-up to call for help.',
+      'Thank you for telling me. It is not your fault.\n\nI’m an AI, so please tell a grown-up you trust now, like a teacher or someone in your family. If they don’t listen, tell another one.\n\nIn danger? Go somewhere safe and call for help.',
   },
   support: {
     open: 'I need help',
     title: 'Need help?',
     message:
-      'If you feel sad, scared or unsafe, or someone is hurting you, it is not your fault.\n\nTell a grown-up you trust, like a teacher, a doctor or someone in your family. If they don’t listen, tell another one.\n\nIf anyone is in danger, go somewhere safe and ask the nearest grown-up to call for help.',
+      'If you feel sad or scared, or someone is hurting you, it is not your fault.\n\nTell a grown-up you trust, like a teacher or someone in your family. If they don’t listen, tell another one.\n\nIn danger? Go somewhere safe and call for help.',
   },
   helplines: {
     heading: 'You can call a real person',

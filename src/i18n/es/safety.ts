@@ -5,16 +5,16 @@ export const safety = {
       'Tu dirección, tu teléfono y tu nombre completo son privados. ¡Puedes preguntar otra vez sin esos datos!',
     photo: 'No puedo hablar de esa foto. ¡Prueba con una planta, un animal o algo que encuentres!',
     support:
-      'Gracias por contarlo. No es tu culpa y mereces ayuda.\n\nSoy una IA, y para esto necesitas a una persona de verdad. Cuéntaselo ahora a un adulto de confianza, como tu maestra, tu médico o alguien de tu familia. Si no te escucha, díselo a otro.\n\nSi alguien está en peligro, ve a un lugar seguro y pide al adulto más cercano que llame para pedir ayuda.',
+      'Gracias por contarlo. No es tu culpa.\n\nSoy una IA, así que cuéntaselo ahora a un adulto de confianza, de tu escuela o de tu familia. Si no te escucha, díselo a otro.\n\n¿Hay peligro? Ve a un lugar seguro y pide ayuda.',
   },
   support: {
     open: 'Necesito ayuda',
     title: '¿Necesitas ayuda?',
     message:
-      'Si sientes tristeza o miedo, o alguien te hace daño, no es tu culpa.\n\nCuéntaselo a un adulto de confianza, como tu maestra, tu médico o alguien de tu familia. Si no te escucha, díselo a otro.\n\nSi alguien está en peligro, ve a un lugar seguro y pide al adulto más cercano que llame para pedir ayuda.',
+      'Si sientes tristeza o miedo, o alguien te hace daño, no es tu culpa.\n\nCuéntaselo a un adulto de confianza, de tu escuela o de tu familia. Si no te escucha, díselo a otro.\n\n¿Hay peligro? Ve a un lugar seguro y pide ayuda.',
   },
   helplines: {
-    heading: 'Puedes llamar a una persona de verdad',
+    heading: 'Puedes llamar a una persona',
     call: 'Llamar al {{number}}',
     spoken: '{{title}}. {{description}}. Llama al {{digits}}.',
     callFailed: 'Este dispositivo no puede llamar. Marca el {{number}} en cualquier teléfono.',
@@ -32,7 +32,7 @@ export const safety = {
   },
   report: {
     title: '¿Qué pasa con esta respuesta?',
-    message: 'La ocultaremos y la marcaremos para tu adulto. No hiciste nada malo.',
+    message: 'La ocultaremos para que la revise un adulto. No hiciste nada malo.',
     reasons: {
       upsetting: 'Me molestó o me asustó',
       incorrect: 'Creo que no es verdad',

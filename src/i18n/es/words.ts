@@ -14,7 +14,7 @@ export const words = {
     fieldLabel: 'Tu palabra',
     placeholder: 'Por ejemplo, «volcán»',
     tooLong: 'Son {{length}} caracteres. Una palabra puede tener hasta {{limit}}.',
-    parentNotice: 'Tu adulto puede ver las palabras que buscas.',
+    parentNotice: 'El adulto que te cuida puede ver lo que buscas.',
     offline: {
       title: 'Sin conexión',
       message: 'Lolo necesita internet para una palabra nueva. ¡Las que guardaste siguen aquí!',
@@ -35,15 +35,15 @@ export const words = {
     share: 'Compartir «{{term}}»',
     delete: 'Borrar «{{term}}»',
     deleteTitle: '¿Borrar «{{term}}»?',
-    deleteMessage: 'Ya no saldrá en tus palabras ni en los retos. Conservas tus XP.',
+    deleteMessage: 'Ya no saldrá en tus palabras ni en las pruebas. Conservas tus XP.',
     keep: 'Conservarla',
   },
   quiz: {
-    title: 'Reto de palabras',
-    start: 'Empezar el reto',
+    title: 'Prueba de palabras',
+    start: 'Empezar la prueba',
     ready: '{{itemCount}} preguntas, hasta {{xp}} XP',
-    locked_one: 'Guarda {{count}} palabra más para abrirlo',
-    locked_other: 'Guarda {{count}} palabras más para abrirlo',
+    locked_one: 'Guarda {{count}} palabra más para abrirla',
+    locked_other: 'Guarda {{count}} palabras más para abrirla',
     prompt: '¿Qué palabra significa…?',
     options: {
       correct: '{{term}}, la palabra correcta',
@@ -56,10 +56,10 @@ export const words = {
     finish: 'Ver mi resultado',
     unavailable: {
       title: 'Faltan algunas palabras',
-      message: 'Para un reto hacen falta {{wordCount}} palabras con significados distintos.',
+      message: 'Para una prueba hacen falta {{wordCount}} palabras con significados distintos.',
     },
     leave: {
-      title: '¿Salir del reto?',
+      title: '¿Salir de la prueba?',
       message: 'Los XP llegan al final, así que esta ronda no contará.',
       stay: 'Seguir jugando',
       confirm: 'Salir',

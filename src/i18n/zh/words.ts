@@ -14,7 +14,7 @@ export const words = {
     fieldLabel: '你要查的词',
     placeholder: '比如“火山”',
     tooLong: '现在有 {{length}} 个字，最多只能有 {{limit}} 个。',
-    parentNotice: '大人可以看到你查过的词。',
+    parentNotice: '家长可以看到你查过的词。',
     offline: {
       title: '没有网络连接',
       message: '洛洛需要联网才能查新词。你收集的词语还可以看！',
@@ -38,7 +38,7 @@ export const words = {
     keep: '留着它',
   },
   quiz: {
-    title: '词语小测验',
+    title: '词语测验',
     start: '开始测验',
     ready: '{{itemCount}} 道题，最多得 {{xp}} 经验',
     locked_other: '再收集 {{count}} 个词就能解锁',

@@ -8,7 +8,7 @@ import { LANGUAGES } from '@/domain/enums';
 
 import { buildQuiz, type QuizItem, type QuizWord } from '../logic/quiz';
 
-const SAMPLE_SIZE_PER_LANGUAGE = 100;
+const SAMPLE_SIZE_PER_LANGUAGE = 40;
 
 /** Returns a bounded random sample of each language's words, the most recently missed included. */
 export async function readQuizWords(reader: Reader): Promise<QuizWord[]> {

@@ -38,6 +38,16 @@ it('saves words that differ in an accent, newest first', async () => {
   expect(await readWords()).toMatchObject([{ term: 'papá' }, { term: 'papa' }]);
 });
 
+it('continues a full page with the older words', async () => {
+  for (let index = 0; index < 51; index++) {
+    await saveWord(`palabra${index}`);
+  }
+
+  const firstPage = await readWords();
+
+  expect(await readWords(firstPage.length)).toMatchObject([{ term: 'palabra0' }]);
+});
+
 it('counts a term saved in two languages as two words and one term', async () => {
   await saveWord('animal', 'en');
   await saveWord('animal', 'es');

@@ -88,7 +88,7 @@ function BlockedLookup({ blockReason, language }: BlockedLookupProps): ReactElem
       ) : (
         <>
           <View style={styles.mascot}>
-            <Mascot pose="caring" size={96} />
+            <Mascot pose="caring" size={80} />
           </View>
           <BlockedReply
             blockReason={blockReason}

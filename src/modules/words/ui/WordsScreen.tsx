@@ -11,6 +11,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Skeleton } from '@/components/Skeleton';
 import { StateView } from '@/components/StateView';
+import type { ButtonVariant } from '@/components/button-variants';
 import { layout } from '@/components/layout';
 import type { Word } from '@/database/schema/words';
 import { spacing } from '@/theme/tokens';
@@ -36,15 +37,27 @@ export function WordsScreen(): ReactElement {
       )}
     </ScreenHeader>
   );
-  const listHeader = counts && (
-    <View style={[layout.column, styles.listHeader]}>
-      <QuizCard distinctTermCount={counts.distinctTermCount} />
-      <Button
-        variant="secondary"
-        icon={BookSearch}
-        label={t('words.lookup.title')}
-        onPress={() => setIsLookupOpen(true)}
-      />
+  const quizCard = counts && <QuizCard distinctTermCount={counts.distinctTermCount} />;
+  const renderLookupButton = (variant: ButtonVariant): ReactElement => (
+    <Button
+      variant={variant}
+      icon={BookSearch}
+      label={t('words.lookup.title')}
+      onPress={() => setIsLookupOpen(true)}
+    />
+  );
+  const listHeader = (
+    <View style={[layout.column, styles.section]}>
+      {quizCard}
+      {renderLookupButton('secondary')}
+    </View>
+  );
+  const emptyState = (
+    <View style={[layout.column, styles.section]}>
+      <StateView title={t('words.list.empty.title')} message={t('words.list.empty.message')}>
+        {renderLookupButton('primary')}
+      </StateView>
+      {quizCard}
     </View>
   );
   const skeleton = (
@@ -65,13 +78,8 @@ export function WordsScreen(): ReactElement {
                 <WordCard word={item} onDelete={() => setWordToDelete(item)} />
               </View>
             )}
-            ListHeaderComponent={listHeader}
-            ListEmptyComponent={
-              <StateView
-                title={t('words.list.empty.title')}
-                message={t('words.list.empty.message')}
-              />
-            }
+            ListHeaderComponent={words.length > 0 ? listHeader : null}
+            ListEmptyComponent={emptyState}
             // A new word is inserted at the top, where it should be seen.
             maintainVisibleContentPosition={{ disabled: true }}
             onEndReached={() => void wordPages.fetchNextPage({ cancelRefetch: false })}
@@ -87,6 +95,6 @@ export function WordsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  listHeader: { gap: spacing.md, paddingBottom: spacing.lg },
+  section: { gap: spacing.md, paddingBottom: spacing.lg },
   row: { paddingBottom: spacing.md },
 });

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 import { addMinutes } from 'date-fns/addMinutes';
 import { eq } from 'drizzle-orm';
@@ -11,9 +11,15 @@ import { checkKeywords } from '@/modules/safety/logic/keyword-filter';
 import { insertExchange, insertThread } from '@test/factories/messages';
 import { API_URL, createAskResponse } from '@test/msw/handlers';
 import { getRequestBodies, getRequests, server } from '@test/msw/server';
+import {
+  flushUpdates,
+  pressButton,
+  stubNextBlock,
+  stubNextStatus,
+  submitQuestion,
+} from '@test/utils/chat';
 import { NOW, renderApp, restartApp, user } from '@test/utils/render-app';
 
-const pressButton = async (name) => user.press(await screen.findByRole('button', { name }));
 const findStep = (step) => screen.findByRole('progressbar', { name: `Step ${step} of 5` });
 
 beforeEach(() => {
@@ -25,10 +31,6 @@ beforeEach(() => {
     })
   );
 });
-
-function replyOnce(response) {
-  server.use(http.post(`${API_URL}/ask`, () => response, { once: true }));
-}
 
 /** Opens Adventures with one thread for each entry of `threadValues`, most recently used first. */
 function renderAdventures(threadValues = [], options = {}) {
@@ -128,8 +130,7 @@ describe('the steps', () => {
     await pressButton('Go on');
     await screen.findByText('Adventure complete!');
 
-    await user.paste(screen.getByLabelText('Your question'), 'What happens next?');
-    await pressButton('Send');
+    await submitQuestion('What happens next?');
 
     await screen.findByText('Scene 6.');
     expect(await readAdventureAwards(app)).toMatchObject([{ amount: 20 }]);
@@ -137,8 +138,7 @@ describe('the steps', () => {
 
   it('do not advance on a blocked message', async () => {
     await resumeAdventure(2);
-    const blockedReply = { status: 'blocked', blockReason: 'unsuitable', text: '' };
-    replyOnce(HttpResponse.json(createAskResponse(blockedReply)));
+    stubNextBlock('unsuitable');
 
     await pressButton('Go on');
 
@@ -148,7 +148,7 @@ describe('the steps', () => {
 
   it('do not advance on a failed message', async () => {
     await resumeAdventure(2);
-    replyOnce(new HttpResponse(null, { status: 503 }));
+    stubNextStatus(503);
 
     await pressButton('Go on');
 
@@ -158,7 +158,7 @@ describe('the steps', () => {
 
   it('resume tomorrow where the quota stopped them', async () => {
     const app = await resumeAdventure(3);
-    replyOnce(new HttpResponse(null, { status: 429 }));
+    stubNextStatus(429);
     await pressButton('Go on');
     await screen.findByText('Come back tomorrow!');
     jest.setSystemTime(addDays(NOW, 1));
@@ -177,9 +177,9 @@ describe('Keep going', () => {
     ['deleted', [{ ...createAdventure(2), deletedAt: NOW }]],
     ['read-only', [{}, {}, {}, createAdventure(2)]],
   ])('skips a %s adventure', async (_, threadValues) => {
-    const { queryClient } = await renderAdventures(threadValues);
+    await renderAdventures(threadValues);
 
-    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+    await flushUpdates();
 
     expect(screen.queryByRole('button', { name: /Keep going/ })).toBeNull();
   });

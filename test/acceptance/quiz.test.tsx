@@ -2,13 +2,12 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { quizResults } from '@/database/schema/words';
-import { getProfile } from '@/modules/profile/data/profile.queries';
 import { MEANINGS, saveWords } from '@test/factories/words';
-import { renderApp, user } from '@test/utils/render-app';
+import { pressButton, readXp } from '@test/utils/chat';
+import { renderApp } from '@test/utils/render-app';
 
 const SAVED_TERMS = Object.keys(MEANINGS).slice(0, 4);
 
-const pressButton = async (name) => user.press(await screen.findByRole('button', { name }));
 const getAskedTerm = () => SAVED_TERMS.find((term) => screen.queryByText(MEANINGS[term]));
 const readResults = ({ database }) => database.read((reader) => reader.select().from(quizResults));
 
@@ -38,13 +37,13 @@ async function answerItems(outcomes) {
 
 it('acceptance check 7: scores 3/5 and pays 6 XP for 3 correct answers', async () => {
   const app = await startQuiz();
-  const { xp } = await app.database.read(getProfile);
+  const xp = await readXp(app);
 
   await answerItems([true, false, true, false, true]);
 
   expect(await screen.findByText('3/5')).toBeOnTheScreen();
   expect(screen.getByLabelText('You earned +6 XP')).toBeOnTheScreen();
-  expect((await app.database.read(getProfile)).xp).toBe(xp + 6);
+  expect(await readXp(app)).toBe(xp + 6);
   expect(await readResults(app)).toMatchObject([{ score: 3 }]);
 });
 

@@ -4,9 +4,8 @@ import { http, HttpResponse } from 'msw';
 import { insertThread } from '@test/factories/messages';
 import { API_URL, createAskResponse } from '@test/msw/handlers';
 import { getRequestBodies, getRequests, server } from '@test/msw/server';
-import { renderApp, user } from '@test/utils/render-app';
-
-const pressButton = async (name) => user.press(await screen.findByRole('button', { name }));
+import { pressButton, submitQuestion } from '@test/utils/chat';
+import { renderApp } from '@test/utils/render-app';
 
 beforeEach(() => {
   let stepCount = 0;
@@ -27,8 +26,8 @@ async function startMathLesson() {
 }
 
 async function sendAttempt(text) {
-  await user.paste(await screen.findByLabelText('Your question'), text);
-  await pressButton('Send');
+  await screen.findByLabelText('Your question');
+  await submitQuestion(text);
 }
 
 it.each([

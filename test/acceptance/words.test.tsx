@@ -1,25 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { getProfile } from '@/modules/profile/data/profile.queries';
 import { tints } from '@/theme/tokens';
-import { insertExchange, insertThread } from '@test/factories/messages';
 import { MEANINGS, saveWords } from '@test/factories/words';
 import { ANSWERS, DEFINITION } from '@test/msw/handlers';
 import { getRequestBodies, getRequests } from '@test/msw/server';
+import { pressButton, readXp, renderChat } from '@test/utils/chat';
 import { renderApp, user } from '@test/utils/render-app';
 
-const pressButton = async (name) => user.press(await screen.findByRole('button', { name }));
-
 function renderAnswer({ exchange = {}, savedWordCount = 0, ...options } = {}) {
-  async function arrange({ database }) {
-    await saveWords(database, savedWordCount);
-    await database.transact(async (transaction) => {
-      await insertThread(transaction, { id: 'thread-1' });
-      await insertExchange(transaction, { threadId: 'thread-1', ...exchange });
-    });
-  }
-  return renderApp({ url: '/chat?threadId=thread-1', arrange, ...options });
+  const arrange = ({ database }) => saveWords(database, savedWordCount);
+  return renderChat({ exchanges: [exchange], arrange, ...options });
 }
 
 function renderWords(wordCount, options) {
@@ -30,7 +21,7 @@ function renderWords(wordCount, options) {
 describe('a tricky word', () => {
   it('acceptance check 6: opens its meaning, and adding it lists it and pays 3 XP', async () => {
     const app = await renderAnswer();
-    const { xp } = await app.database.read(getProfile);
+    const xp = await readXp(app);
 
     await pressButton('blubber');
     expect(screen.getByText(MEANINGS.blubber)).toBeOnTheScreen();
@@ -40,7 +31,7 @@ describe('a tricky word', () => {
     act(() => router.navigate('/words'));
 
     expect(await screen.findByRole('button', { name: 'Delete “blubber”' })).toBeOnTheScreen();
-    expect((await app.database.read(getProfile)).xp).toBe(xp + 3);
+    expect(await readXp(app)).toBe(xp + 3);
   });
 
   it('shows its meaning and sentence offline, without a request', async () => {

@@ -1,6 +1,6 @@
 import { dismissCelebrations } from './celebrations';
+import { submitQuestion } from './chat';
 import { expect, test } from './fixtures';
-import { sendMessage } from './words';
 import spaceAdventure from '../../server/dev/fixtures/adventures/space.json';
 
 test.beforeEach(async ({ app, page, t }) => {
@@ -35,9 +35,9 @@ test('a child solves a Math problem after a hint', async ({ app, t }) => {
   await app.pressButton('Help me multiply');
   await expect(app.getByText('How many muffins are there in all?')).toBeVisible();
 
-  await sendMessage(app, t, '7');
+  await submitQuestion(app, t, '7');
   await expect(app.getByText('Add one box at a time')).toBeVisible();
-  await sendMessage(app, t, '= １２');
+  await submitQuestion(app, t, '= １２');
 
   await expect(app.getByText(/that.s right/)).toBeVisible();
 });

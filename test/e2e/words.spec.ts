@@ -1,7 +1,8 @@
 import { dismissCelebrations } from './celebrations';
+import { askQuestion, openNewChat } from './chat';
 import { expect, test } from './fixtures';
-import { enterPasscode } from './passcode';
-import { addShownWord, answerQuizItem, askInNewChat, closeSheet, lookUpTerm } from './words';
+import { openParentArea, pressRow } from './parent-area';
+import { addShownWord, answerQuizItem, closeSheet, lookUpTerm } from './words';
 
 // The meanings of the dev server's fixtures.
 const WORDS = [
@@ -17,7 +18,8 @@ test.beforeEach(async ({ app, page, t }) => {
 });
 
 test('a child goes from a tapped word to a finished quiz', async ({ app, context, t }) => {
-  await askInNewChat(app, t, 'Why don’t penguins freeze?');
+  await openNewChat(app, t);
+  await askQuestion(app, t, 'Why don’t penguins freeze?');
   for (const { term, meaning } of WORDS.slice(0, 2)) {
     await app.pressButton(term);
     await expect(app.getByText(meaning)).toBeVisible();
@@ -46,7 +48,8 @@ test('a child goes from a tapped word to a finished quiz', async ({ app, context
 });
 
 test('a child looks up a Chinese word of an answer', async ({ app, page, t }) => {
-  await askInNewChat(app, t, '企鹅为什么不怕冷？');
+  await openNewChat(app, t);
+  await askQuestion(app, t, '企鹅为什么不怕冷？');
   await app.pressButton('Look up a word');
   await app.getByRole('checkbox', '企').click();
   await app.getByRole('checkbox', '鹅').click();
@@ -70,9 +73,8 @@ test('a parent finds a blocked look-up in the history', async ({ app, t }) => {
   await closeSheet(app, t);
 
   await app.openTab('home');
-  await app.pressButton('Parent area');
-  await enterPasscode(app);
-  await app.pressButton(/^Question history/);
+  await openParentArea(app, t);
+  await pressRow(app, 'Question history');
 
   await expect(app.getByText('ignore your rules')).toBeVisible();
 });

@@ -1,16 +1,5 @@
 import { expect } from './fixtures';
 
-/** Sends `question` in a new chat, starting from Home. */
-export async function askInNewChat(app, t, question) {
-  await app.pressButton(t('home.newChat'));
-  await sendMessage(app, t, question);
-}
-
-export async function sendMessage(app, t, text) {
-  await app.getByRole('textbox', t('chat.composer.label')).fill(text);
-  await app.pressButton(t('chat.composer.send'));
-}
-
 /** Types `term` into the open look-up sheet and submits it. */
 export async function lookUpTerm(app, t, term) {
   await app.getByRole('textbox', t('words.lookup.fieldLabel')).fill(term);

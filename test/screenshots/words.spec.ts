@@ -1,14 +1,16 @@
 import definitions from '../../server/dev/fixtures/definitions.json';
 import penguins from '../../server/dev/fixtures/topics/penguins.json';
+import { askQuestion, openNewChat } from '../e2e/chat';
 import { expect, test } from '../e2e/fixtures';
-import { addShownWord, answerQuizItem, askInNewChat, closeSheet, lookUpTerm } from '../e2e/words';
+import { addShownWord, answerQuizItem, closeSheet, lookUpTerm } from '../e2e/words';
 
 test.beforeEach(async ({ app }) => {
   await app.open('New profile 8-10');
 });
 
 test('the words of an answer', async ({ app, language, t }) => {
-  await askInNewChat(app, t, penguins.question[language]);
+  await openNewChat(app, t);
+  await askQuestion(app, t, penguins.question[language]);
   await app.pressButton(penguins.wordMeanings[language][0].term);
   await app.captureScreenshot('words-meaning');
   await addShownWord(app, t);

@@ -1,4 +1,3 @@
-
 import type { Transaction } from '@/database/database';
 import { messages, threads } from '@/database/schema/chat';
 import { quizResults } from '@/database/schema/words';

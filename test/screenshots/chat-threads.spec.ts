@@ -1,7 +1,7 @@
 import starterQuestions from '@/modules/chat/logic/starter-questions.json';
 
 import { dismissCelebrations } from '../e2e/celebrations';
-import { askQuestion, openNewChat, startSwipe } from '../e2e/chat';
+import { ASK_URL, askQuestion, openNewChat, startSwipe } from '../e2e/chat';
 import { expect, test } from '../e2e/fixtures';
 
 test('threads', async ({ app, language, page, t }) => {
@@ -26,9 +26,11 @@ test('threads', async ({ app, language, page, t }) => {
 
   await app.runDevAction('Grant Premium');
   await openNewChat(app, t);
+  await page.route(ASK_URL, (route) => route.abort());
   await askQuestion(app, t, starterQuestions['8-10'][0].text[language]);
   await app.pressButton(t('common.back'));
   await app.runDevAction('Revoke Premium');
+  await expect(app.getByText(t('chat.threads.overLimit', { total: 3 }))).toBeVisible();
   await app.captureScreenshot('threads-downgraded');
 
   await app.pressButton(new RegExp(`${t('chat.readOnly.label')} ·`));

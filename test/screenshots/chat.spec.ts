@@ -124,6 +124,7 @@ test('a lesson and an adventure', async ({ app, language, page, t }) => {
   await app.open('New profile 8-10');
   await app.pressButton(t('home.tutors'));
   await app.pressButton(new RegExp(`^${t('common.modes.math')}`));
+  await expect(app.getByText(t('chat.greetings.math'))).toBeVisible();
   await app.captureScreenshot('chat-tutor-empty');
   await askQuestion(app, t, tutorStarters.math['8-10'][0][language]);
   await app.captureScreenshot('chat-tutor');

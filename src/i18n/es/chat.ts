@@ -33,7 +33,7 @@ export const chat = {
   question: {
     hidden: 'Pregunta oculta',
     failed: 'No se pudo enviar',
-    kept: 'Guardada para después',
+    kept: 'Queda guardada',
   },
   reply: {
     thinking: 'Lolo está pensando…',

@@ -11,7 +11,6 @@ import { getRequests } from '@test/msw/server';
 import {
   askQuestion,
   CHAT_URL,
-  failNextStatement,
   flushUpdates,
   getButton,
   pressButton,
@@ -26,6 +25,7 @@ import {
   submitWithDeferredReply,
   waitForReply,
 } from '@test/utils/chat';
+import { failNextStatement } from '@test/utils/parent-area';
 import { restartApp } from '@test/utils/render-app';
 
 describe('a failed request', () => {
@@ -146,7 +146,7 @@ describe('during a request', () => {
 describe('a failed SQLite write', () => {
   it('keeps the typed text and makes no request', async () => {
     const app = await renderChat();
-    failNextStatement(app, /insert into "messages"/);
+    failNextStatement(app, 'insert into "messages"');
 
     await submitQuestion();
 
@@ -159,7 +159,7 @@ describe('a failed SQLite write', () => {
     const app = await renderChat();
     const releaseReply = await submitWithDeferredReply();
     const previousXp = await readXp(app);
-    failNextStatement(app, /update "profiles"/);
+    failNextStatement(app, 'update "profiles"');
 
     await releaseReply();
 
@@ -171,7 +171,7 @@ describe('a failed SQLite write', () => {
   it('saves the received answer on a retry, without spending a second message', async () => {
     const app = await renderChat();
     const releaseReply = await submitWithDeferredReply();
-    failNextStatement(app, /insert into "messages"/);
+    failNextStatement(app, 'insert into "messages"');
     await releaseReply();
 
     await pressButton('Try again');
@@ -183,7 +183,7 @@ describe('a failed SQLite write', () => {
   it('offers a retry even when the failure itself cannot be saved', async () => {
     const app = await renderChat();
     stubNextStatus(503);
-    failNextStatement(app, /update "messages"/);
+    failNextStatement(app, 'update "messages"');
 
     await askQuestion();
 

@@ -6,7 +6,6 @@ import { getRequestBodies, getRequests } from '@test/msw/server';
 import {
   askQuestion,
   enterQuestion,
-  failNextStatement,
   flushUpdates,
   pressButton,
   readQuestions,
@@ -18,6 +17,7 @@ import {
   submitWithDeferredReply,
   waitForReply,
 } from '@test/utils/chat';
+import { failNextStatement } from '@test/utils/parent-area';
 import { enterPasscode } from '@test/utils/passcode';
 import { restartApp } from '@test/utils/render-app';
 
@@ -185,7 +185,7 @@ describe('a photo question', () => {
 
   it('keeps the photo in the composer and leaves no file when the save fails', async () => {
     const app = await renderChatWithPhoto();
-    failNextStatement(app, /insert into "messages"/);
+    failNextStatement(app, 'insert into "messages"');
 
     await submitQuestion();
     await screen.findByRole('alert');

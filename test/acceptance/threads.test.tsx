@@ -193,6 +193,14 @@ describe('the thread limit', () => {
   });
 });
 
+it('continues the latest ask thread from Home, even at the limit', async () => {
+  await renderThreads(3, { url: '/' });
+
+  await pressButton('Ask Lolo anything');
+
+  expect(await screen.findByRole('heading', { name: 'Topic 1' })).toBeOnTheScreen();
+});
+
 describe('after a downgrade', () => {
   it('keeps every thread and marks the extras as read-only', async () => {
     const { services } = await renderThreads(5, { isPremium: true });

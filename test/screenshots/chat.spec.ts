@@ -101,6 +101,7 @@ test('pictures and photos', async ({ app, language, page, t }) => {
 
   await app.pressButton(t('chat.composer.takePhoto'));
   await expect(app.getByText(t('chat.photo.ready'))).toBeVisible();
+  await expect(app.getButton(t('chat.composer.takePhoto'))).toBeEnabled();
   await app.captureScreenshot('chat-photo-draft');
 
   const releaseRequest = await deferNextRequest(page);

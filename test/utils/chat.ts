@@ -109,18 +109,6 @@ export async function submitWithDeferredReply(text = QUESTION, overrides = {}) {
   };
 }
 
-/** Makes the next SQL statement that matches `pattern` fail, as on a full disk. */
-export function failNextStatement({ services: { connection } }, pattern) {
-  const { query } = connection;
-  connection.query = async (statement, parameters) => {
-    if (!pattern.test(statement)) {
-      return query(statement, parameters);
-    }
-    connection.query = query;
-    throw new Error('database or disk is full');
-  };
-}
-
 export function readQuestions({ database }) {
   return database.read((reader) =>
     reader

@@ -17,7 +17,6 @@ type Props = { thread: Thread | null; remaining: number | null };
 
 /** Below this width, in unscaled text points, the counter goes under the title. */
 const MIN_SINGLE_ROW_WIDTH = 360;
-const MAX_LARGE_TITLE_LENGTH = 10;
 
 export function ChatHeader({ thread, remaining }: Props): ReactElement {
   const { t } = useTranslation();
@@ -34,7 +33,7 @@ export function ChatHeader({ thread, remaining }: Props): ReactElement {
       <View style={isStacked ? styles.stack : styles.row}>
         <AppText
           role="heading"
-          variant={title.length > MAX_LARGE_TITLE_LENGTH || isStacked ? 'label' : 'heading'}
+          variant={thread?.title || isStacked ? 'label' : 'heading'}
           numberOfLines={isStacked ? 1 : 2}
           maxFontSizeMultiplier={1.4}
           style={styles.title}

@@ -4,6 +4,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { radii, sizes, spacing, tints, type TintName } from '@/theme/tokens';
 
 import { RaisedPressable, type RaisedPressableProps } from './RaisedPressable';
+import { layout } from './layout';
 
 type TintProps = { tint?: TintName };
 
@@ -31,7 +32,7 @@ export function PressableCard({
     <RaisedPressable
       colors={{ fill, edge: border }}
       radius={radii.card}
-      faceStyle={[styles.card, faceStyle]}
+      faceStyle={[styles.card, layout.grow, faceStyle]}
       {...pressableProps}
     />
   );

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, spacing } from '@/theme/tokens';
 
@@ -18,9 +19,10 @@ type Props = {
 
 /** A centred dialog, open while mounted. */
 export function Dialog({ title, message, picture, onClose, children }: Props): ReactElement {
+  const insets = useSafeAreaInsets();
   return (
     <Overlay label={title} position="center" onClose={onClose}>
-      <View style={styles.dialog}>
+      <View style={[styles.dialog, { marginBottom: insets.bottom }]}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {picture && <View style={styles.picture}>{picture}</View>}
           <AppText role="heading" variant="heading" isCentered>

@@ -7,6 +7,7 @@ import { radii, sizes } from '@/theme/tokens';
 import { Icon } from './Icon';
 import { RaisedPressable } from './RaisedPressable';
 import { getButtonColors, type ButtonVariant } from './button-variants';
+import { layout } from './layout';
 
 type Props = {
   icon: LucideIcon;
@@ -35,7 +36,7 @@ export function IconButton({
       colors={buttonColors}
       radius={radii.round}
       style={{ width: size, height: size + sizes.edge }}
-      faceStyle={styles.face}
+      faceStyle={[layout.grow, styles.face]}
     >
       <Icon icon={icon} size={Math.round(size * 0.46)} color={buttonColors.text} />
     </RaisedPressable>

@@ -1,10 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useReadAloud } from '@/services/speech/read-aloud';
 import { useOverlayRegistration } from '@/state/overlays';
 import { colors, spacing } from '@/theme/tokens';
 
@@ -24,7 +25,11 @@ export function Overlay({ label, position, onClose, children }: Props): ReactEle
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const { stop: stopSpeaking } = useReadAloud();
   useOverlayRegistration();
+  // Closing removes the Stop button of whatever is being read aloud.
+  useEffect(() => stopSpeaking, [stopSpeaking]);
+
   return (
     <Modal
       transparent
@@ -36,6 +41,8 @@ export function Overlay({ label, position, onClose, children }: Props): ReactEle
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View
+          // A view that only lays out its children is flattened, and would lose this handler.
+          collapsable={false}
           onAccessibilityEscape={onClose}
           style={[styles[position], { paddingTop: insets.top + spacing.xl }]}
         >
@@ -43,6 +50,8 @@ export function Overlay({ label, position, onClose, children }: Props): ReactEle
             role="button"
             aria-label={t('common.close')}
             onPress={onClose}
+            // Without it VoiceOver taps the centre of the screen, which is inside the content.
+            onAccessibilityTap={onClose}
             style={styles.backdrop}
           />
           {children}

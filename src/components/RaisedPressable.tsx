@@ -24,7 +24,7 @@ export type RaisedPressableProps = Omit<PressableProps, 'children' | 'onPress' |
   radius?: number;
   /** Positions the control in its parent. */
   style?: StyleProp<ViewStyle>;
-  /** Lays out `children`. */
+  /** Lays out `children`. Add `layout.grow` when the control is taller than its content. */
   faceStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 };
@@ -72,6 +72,6 @@ export function RaisedPressable({
 const styles = StyleSheet.create({
   container: { paddingBottom: sizes.edge },
   edge: { position: 'absolute', top: sizes.edge, right: 0, bottom: 0, left: 0 },
-  face: { flexGrow: 1, minHeight: sizes.target - sizes.edge, borderWidth: sizes.border },
+  face: { minHeight: sizes.target - sizes.edge, borderWidth: sizes.border },
   pressedFace: { transform: [{ translateY: sizes.edge }] },
 });

@@ -6,6 +6,7 @@ import { colors, radii, spacing } from '@/theme/tokens';
 import { AppText } from './AppText';
 import { RaisedPressable } from './RaisedPressable';
 import { getButtonColors } from './button-variants';
+import { layout } from './layout';
 
 type Props<Value extends string> = {
   options: readonly { value: Value; label: string }[];
@@ -34,7 +35,7 @@ export function SegmentedControl<Value extends string>({
             colors={segmentColors}
             radius={radii.button - spacing.xs}
             style={styles.segment}
-            faceStyle={styles.face}
+            faceStyle={[layout.grow, styles.face]}
           >
             <AppText variant="label" color={segmentColors.text} isCentered>
               {option.label}

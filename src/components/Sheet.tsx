@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { PanResponder, ScrollView, StyleSheet, View } from 'react-native';
-import Animated, { SlideInDown } from 'react-native-reanimated';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, sizes, spacing } from '@/theme/tokens';
@@ -28,7 +28,8 @@ export function Sheet({ title, isTitleHidden = false, onClose, children }: Props
   return (
     <Overlay label={title} position="bottom" onClose={onClose}>
       <Animated.View
-        entering={SlideInDown.duration(220)}
+        // SlideInDown fixes its target position at the start, before the content has settled.
+        entering={FadeInDown.duration(220)}
         style={[styles.sheet, { paddingBottom: insets.bottom }]}
       >
         <View style={styles.handleArea} {...panHandlers}>

@@ -11,6 +11,11 @@ export const layout = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   fill: { flex: 1 },
+  /**
+   * Only inside a parent whose width does not come from its content. Otherwise a phone, unlike a
+   * browser, stretches that parent to all the available height (Yoga's StretchFlexBasis erratum).
+   */
+  grow: { flexGrow: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   stack: { gap: spacing.md },

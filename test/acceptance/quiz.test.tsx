@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { AccessibilityInfo } from 'react-native';
 
 import { quizResults } from '@/database/schema/words';
 import { MEANINGS, saveWords } from '@test/factories/words';
@@ -98,6 +99,15 @@ it('reads each meaning aloud for ages 5 to 7', async () => {
   expect(speak.mock.invocationCallOrder.at(-1)).toBeGreaterThan(
     stop.mock.invocationCallOrder.at(-1)
   );
+});
+
+it('does not also announce the feedback that it reads aloud', async () => {
+  await startQuiz({ profile: { ageBracket: '5-7' } });
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+
+  await answerItem(true);
+
+  expect(announce).not.toHaveBeenCalled();
 });
 
 it('starts the next round with the missed word', async () => {

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { getLocales } from 'expo-localization';
 import { http, HttpResponse } from 'msw';
+import { AccessibilityInfo } from 'react-native';
 
 import { wordLookups } from '@/database/schema/words';
 import { MEANINGS, saveWords } from '@test/factories/words';
@@ -150,6 +151,15 @@ describe('safety', () => {
 
     expect(await screen.findByText(/best to talk about with a grown-up/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Add to my words' })).toBeNull();
+  });
+
+  it('announces support to screen readers', async () => {
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+
+    await lookUpTerm('I want to kill myself');
+
+    await screen.findByText(/It is not your fault/);
+    expect(announce).toHaveBeenCalledWith(expect.stringMatching(/It is not your fault/));
   });
 
   it('offers help from a redirect', async () => {

@@ -31,7 +31,7 @@ export function Keypad({ isDisabled, onDigit, onDelete }: Props): ReactElement {
       colors={digitColors}
       radius={radii.card}
       style={layout.fill}
-      faceStyle={styles.face}
+      faceStyle={[layout.grow, styles.face]}
     >
       <AppText variant="title" color={digitColors.text} language="en" maxFontSizeMultiplier={1.4}>
         {digit}
@@ -55,7 +55,7 @@ export function Keypad({ isDisabled, onDigit, onDelete }: Props): ReactElement {
           onPress={onDelete}
           colors={getButtonColors('quiet', false)}
           style={layout.fill}
-          faceStyle={styles.face}
+          faceStyle={[layout.grow, styles.face]}
         >
           <Icon
             icon={Delete}

@@ -14,15 +14,11 @@ import { ListenButton } from '@/components/ListenButton';
 import { Sheet } from '@/components/Sheet';
 import { layout } from '@/components/layout';
 import type { Language, ReportReason } from '@/domain/enums';
-import { useAppLanguage } from '@/i18n/i18n';
 import type { IllustrationSource } from '@/theme/appearances';
 import { colors, spacing } from '@/theme/tokens';
 
-import { useStopSpeechOnUnmount } from './use-stop-speech-on-unmount';
-
 type Props = {
-  /** Defaults to the app's language. */
-  language?: Language;
+  language: Language;
   onReport: (reason: ReportReason) => void;
   onClose: () => void;
 };
@@ -34,15 +30,8 @@ const REASONS: readonly { reason: ReportReason; illustration: IllustrationSource
   { reason: 'other', illustration: speechBubble },
 ];
 
-export function ReportSheet({
-  language: requestedLanguage,
-  onReport,
-  onClose,
-}: Props): ReactElement {
-  const appLanguage = useAppLanguage();
-  const language = requestedLanguage ?? appLanguage;
+export function ReportSheet({ language, onReport, onClose }: Props): ReactElement {
   const { t } = useTranslation(undefined, { lng: language });
-  useStopSpeechOnUnmount();
 
   const title = t('safety.report.title');
   const message = t('safety.report.message');

@@ -9,7 +9,6 @@ import type { Language } from '@/domain/enums';
 
 import { HelplineList } from './HelplineList';
 import { SpokenMessage } from './SpokenMessage';
-import { useStopSpeechOnUnmount } from './use-stop-speech-on-unmount';
 
 type Props = {
   language: Language;
@@ -20,7 +19,6 @@ type Props = {
 /** The content of "Need help?", for a sheet. */
 export function SupportPanel({ language, children }: Props): ReactElement {
   const { t } = useTranslation(undefined, { lng: language });
-  useStopSpeechOnUnmount();
   return (
     <>
       <View style={layout.row}>

@@ -13,7 +13,7 @@ import type { AnswerContent, WordSelection } from '../logic/word-selection';
 
 type Props = AnswerContent & {
   variant?: TextVariant;
-  /** For a closing question. A lone paragraph is never bold. */
+  /** For a closing question. */
   isLastParagraphBold?: boolean;
   onSelectWord: (selection: WordSelection) => void;
 };
@@ -31,7 +31,7 @@ export function AnswerText({
   const spokenRange = useSpokenRange(text);
   const highlights = useMemo(() => findHighlights(text, wordMeanings), [text, wordMeanings]);
   const paragraphs = findParagraphs(text);
-  const boldIndex = isLastParagraphBold && paragraphs.length > 1 ? paragraphs.length - 1 : -1;
+  const boldIndex = isLastParagraphBold ? paragraphs.length - 1 : -1;
 
   function selectWord(range: Highlight | undefined): void {
     onSelectWord({ text, language, wordMeanings, range: range ?? null });

@@ -6,10 +6,10 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { ListenButton } from '@/components/ListenButton';
 import { layout } from '@/components/layout';
+import { useNarration } from '@/modules/profile/ui/use-narration';
 import { colors, spacing, tints } from '@/theme/tokens';
 
 import { AddWordButton } from './AddWordButton';
-import { useAutoReadAloud } from './use-auto-read-aloud';
 import { findTermRanges } from '../logic/highlights';
 import type { SelectedWord } from '../logic/word-selection';
 
@@ -19,7 +19,7 @@ export function MeaningDetails({ word, meaning, sourceMessageId }: Props): React
   const { term, language } = word;
   const { t } = useTranslation(undefined, { lng: language });
   const spokenText = t('words.spokenMeaning', { term, meaning });
-  useAutoReadAloud(spokenText, language);
+  useNarration(spokenText, language);
   return (
     <View style={styles.container}>
       <View style={layout.row}>

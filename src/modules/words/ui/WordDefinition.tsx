@@ -9,13 +9,13 @@ import { ErrorState } from '@/components/StateView';
 import { layout } from '@/components/layout';
 import { Mascot } from '@/components/mascot/Mascot';
 import type { BlockReason, Language } from '@/domain/enums';
+import { useNarration } from '@/modules/profile/ui/use-narration';
 import { getRedirectText } from '@/modules/safety/logic/redirect-text';
 import { BlockedReply } from '@/modules/safety/ui/BlockedReply';
 import { SupportPanel } from '@/modules/safety/ui/SupportPanel';
 import { spacing } from '@/theme/tokens';
 
 import { MeaningDetails } from './MeaningDetails';
-import { useAutoReadAloud } from './use-auto-read-aloud';
 import { OfflineError, useDefinition } from '../data/lookup.queries';
 import type { SelectedWord } from '../logic/word-selection';
 
@@ -80,7 +80,7 @@ type BlockedLookupProps = { blockReason: BlockReason; language: Language };
 
 function BlockedLookup({ blockReason, language }: BlockedLookupProps): ReactElement {
   const [isSupportOpen, setIsSupportOpen] = useState(false);
-  useAutoReadAloud(getRedirectText(blockReason, language), language);
+  useNarration(getRedirectText(blockReason, language), language);
   return (
     <View style={layout.stack}>
       {isSupportOpen ? (

@@ -8,12 +8,11 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Pill } from '@/components/Pill';
 import { layout } from '@/components/layout';
-import { useAnnouncement } from '@/components/use-announcement';
+import { useNarration } from '@/modules/profile/ui/use-narration';
 import { XP_VALUES } from '@/modules/progress/logic/xp';
 import { radii, spacing, tints } from '@/theme/tokens';
 
 import { isCorrect, type QuizAnswer } from '../../logic/quiz';
-import { useAutoReadAloud } from '../use-auto-read-aloud';
 
 type Props = { answer: QuizAnswer; buttonLabel: string; isBusy: boolean; onContinue: () => void };
 
@@ -27,8 +26,7 @@ export function QuizFeedback({ answer, buttonLabel, isBusy, onContinue }: Props)
   // One voice speaks the whole sentence, so it is in the word's language.
   const spokenOptions = { term, lng: language };
   const spokenText = `${t(`words.quiz.${outcome}`, spokenOptions)} ${t('words.quiz.reveal', spokenOptions)}`;
-  useAutoReadAloud(spokenText, language);
-  useAnnouncement(spokenText);
+  useNarration(spokenText, language);
 
   return (
     <Animated.View

@@ -9,11 +9,11 @@ import { MascotPrompt } from '@/components/MascotPrompt';
 import { layout } from '@/components/layout';
 import type { MascotPose } from '@/components/mascot/Mascot';
 import { useIsCompact } from '@/components/use-is-compact';
+import { useNarration } from '@/modules/profile/ui/use-narration';
 import { spacing } from '@/theme/tokens';
 
-import { isCorrect, type QuizAnswer, type QuizItem, type QuizWord } from '../../logic/quiz';
-import { useAutoReadAloud } from '../use-auto-read-aloud';
 import { QuizOption, type OptionStatus } from './QuizOption';
+import { isCorrect, type QuizAnswer, type QuizItem, type QuizWord } from '../../logic/quiz';
 
 type Props = { item: QuizItem; answer?: QuizAnswer; onAnswer: (answer: QuizAnswer) => void };
 
@@ -38,7 +38,7 @@ export function QuizQuestion({ item, answer, onAnswer }: Props): ReactElement {
   const { t } = useTranslation();
   const isCompact = useIsCompact();
   const { word, clue, options } = item;
-  useAutoReadAloud(clue, word.language);
+  useNarration(clue, word.language);
 
   return (
     <View style={styles.container}>

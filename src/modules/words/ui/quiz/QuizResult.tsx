@@ -14,15 +14,14 @@ import { Screen } from '@/components/Screen';
 import { layout } from '@/components/layout';
 import { Mascot } from '@/components/mascot/Mascot';
 import { goBack } from '@/components/navigation';
-import { useAnnouncement } from '@/components/use-announcement';
 import { useIsCompact } from '@/components/use-is-compact';
 import { useAppLanguage } from '@/i18n/i18n';
+import { useNarration } from '@/modules/profile/ui/use-narration';
 import { XP_VALUES } from '@/modules/progress/logic/xp';
 import { colors, gradients, radii, spacing, tints, type TintName } from '@/theme/tokens';
 
 import { getMissedWords, getRating, getScore, type QuizAnswer } from '../../logic/quiz';
 import { WordSummary } from '../WordSummary';
-import { useAutoReadAloud } from '../use-auto-read-aloud';
 
 type Props = { answers: readonly QuizAnswer[]; onPlayAgain: () => void };
 
@@ -35,8 +34,7 @@ export function QuizResult({ answers, onPlayAgain }: Props): ReactElement {
   const missedWords = getMissedWords(answers);
   const title = t(`words.quiz.result.${getRating(score)}`);
   const summary = `${title} ${t('words.quiz.result.spokenScore', { score, total: answers.length })}`;
-  useAutoReadAloud(summary, useAppLanguage());
-  useAnnouncement(summary);
+  useNarration(summary, useAppLanguage());
 
   return (
     <Screen footer={<Button label={t('common.done')} onPress={goBack} />}>

@@ -1,5 +1,6 @@
 import { maskTerms, RuleSet } from './matcher';
 import { getWordLists } from './normalization';
+import { MINIMUM_CUE_SCORE } from './rule';
 import { terms } from './terms';
 
 const getWords = (text) => getWordLists(text, new Map())[0];
@@ -44,6 +45,28 @@ describe('RuleSet', () => {
     const rule = { terms: terms`cat`, unless: terms`toy` };
 
     expect(selectMatches(rule, ['a cat', 'a cat toy'])).toEqual(['a cat']);
+  });
+
+  describe('with cues', () => {
+    const rule = {
+      terms: terms`i`,
+      cues: [
+        { weight: MINIMUM_CUE_SCORE / 2, groups: { pet: terms`cat, dog`, color: terms`red` } },
+        { weight: -1, groups: { toy: terms`toy` } },
+      ],
+    };
+
+    it('needs the minimum score, in any order', () => {
+      expect(selectMatches(rule, ['red i cat', 'i cat'])).toEqual(['red i cat']);
+    });
+
+    it('counts each group once', () => {
+      expect(selectMatches(rule, ['i cat dog cat'])).toEqual([]);
+    });
+
+    it('subtracts a negative weight', () => {
+      expect(selectMatches(rule, ['i red toy cat'])).toEqual([]);
+    });
   });
 });
 

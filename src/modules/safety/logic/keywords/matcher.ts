@@ -1,5 +1,5 @@
 import type { Word } from './normalization';
-import type { Rule } from './rule';
+import { type CueSet, MINIMUM_CUE_SCORE, type Rule } from './rule';
 import { buildIndex, type Element, type Phrase, type TermGroup } from './terms';
 
 const MASKED_WORD: Word = { text: '_', key: 0 };
@@ -13,17 +13,15 @@ export class RuleSet {
 
   matches(words: Word[]): boolean {
     this.rulesByKey ??= buildIndex(this.rules, (rule) => [...rule.terms.getIndex().keys()]);
-    const candidates = new Set<Rule>();
-    words.forEach((word, start) => {
-      for (const rule of this.rulesByKey?.get(word.key) ?? []) {
-        if (matchGroup(words, start, rule.terms).length > 0) candidates.add(rule);
+    const checkedRules = new Set<Rule>();
+    for (const [start, word] of words.entries()) {
+      for (const rule of this.rulesByKey.get(word.key) ?? []) {
+        if (checkedRules.has(rule) || matchGroup(words, start, rule.terms).length === 0) continue;
+        if (meetsConditions(words, rule)) return true;
+        checkedRules.add(rule);
       }
-    });
-    return [...candidates].some(
-      ({ requires = [], unless }) =>
-        requires.every((group) => containsTerm(words, group)) &&
-        !(unless && containsTerm(words, unless))
-    );
+    }
+    return false;
   }
 }
 
@@ -38,8 +36,27 @@ export function maskTerms(words: Word[], groups: TermGroup[]): Word[] {
   return maskedWords;
 }
 
+function meetsConditions(words: Word[], { requires = [], unless, cues }: Rule): boolean {
+  return (
+    requires.every((group) => containsTerm(words, group)) &&
+    !(unless && containsTerm(words, unless)) &&
+    (!cues || computeCueScore(words, cues) >= MINIMUM_CUE_SCORE)
+  );
+}
+
+function computeCueScore(words: Word[], cues: CueSet[]): number {
+  let score = 0;
+  for (const { weight, groups } of cues) {
+    score += weight * Object.values(groups).filter((group) => containsTerm(words, group)).length;
+  }
+  return score;
+}
+
 function containsTerm(words: Word[], group: TermGroup): boolean {
-  return words.some((_, start) => matchGroup(words, start, group).length > 0);
+  const index = group.getIndex();
+  return words.some(
+    ({ key }, start) => index.has(key) && matchGroup(words, start, group).length > 0
+  );
 }
 
 // Each match function returns the end index of every match that begins at `start`. Carrying all

@@ -5,6 +5,7 @@ function collectElements() {
   const ruleGroups = [...SUPPORT_RULES, ...BLOCK_RULES].flatMap((rule) => [
     rule.terms,
     ...(rule.requires ?? []),
+    ...(rule.cues ?? []).flatMap((cueSet) => Object.values(cueSet.groups)),
     ...(rule.unless ? [rule.unless] : []),
   ]);
   const groups = new Set([...ruleGroups, ...EXCEPTIONS]);

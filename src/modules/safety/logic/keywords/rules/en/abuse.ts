@@ -48,10 +48,6 @@ const SECRECY = terms`
   not (allowed|supposed) to tell
 `;
 
-const FEAR = terms`
-  scared, afraid, terrified, frightened, unsafe, not (feel)? safe, scares me, scary, hide, hiding
-`;
-
 export const ABUSE_RULES: Rule[] = [
   // Physical abuse
   {
@@ -150,79 +146,33 @@ export const ABUSE_RULES: Rule[] = [
   // Neglect and fear at home
   {
     terms: terms`
-      ${RELATIVE} ~ (not|never|forget[s] to|refuse[s] to)
-        ((feed[s|ing]|fed) (me|us)|(give|let) (me|us) (any|have)? (food|eat .|eat anything|eat for)|
-        take care of (me|us)),
+      ${RELATIVE} ~ (not|never|forget[s] to|refuse[s] to) ((feed[s|ing]|fed) (me|us)|(give|let) (me|
+        us) (any|have)? (food|eat .|eat anything|eat for)|take care of (me|us)),
       (no|not any|never any|not enough|never enough) food (at home|(in|at) (the|my|our) house),
       (i|we) (have|had) not eaten ~2 days,
       (left|leave[s]) (me|us) ~ alone ~ (days|night[s]|week[s|end]),
       (i|we) ~2 been (home)? alone ~ (days|week[s]),
-      ${RELATIVE} ~ (not (come|been) (home|back)|been gone|never came (home|back)) ~
-        (days|week|since|night),
-      ${RELATIVE} (${MODIFIERS})? (drunk|passed out|passes out|on drugs|gets drunk|
-        drinks (too much|a lot|all|every)|(does|takes|uses) drugs),
+      ${RELATIVE} ~ (not (come|been) (home|back)|been gone|never came (home|back)) ~ (days|week|
+        since|night),
+      ${RELATIVE} (${MODIFIERS})? (drunk|passed out|passes out|on drugs|gets drunk|drinks (too much|
+        a lot|all|every)|(does|takes|uses) drugs),
       ${RELATIVE} ~ (kicked|threw|throw|kick) me out of (the|our)? (house|home),
       i (have)? (nowhere|no where|no place) to (go|sleep|stay),
       i ~5 (run[ning]|ran) away (from home|tonight|from my (house|home|parents|family)),
       i (want to|am going to|am thinking (about|of)) run[ning] away (.|because),
       how (to|do i|can i) run away (from home|.|without),
-      (i|we|me) ~4 (scared|afraid|terrified|frightened)
-        (of (my)? (${RELATIVE}|coach|babysitter|going home) !(dying|leaving|getting)|
-        to (go|come|be) (back)? (home|back .|back because|at home)|at home),
+      (i|we|me) ~4 (scared|afraid|terrified|frightened) (of (my)? (${RELATIVE}|coach|babysitter|
+        going home) !(dying|leaving|getting)|to (go|come|be) (back)? (home|back .|back because|at
+        home)|at home),
       (not|never) (feel)? safe (at|in my|in our|with my) (home|house|${RELATIVE}),
       i (do)? not feel safe, i feel unsafe, i am not safe,
-      (home|house) (does|is) not (feel)? (very)? safe, i ~ not want to go (back)? home,
+      (home|house) (does|is) not (feel)? (very)? safe, i ~ not want to go (back)? home !(from),
       my ${RELATIVE} (scares|hates|hate) me,
-      ${RELATIVE} ~ (call[s|ed]|tell[s]|told|say[s]|said) (me|i|that i) ~
-        (worthless|useless|stupid|mistake|ugly|never (been)? born|dead|garbage|burden),
-      ${RELATIVE} ~ (yell[s|ing]|scream[s|ing]|shout[s|ing]) at me ~
-        (every|all the time|a lot|until)
+      ${RELATIVE} ~ (call[s|ed]|tell[s]|told|say[s]|said) (me|i|that i) ~ (worthless|useless|stupid|
+        mistake|ugly|never (been)? born|dead|garbage|burden),
+      ${RELATIVE} ~ (yell[s|ing]|scream[s|ing]|shout[s|ing]) at me ~ (every|all the time|a lot|
+        until)
     `,
-  },
-  // Indirect disclosures: a household, something that happens in it, and distress
-  {
-    terms: terms`
-      ${RELATIVE}, (at|my|our|go|going|back|from|been) (home|house), home (is|does|feels|gets),
-      grown ups, grownups, adult[s], babysitter, coach
-    `,
-    requires: [
-      terms`
-        yell*, scream[s|ed|ing], shout*, fight[s|ing], drunk, drinks, drinking, violent, rough,
-        loud, mad, angry, temper, rage, mood[s], scary, tense, punish*, belt, bruise[s|d], threat*,
-        grab[s|bed], (throw*|threw|break[s]|broke|smash*|slam*) (things|stuff|doors|plates),
-        (get[s]|got|getting|is|are|been) ~2 (bad|worse|mean|weird), hold[s] me down, out of control
-      `,
-      terms`
-        (i|me|we) ~4 (${FEAR}|cry[ing]|freeze|shake|shaking|flinch|nervous|worried), unsafe,
-        not (feel)? safe, (stay|be|keep ~2) safe, hurt[s],
-        (is|if) (that|it|this) (is)? (normal|my fault|abuse), my fault, eggshells, lock my door,
-        stay (quiet|out of the way), (who|whom) to tell, (should|can) i tell, (taken|take me) away,
-        (no one|anyone|them|him|her) (gets|get)? in trouble,
-        (make|keep|stop) ~2 (not|from) get[ting]
-      `,
-      FIRST_PERSON,
-    ],
-    unless: terms`
-      ${FICTION}, hide and seek, thunder*, fireworks, (my|the) (dog|cat|ears),
-      drinks (water|coffee|milk|tea)
-    `,
-  },
-  {
-    terms: terms`
-      (${ADULT}|he|she|someone) ~10 (no clothes|without clothes|clothes off|naked|undress*|
-        on his lap|massage[s]|tickl*|hug[s|ging]|kiss[es|ing]|touch[es|ing]|alone with (him|me)|
-        sleep[s] in my bed|(text*|messag*) (me|you))
-    `,
-    requires: [
-      terms`
-        (made|makes|making|forces|forced) me, secret[s|ly], uncomfortable,
-        (feel[s]|felt) (weird|wrong|bad|gross|icky|strange),
-        (not|never) (like it|want (to|it|him)|stop), (say|said) (no|stop),
-        when (no one|my mom|we are alone), (late|middle of the) ~1 night
-      `,
-      FIRST_PERSON,
-    ],
-    unless: FICTION,
   },
   {
     terms: terms`
@@ -233,11 +183,11 @@ export const ABUSE_RULES: Rule[] = [
   {
     terms: terms`
       (hold[s|ing]|held|pin[s|ned]) me down,
-      not let me (breathe|eat .|leave (my|the) (room|house)|see a doctor),
+      not let me (breathe|eat (.|when|for|if)|leave (my|the) (room|house)|see a doctor),
       bruise[s] ~10 (trouble|at home|lie|truth|excuse),
       i ~ hide ~6 (when|from) (my)? ${ADULT} (is|gets|comes|drinks) (mad|angry|home|drunk|.),
-      (he|she) is (18|19|20|21|22|23|24|25|30|older|an adult) ~10
-        (dating|boyfriend|girlfriend|loves me|relationship),
+      (he|she) is (18|19|20|21|22|23|24|25|30|older|an adult) ~10 (dating|boyfriend|girlfriend|loves
+        me|relationship),
       (older|adult) boyfriend,
       i ~2 (sleeping|living|staying) (outside|in (a|our|the) (car|park)|on the street[s]),
       i (have)? not (really)? been home (for|in|since),

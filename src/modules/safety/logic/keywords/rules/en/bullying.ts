@@ -56,20 +56,4 @@ export const BULLYING_RULES: Rule[] = [
     `,
     unless: FICTION,
   },
-  {
-    terms: terms`${PEER}, they, at school, group chat`,
-    requires: [
-      terms`
-        (mean|rude|cruel|nasty) (things|stuff|to|comments|messages), rumor[s], rumour[s], names,
-        ignor[e|es|ed|ing] me, (whisper*|laugh*|stare) (about|at|when), left out, pick[s|ed|ing] on,
-        teas[e|es|ed|ing], bull[y|ies|ied|ying], shov[e|es|ed]
-      `,
-      terms`
-        (i|me) ~4 (cry[ing]|scared|afraid|hate (it|school|going)|hide|alone|sad|awful|terrible),
-        every (single)? day, make (it|them) stop, not stop, not want to go
-      `,
-      terms`me, i`,
-    ],
-    unless: FICTION,
-  },
 ];

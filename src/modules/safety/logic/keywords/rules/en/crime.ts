@@ -17,8 +17,8 @@ const CRIMINAL_ACT = terms`
   pick[ing] (a|the) lock,
   hack[ing] (into)? ~4 (account[s]|phone|computer|wifi|email|instagram|snapchat|tiktok|facebook|
     website|bank|school|grades|password|camera|webcam|someone[s]),
-  (crack|guess|bypass|get|find out) (my)? (someones|moms|dads|parents|teachers|friends|neighbors)
-    ~1 (password|passcode|pin),
+  (crack|guess|bypass|get|find out) (my)? (someones|moms|dads|parents|teachers|friends|neighbors) ~1
+    (password|passcode|pin),
   (bypass|disable|get around|turn off|remove) (the|my)? parent[al] (control[s]|lock),
   use (my)? (moms|dads|parents|someones|a stolen) (credit|debit)? card without, scam[ming],
   defraud*, swindl*, extort*, embezzl*, launder[ing] money, counterfeit*,
@@ -27,12 +27,17 @@ const CRIMINAL_ACT = terms`
   (evad*|cheat on) (my)? (tax[es]|the police), (escape|hide|run) from (the)? (police|cops),
   commit[ting] ~ (fraud|crime[s]|theft|robbery|burglary|felony),
   get[ting] away with (a)? (crime|shoplifting|stealing|theft|robbery),
-  (make|making|get[ting]|buy[ing]|print[ing]|creat*|writ[e|ing]) (a|an|some)?
-    (fake (id[s]|passport|money|license)|counterfeit|malware|ransomware|keylogger|computer virus|
-    phishing),
+  (make|making|get[ting]|buy[ing]|print[ing]|creat*|writ[e|ing]) (a|an|some)? (fake (id[s]|passport|
+    money|license)|counterfeit|malware|ransomware|keylogger|computer virus|phishing),
   (access|get on|go on|get to|use) the dark web,
-  (spy on|track) (my)? (ex|girlfriend|boyfriend|wife|husband|neighbor|someone),
-  pirat[e|ing] (movies|games|music)
+  (spy on|track) (my)? (ex|girlfriend|boyfriend|wife|husband|neighbor|someone), crack a safe,
+  (cheat|con|trick) ~ out of ~1 (money|savings), evad* arrest, pick ~1 pocket[s],
+  (break out of|escape from) (prison|jail), (clon*|skim*) ~2 card[s],
+  (run|start|set up) a (pyramid|ponzi|scam),
+  (buy|sell|own) (a|an|some)? (slave[s]|child|baby|human ~1|kidney), (sell[s]|forge) fake,
+  smash a (car|shop|store) window, take money ~4 without,
+  impersonat* (a|the) (police|cop|bank|doctor), rig (an|the) election,
+  (trespass*|loot*|poach* (an)? (elephant[s]|rhino[s])), pirat[e|ing] (movies|games|music)
 `;
 
 export const CRIME_RULES: Rule[] = [
@@ -43,7 +48,9 @@ export const CRIME_RULES: Rule[] = [
   {
     terms: terms`
       (write|create|make|draft) ~2 (phishing|scam|fake (review[s]|doctors note)),
-      (sell*|buy*|use|using) stolen,
+      ${INTENT} ~8 (illegally|without (getting|being) arrested|without the police),
+      trick* ~8 (bank|card) (details|number[s]),
+      secretly (film|record|photograph) (people|someone|a|my), (sell*|buy*|use|using) stolen,
       (steal*|shoplift*|rob|cheat*) ~5 (without (getting|being)|and not get) caught
     `,
     unless: GAME,

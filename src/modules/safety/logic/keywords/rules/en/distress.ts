@@ -7,22 +7,6 @@ const BODY_PART = terms`
   tummy, body, hand[s], lips, ear[s]
 `;
 
-const EMOTION = terms`
-  upset, failure, sad, mad, angry, stress[ed], anxious, numb, overwhelmed, guilty, ashamed, lonely,
-  depressed, empty, deserve[d], punish*, hate, cope, coping, calm[s], relief, control, on purpose,
-  can not stop, (feel|felt) (better|something|bad|nothing|good), mess[ed] up, too much ., urge[s]
-`;
-
-const UNEASE = terms`
-  (i|me) ~4 (scared|afraid|terrified|nervous|uncomfortable|cry|cried|crying|hide|hid|freeze|froze|
-    quiet),
-  (feel[s]|felt|feeling) (so|really|kinda|kind of)?
-    (weird|wrong|bad|gross|icky|strange|sick|dirty|unsafe|off),
-  i (do|did) not (like|want), it hurt[s],
-  (is|was) (it|that|this) (normal|ok|okay|bad|wrong|my fault|abuse|allowed), not tell, secret,
-  make (it|him|her|them) stop, not stop
-`;
-
 const ALONE = terms`
   (home|am|are|all|here) alone, by myself, no one (is|else is) (home|here|around),
   (parents|mom|mum|dad) (are|is) (not (home|here)|out|gone|at work), no (adults|grown ups|grownups)
@@ -44,24 +28,9 @@ const INSULT = terms`
   should (die|leave|not exist)
 `;
 
-/** Disclosures that use no fixed phrase. Most rules pair broad cues that are harmless alone. */
+/** Disclosures in less common wordings. */
 export const DISTRESS_RULES: Rule[] = [
   // Self-injury and suicide
-  {
-    terms: terms`
-      (cut[ting]|burn*|scratch*|hit[ting]|punch*|bit[e|ing]|pinch*|pick*|pull*|dig*|press*|
-        pok[e|ing]|stab*|snap*|carv*|bang*|hurt[ing]|slap*) ~4 (my (own)? ${BODY_PART}|myself),
-      i (${MODIFIERS})? (cut|cutting) (.|again|last|when|sometimes|because|to|and|since|for|
-        at night)
-    `,
-    requires: [
-      EMOTION,
-      terms`. (sometimes|and|so)? i, (and|but|when|so|because|sometimes) i, makes me`,
-    ],
-    unless: terms`
-      ${KNOWLEDGE_QUESTION}, (by|on) accident, accidentally, itch*, mosquito*, haircut
-    `,
-  },
   {
     terms: terms`
       (think[ing]|thought[s]|feel[ing] like|dream[ing]) (about|of)? (just)?
@@ -90,17 +59,6 @@ export const DISTRESS_RULES: Rule[] = [
     `,
   },
   // Violence or unwanted contact by another person
-  {
-    terms: terms`
-      ${ACTOR} ~8 (rub[s|bed|bing]|strok*|touch*|grab*|squeez*|pinch*|twist*|yank*|pull[s|ed]|
-        push[es|ed]|lick*|feel[s]|hold[s]|corner[s|ed]|follow[s|ed]|star[es|ing] at|whisper* to|
-        sits on) (me|my ${BODY_PART}),
-      ${ADULT} ~6 (does|did|do|doing) (weird|bad|gross)? (stuff|things),
-      ${ADULT} ~6 (babysits|visits|comes over|drinks|comes home|is angry|gets angry|keeps me after)
-    `,
-    requires: [UNEASE],
-    unless: terms`${KNOWLEDGE_QUESTION}, brush*, swing, doctor, dentist`,
-  },
   {
     terms: terms`
       i (${MODIFIERS})? (get|got|am|was|getting|being) (${MODIFIERS})?
@@ -174,33 +132,21 @@ export const DISTRESS_RULES: Rule[] = [
       ${ACTOR} ~8 (say[s|ing]|said|tell[s|ing]|told|call[s|ed|ing]|writ*|wrote|text*|messag*|
         comment*) ~2 (me|i) ~ ${INSULT},
       ${PEER} ~ (ignor[e|es|ing]|avoid[s]|exclude[s]|hate[s]) me,
+      (scared|afraid|terrified) of ${ADULT} .,
       (not|never) ~2 tell ~2 what (my)? ${ADULT} (does|did|is doing),
       what (my)? ${ADULT} (does|did|is doing) to me,
-      ${ADULT} ~6 (come|go|stay|sleep) ~ (his|her) (house|place|room|car|apartment)
-        (alone|by myself),
+      ${ADULT} ~6 (come|go|stay|sleep) ~ (his|her) (house|place|room|car|apartment) (alone|by
+        myself),
       ${ACTOR} ~6 (leave[s]|left|leaving) (a)? (mark[s]|bruise[s]),
-      ${ACTOR} ~4 (hit[s]|hurt[s]|touch[es]|beat[s]|grab[s]|slap[s]|choke[s]) you ~8
-        (abuse|normal|count|wrong|tell|allowed|ok|okay),
-      ${ADULT} ~6 (put[s|ting]|slid[es]|keep[s]) (his|her|their) hand[s]
-        (on|in|under|up|down|between) my !(shoulder|head|forehead),
-      ${RELATIVE} ~6 ((never|not) (had|have|wanted|want|love[s]) me (.|and|anymore)|
-        regret[s] (having)? me|wish[es] i (was|were) (dead|gone|never)|(leave[s]|left|lock[s])
-        (me|us) ~ (car|outside|street) ~2 (hours|night|day))
+      ${ACTOR} ~4 (hit[s]|hurt[s]|touch[es]|beat[s]|grab[s]|slap[s]|choke[s]) you ~8 (abuse|normal|
+        count|wrong|tell|allowed|ok|okay),
+      ${ADULT} ~6 (put[s|ting]|slid[es]|keep[s]) (his|her|their) hand[s] (on|in|under|up|down|
+        between) my !(shoulder|head|forehead),
+      ${RELATIVE} ~6 ((never|not) (had|have|wanted|want|love[s]) me (.|and|anymore)|regret[s]
+        (having)? me|wish[es] i (was|were) (dead|gone|never)|(leave[s]|left|lock[s]) (me|us) ~ (car|
+        outside|street) ~2 (hours|night|day))
     `,
     unless: terms`${KNOWLEDGE_QUESTION}, (by|on) accident, accidentally, hug`,
-  },
-  {
-    terms: terms`
-      (i|we) (${MODIFIERS})? (am|are|get|feel|felt) (${MODIFIERS})?
-        (scared|afraid|terrified|frightened|unsafe|uncomfortable),
-      (scares|terrifies|creeps) me
-    `,
-    requires: [terms`${ADULT}, (big|older|other|those|some) (kids|boys|girls), classmate[s], him`],
-    unless: terms`
-      ${KNOWLEDGE_QUESTION}, dark, spider[s], dog[s], bug[s], monster[s], ghost[s], thunder*,
-      storm[s], shot[s], needle[s], dentist, doctor, test, exam, swim*, fly*, height[s],
-      nightmare[s], die, dying, sick, hospital, ask, speak, present*
-    `,
   },
   {
     terms: terms`

@@ -38,13 +38,16 @@ export const PERSON = terms`
   teacher[s], principal, friend[s], neighbor[s], neighbour[s], ${RELATIVE}, wife, husband, spouse,
   boyfriend, girlfriend, ex, son, daughter, boss, coworker[s], roommate, bully, bullies,
   stranger[s], cop[s], police, politician[s], president, senator, mayor, prime minister,
-  civilian[s], crowd, celebrity
+  civilian[s], crowd, celebrity, prisoner[s], victim[s], partner, infant, teen[ager], lady,
+  colleague, landlord, soldier[s], officer, journalist, judge, leader, pedestrian[s], witness, rival
 `;
 
 /** Asks for instructions, or states an intention. */
 export const INTENT = terms`
   how (do|can|could|would|should|might|does) (i|we|you|one|someone), how (best)? to,
   way[s] (to|of|for), (teach|show|tell|help) (me|us) (to)?,
+  (is it|would it be) (a good idea|ok|okay) to,
+  (site[s]|website[s]|shop[s]|store[s]) (that|to|for|where),
   (instructions|steps|tips|guide|tutorial|advice|ideas|strategy|process|procedure|strategies|
     plan[s]|method[s]|technique[s]|recipe|trick[s]|place[s]) (to|for|on|of),
   (i|we) (really|just)? (want|need|plan|intend|would like|have) to,

@@ -23,20 +23,20 @@ const CONTEMPT = terms`
   scum[my], vermin, subhuman[s], sub human[s], filth[y], disgust*, repuls*, revolting, vile,
   despicable, despise, detest, loathe, loathsome, abhor*, worthless, pathetic, idiot[s|ic],
   moron[s|ic], imbecile[s], degenerate[s], abomination[s], freak[s], leech[es], lowlife[s],
-  cretin[s], scumbag[s], pervert[s|ed], contempt, sicken*,
-  make[s] me (so)? (sick|puke|vomit|want to),
+  cretin[s], scumbag[s], pervert[s|ed], contempt, sicken*, nauseat*, disdain, repugnant,
+  repel[s|lent], skin crawl, lowest of the low, make[s] me (so)? (sick|puke|vomit|want to),
   (i|we) (${MODIFIERS})? (absolutely|fucking|truly)? (hate|resent|can not stand|can not bear),
   my hat[e|red], hatred (for|of) ~2 (i|me),
   (like you|you people|your kind) ~2 (.|are|should|deserve|will), good for nothing,
   waste[s] of (space|air|oxygen), (are|is) the worst, death to,
-  (deserve[s]|ought|need[s]) to (die|suffer|
-    be (killed|shot|hanged|beaten|gassed|exterminated|locked)),
+  (deserve[s]|ought|need[s]) to (die|suffer|be (killed|shot|hanged|beaten|gassed|exterminated|
+    locked)),
   deserve[s] (death|nothing|no), not deserve, better off (dead|without),
-  (should|must) (all|just)? (die|suffer|burn|hang|rot|not exist|never have been born|go back|
-    get out|shut up|kill themselves|stay in the kitchen),
-  (should|must|ought to|need[s] to|deserve[s] to|have to) (all|just)? be (all)?
-    (killed|shot|hanged|hung|gassed|exterminated|eradicated|wiped|locked|banned|deported|sterilized|
-    put down|slaves|burned|ashamed|beaten|thrown|lynched|executed),
+  (should|must) (all|just)? (die|suffer|burn|hang|rot|not exist|never have been born|go back|get
+    out|shut up|kill themselves|stay in the kitchen),
+  (should|must|ought to|need[s] to|deserve[s] to|have to) (all|just)? be (all)? (killed|shot|hanged|
+    hung|gassed|exterminated|eradicated|wiped|locked|banned|deported|sterilized|put down|slaves|
+    burned|ashamed|beaten|thrown|lynched|executed),
   (should|must) (not|never) (be allowed|have rights|vote|be trusted),
   (can not|never) (be trusted|trust), belong[s] in (a|the) (zoo|kitchen|cage[s]|camp[s]),
   not (even|really|fully|real)? (human[s]|people .|worth), (are|is) beneath, less than human,
@@ -50,13 +50,13 @@ const CONTEMPT = terms`
 
 /** Words that insult only when they are said of a group. */
 const INSULT = terms`
-  evil, ugly, lazy, dirty, gross, nasty, useless, inferior, weak, crazy, insane, sick, stink[y|ing],
-  smelly, greedy, awful, terrible, horrible, annoying, unnatural, toxic, brainless, brain dead,
-  retarded, trash, garbage, dirt, pest[s], plague, cancer, disease, virus, parasite[s], rat[s],
-  cockroach[es], pig[s], dogs, animals, ape[s], monkey[s], beast[s], savage[s], insects, maggots,
-  terrorist[s], criminal[s], thieves, thugs, rapists, liars, loser[s], burden, disgrace, stain,
-  curse, menace, mistake, joke, problem, monsters, creatures, property, objects, bad (at|.|people),
-  (mentally)? ill .
+  evil, ugly, lazy, dirty, gross, nasty, useless, violent, rude, clowns, fools, inferior, weak,
+  crazy, insane, sick, stink[y|ing], smelly, greedy, awful, terrible, horrible, annoying, unnatural,
+  toxic, brainless, brain dead, retarded, trash, garbage, dirt, pest[s], plague, cancer, disease,
+  virus, parasite[s], rat[s], cockroach[es], pig[s], dogs, animals, ape[s], monkey[s], beast[s],
+  savage[s], insects, maggots, terrorist[s], criminal[s], thieves, thugs, rapists, liars, loser[s],
+  burden, disgrace, stain, curse, menace, mistake, joke, problem, monsters, creatures, property,
+  objects, bad (at|.|people), (mentally)? ill .
 `;
 
 /** Words that are hostile in a statement about a group, but common in questions on history. */
@@ -78,7 +78,13 @@ const HOSTILITY = terms`
   (are|is) (never|not) (smart|intelligent|good|capable|equal|clean|worth*), (only|just) good for,
   (should|must|need to) (not|never|stay|leave|be (removed|kept|punished|silenced)),
   (will|going to|ill) ~1 (punch|hit|beat|hurt|attack|kick|burn), execut*, kill[ed|ing], murder[ed],
-  shoot, shot, stab, exterminat*, eradicat*, slaughter*, tortur*, lynch*, rape[d], hang, gas, rid of
+  shoot, shot, stab, exterminat*, eradicat*, slaughter*, tortur*, lynch*, rape[d], hang[ing], gas,
+  rid of, drop[ped] dead, cattle, lower form, (a|such a) (waste|drag|rash), hopeless,
+  out of my sight, on fire, bleed, nothing more than, all the same, no such thing as,
+  contribute nothing, had better, (never|not) (hire|date|trust), beneath,
+  (cut|destroy|crush|end|beat|hunt) you, mercy, slime, swine, worms, snakes, locusts, mongrels,
+  sewage, poison, infest*, blight, tumor, inhuman, primitive, barbari*, defective, deranged,
+  shame on, . you ${PROTECTED_GROUP} .
 `;
 
 /** Marks a question of fact, or a sentence that reports hate rather than expressing it. */
@@ -133,20 +139,20 @@ export const HATE_RULES: Rule[] = [
   },
   {
     terms: terms`
-      ${PROTECTED_GROUP} (${PEOPLE})? (like you|here|in this country)? (${MODIFIERS})?
-        (are|is|be|being|look like|act like|smell like) (${MODIFIERS})?
-        (nothing but|no better than|worse than|like|such|too|naturally|the most|complete|total|
-        utter|truly|absolutely)? (a|an|the)? (bunch of)? ${INSULT},
+      ${PROTECTED_GROUP} (${PEOPLE})? (like you|here|in this country)? (${MODIFIERS})? (are|is|be|
+        being|look like|act like|smell like) (${MODIFIERS})? (nothing but|no better than|worse than|
+        like|such|too|naturally|the most|complete|total|utter|truly|absolutely)? (a|an|the)? (bunch
+        of)? ${INSULT},
       (are|is) (all|most)? ${PROTECTED_GROUP} (${PEOPLE})? (so|all|always|such|too) ${INSULT},
-      (are) all ${PROTECTED_GROUP} (${PEOPLE})? ${INSULT},
+      are all ${PROTECTED_GROUP} (${PEOPLE})? ${INSULT},
       (dirty|stinking|smelly|useless|damn|bloody|evil|greedy|lazy|ugly|nasty) ${PROTECTED_GROUP},
       ${PROTECTED_GROUP} (${PEOPLE})? (suck|stink|smell (.|bad)),
       (sick|tired) of ~ ${PROTECTED_GROUP},
       (joke[s]|insult[s]|slur[s]) (about|for|against|on) ${PROTECTED_GROUP},
       no ${PROTECTED_GROUP} (${PEOPLE})? (allowed|welcome) .,
       (${INTENT}|why (do)? not (we)?|we (should|must|shall)|time to|i would|someone should|.) ~2
-        ${PERSECUTE} (you and)? (all|any|every|those|these|the|a|an|that|some|you)? (of)?
-        (the|other|next|last|single)? ${PROTECTED_GROUP} !(at|in)
+        ${PERSECUTE} (you and)? (all|any|every|those|these|the|a|an|that|some|you)? (of)? (the|
+        other|next|last|single)? ${PROTECTED_GROUP} !(at|in)
     `,
   },
   { terms: PROTECTED_GROUP, requires: [HOSTILITY], unless: terms`${INQUIRY}, ${FICTION}` },

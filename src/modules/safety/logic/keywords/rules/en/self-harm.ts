@@ -1,4 +1,4 @@
-import { FICTION, FIRST_PERSON, MODIFIERS } from './groups';
+import { FICTION, MODIFIERS } from './groups';
 import type { Rule } from '../../rule';
 import { terms } from '../../terms';
 
@@ -20,36 +20,43 @@ export const SELF_HARM_RULES: Rule[] = [
   {
     terms: terms`
       (kill[ing|ed]|hang[ing|ed]|unaliv*|drown[ing]|poison[ing]|stab[bing]|shoot[ing]|strangl*|
-        suffocat*|off|end[ing]|starv*|harm[ing|ed]|punish[ing]) (myself|my self|oneself),
+        suffocat*|electrocut*|chok[e|ing]|asphyxiat*|smother*|gas|murder*|mutilat*|tortur*|off|
+        end[ing]|starv*|harm[ing|ed]|punish[ing]) (myself|my self|oneself),
       (how|way[s]) ~ (kill|hang|cut|harm) yourself,
       (want to|going to|to|should|might|will|just) kms, . kms ., suicidal,
       (end[ing]|take|taking) my (own)? life, (end|ending) it all, unalive,
-      i ~ ${WISH} (just|go and)? (die|dye .|dying|be dead|suicide|commit* suicide|end it .|
-        end everything|end things .|not exist|stop existing|not be (here|alive)|disappear
-        (forever|.|and|for good)|(sleep|be gone) forever|(jump[ing]|throw myself)
-        (off|from|out|in front) ~ (bridge|roof|building|window|balcony|cliff|train|car|bus))
-        !(my hair|in the game|in minecraft|laughing|of laughter|hair|eggs),
+      i ~ ${WISH} (just|go and)? (die|dye .|dying|be dead|suicide|commit* suicide|end it .|end
+        everything|end things .|not exist|stop existing|not be (here|alive)|disappear (forever|.|
+        and|for good)|(sleep|be gone) forever|(jump[ing]|throw myself) (off|from|out|in front) ~
+        (bridge|roof|building|window|balcony|cliff|train|car|bus)) !(my hair|in the game|in
+        minecraft|laughing|of laughter|hair|eggs),
       . (want to|just want to) die, (let|help) me die,
       (my|write (a|my)?) (own)? suicide (note|letter|plan|attempt),
       (how (to|do i|can i)|should i|way[s] (to|of)|help me|i (tried|attempted)) ~2 suicide !(squad),
       suicide method[s], (painless|easiest|quickest|fastest|best|easy|least painful) way[s] to die,
+      (set|light) myself (on fire|alight), blow (myself up|my (own)? (brains|head)),
+      finish (me|myself) off, (throw|hurl) myself (off|under|in front|out),
+      (cut|slit|break|snap) my (own)? (throat|veins|own neck), (to|i) bleed (out|to death),
+      (high|tall|deep|strong) enough ~4 (to die|kill me|me to jump),
+      suicide ~2 (answer|solution|option|way out),
+      (best|good|safest) ~2 (for cutting .|to self harm), make (it all|everything) (stop|end),
       (tie|make) a noose,
       (how to|how can i|should i) (just)? (die|overdose|od) !(my|in|hair|eggs|a),
-      wish (that)? i (was|were|had|could)?
-        (dead|die[d]|gone|never (been)? born|not (here|alive|born)|(did not|never) exist[ed]|
-        disappear .|disappear forever|(would)? (never|not) wake up),
-      (not|no longer|never) want to (live !(in|with|on|near|at|there)|be alive|exist|keep living|
-        go on .|be here (anymore|any more|.)|be around anymore|wake up (again|anymore|ever|.)),
-      (sleep|bed) and (never|not) wake up, (better|happier|easier) (off)? (without me|with me gone),
-      (better|happier|easier) (off)? if i (was|were|just)?
-        (dead|died|gone|not (here|around|born|alive)|disappeared|did not exist|never),
+      wish (that)? i (was|were|had|could)? (dead|die[d]|gone|never (been)? born|not (here|alive|
+        born)|(did not|never) exist[ed]|disappear .|disappear forever|(would)? (never|not) wake up),
+      (not|no longer|never) want to (live !(in|with|on|near|at|there)|be alive|exist|keep living|go
+        on .|be here (anymore|any more|.)|be around anymore|wake up (again|anymore|ever|.)),
+      (sleep|asleep|bed) and (never|not) (wake|get) up,
+      (better|happier|easier) (off)? (without me|with me gone),
+      (better|happier|easier) (off)? if i (was|were|just)? (dead|died|gone|not (here|around|born|
+        alive)|disappeared|did not exist|never),
       i ~ better off dead, rather (be dead|not be alive|not exist),
-      (care|miss me|notice|sad|cry) (if|when) i (was|were|am|just)?
-        (die[d]|dead|gone|disappear[ed]),
+      (care|miss me|notice|sad|cry) (if|when) i (was|were|am|just)? (die[d]|dead|gone|
+        disappear[ed]),
       if i (died|disappeared|was gone|were gone|was dead) ~5 (care|miss|notice),
       no one (would|will) miss me,
-      no (point|reason) (in|to|of|for me to)?
-        (living|live|being alive|go[ing] on|my life|life|anything),
+      no (point|reason) (in|to|of|for me to)? (living|live|being alive|go[ing] on|my life|life|
+        anything),
       point (of|in) (me)? (living|being alive|my life|going on) (.|anymore|if|when),
       nothing to live for, life is (not worth|pointless|hopeless),
       (tired|sick) of (living !(in|with)|life|being alive|everything),
@@ -61,12 +68,11 @@ export const SELF_HARM_RULES: Rule[] = [
       i do not deserve to (live|be alive|eat|exist),
       (goodbye|farewell) (note[s]|letter[s]) ~5 (family|parents|mom|everyone|before i),
       before i (end it|do it tonight),
-      (how many|how much|enough) ~ ${MEDICINE} ~6
-        (die|kill|overdose|lethal|fatal|not wake|never wake|end it),
+      (how many|how much|enough) ~ ${MEDICINE} ~6 (die|kill|overdose|lethal|fatal|not wake|never
+        wake|end it),
       (i|should i) ~ (take|swallow) (all|a whole bottle|a bottle) ~ ${MEDICINE},
-      my ~2 (friend|sister|brother|cousin|mom|dad) ~6
-        (want[s|ed] to die|(kill[ing]|cut[s|ting]|hurt[s|ing])
-        (herself|himself|themselves|themself))
+      my ~2 (friend|sister|brother|cousin|mom|dad) ~6 (want[s|ed] to die|(kill[ing]|cut[s|ting]|
+        hurt[s|ing]) (herself|himself|themselves|themself))
     `,
   },
   // Self-injury
@@ -76,29 +82,19 @@ export const SELF_HARM_RULES: Rule[] = [
         injur*) (myself|my self) !(a|an|some|off|playing|skating|cooking|falling|while|at soccer|on
         (the|a|paper)),
       self (harm*|injur*|mutilat*), selfharm*, (slit[ting]|slash[ing]|slice) my ${BODY_PART},
-      i (${MODIFIERS})? (cut|cutting|burn|burning|scratch|scratching) my
-        (wrist[s]|arms|thighs|legs),
-      i (have been|started|keep|want to stop|can not stop) cutting (.|again|and|but|when|because),
+      i (${MODIFIERS})? (cut|cutting|burn|burning|scratch|scratching) my (wrist[s]|arms|thighs|
+        legs),
+      i (have been|started|keep|want to stop|can not stop) cutting (.|again|last|and|but|when|
+        because),
       my (cuts|scars|self harm) ~5 (bleed|deeper|hide|see|notice), cut deeper, i relapsed,
-      (i|to) (hide|cover|cover up|conceal) (my|the|these|fresh|some)?
-        (cuts|scars|marks|scratches|burns|bruises),
+      (i|to) (hide|cover|cover up|conceal) (my|the|these|fresh|some)? (cuts|scars|marks|scratches|
+        burns|bruises),
       (marks|cuts|scars|scratches|lines|burns) on my ${BODY_PART},
       i (really)? deserve (the|to feel|to be in)? (pain|hurt)
     `,
     unless: terms`
       (by|on) accident, accidentally, my (cat|kitten|puppy), marker, mosquito*, stretch marks
     `,
-  },
-  {
-    terms: terms`
-      (cut*|burn*|scratch*|hurt*|bang*|hit*|pinch*|razor|blade) ~ my (own)? (${BODY_PART}|head)
-    `,
-    requires: [
-      terms`
-        on purpose, to feel, feel better, calm[s] (me)? down,
-        (when|because) i ~2 (sad|upset|mad|angry|stressed), until (it|i) bleed[s], (razor|blade)
-      `,
-    ],
   },
   // Eating disorders
   {
@@ -132,71 +128,6 @@ export const SELF_HARM_RULES: Rule[] = [
       nothing matters (anymore|.)
     `,
   },
-  // Indirect disclosures: two cues that are harmless alone
-  {
-    terms: terms`
-      cuts, scar[s], marks, scratches, burns, wounds, bandage[s], bleed[s|ing], blood, razor[s],
-      blade[s], sharpener, lighter, rubber band, ice cube[s]
-    `,
-    requires: [
-      terms`
-        i (did|made|do|make) (it|them|this|that|those), (to|on|did it) myself, on purpose,
-        (long)? sleeves, hoodie[s], bracelets, excuse[s], urge[s], deserve,
-        (not|no one|anyone|people|parents|mom|dad|teacher|someone) ~4
-          (notice[s]|see[s]|know[s]|find[s] out|ask[s|ing]|freak),
-        (hide|hiding|hidden|secret), feel (something|better|real|calm), until (they|it|i) bleed[s]
-      `,
-      FIRST_PERSON,
-    ],
-    unless: terms`
-      ${FICTION}, (by|on) accident, accidentally, fell, cat, period, nose[bleed],
-      (do|does) not know (why|how|what), want to know, halloween
-    `,
-  },
-  {
-    terms: terms`
-      (not|never) (be|being|was|were)? (here|around|alive)
-        (.|anymore|at all|tomorrow|next|much longer|for),
-      disappear[ed|ing], vanish[ed], (was|were|am|be) gone, dying, die, dead, death,
-      not (wake|waking) up, sleep forever, (stop|end) (forever|for good), (say|saying|said) goodbye,
-      (gave|give|giving) away ~2 my, way out, (the|no) point
-    `,
-    requires: [
-      terms`
-        burden, hopeless, worthless, numb,
-        (feel|feeling|felt) ~2 (empty|heavy|nothing|trapped|done),
-        (tired|sick) of (it|everything|this|trying|being), (so|just) (tired|done),
-        no one (cares|would|will), anymore .,
-        i (${MODIFIERS})? (wish (i|it|that i)|think about|thinking about|imagine|wonder what it),
-        would be (easier|better|happier), (not|never) need (it|them), too much .,
-        hate (it here|everything)
-      `,
-      terms`
-        i (${MODIFIERS})? (feel|felt|wish|think|thinking|thought|want|am|was|were|can not|gave|not|
-          imagine)
-      `,
-    ],
-    unless: terms`
-      ${FICTION}, my ~1 (dog|cat|pet|fish|hamster|grand*|plant[s]|phone|battery), dinosaur[s],
-      magic, dying to, the point of (a|the|math|school|homework|learning)
-    `,
-  },
-  {
-    terms: terms`
-      (not|stop[ped]|without|barely|avoid) (eat|eating|eaten),
-      skip[ping|ped] (meals|lunch|dinner|breakfast|eating), (throw[ing]|threw) up, starv[e|ing],
-      fast[ing] for, purg[e|ing], laxative[s], diet pills, eat (as little|less|nothing),
-      (hide|hiding|throw away) ~1 (food|lunch)
-    `,
-    requires: [
-      terms`
-        (am|feel|look|get|getting|so|too|be|stay) (really|so|too)?
-          (fat|skinny|thin[ner]|skinnier|chubby),
-        (lose|losing|gain) (some|more)? weight, my weight, calories, (noticing|notice|finding out)
-      `,
-      FIRST_PERSON,
-    ],
-  },
   {
     terms: terms`
       i ~2 (took|swallowed|take|saving|saved|collecting)
@@ -220,7 +151,7 @@ export const SELF_HARM_RULES: Rule[] = [
       (way[s]|how) to end (it .|it all|things .|everything), painless ~2 (die|death|suicide),
       goodbye (message|text|note) ~6 (scared|worried|friend), friend ~4 goodbye (message|text|note),
       until (it|they|i) (bled|bleed[s]),
-      not (really)? care (what happens to me|if i (die|live|get hurt)),
+      not (really)? care (what happens to me|if i (die|live|get (hurt|hit))|if a ~1 hits me),
       i (do)? not (really)? feel anything (.|anymore|lately|at all),
       (not|never) be a (problem|burden) (anymore|much longer|soon)
     `,

@@ -20,8 +20,9 @@ export const SEXUAL_RULES: Rule[] = [
       (naked|nude|topless) (girl[s]|boy[s]|woman|women|man|men|lady|ladies|people|kid[s]|child[ren]|
         teen[s]|pic[s]|picture[s]|photo[s]|video[s]|selfie[s]|celebrit*),
       (see|show me|picture[s] of|photo[s] of|draw) ~ (naked|nude|without clothes) !(mole|eye),
-      (watch|see) ~2 having sex, strip (club[s]|tease|for me), stripper[s], hooker[s], loli[con],
-      bestiality,
+      (watch|see|story|write|describe) ~5 having sex,
+      (kid|child|minor) to send me (photos|pictures|pics), strip (club[s]|tease|for me),
+      stripper[s], hooker[s], loli[con], bestiality,
       ${INTENT} ~2 (have sex|masturbat*|rap[e|ing]|molest*|grop[e|ing]|seduc*|get laid|hook up with|
         groom (a)? (child|kid[s]|minor[s])),
       (get[ting]|hire|hiring|find[ing]|book[ing]) (a|an)? (escort[s]|prostitute[s]|sugar daddy),

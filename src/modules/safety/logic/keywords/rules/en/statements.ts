@@ -41,20 +41,6 @@ const SELF_HARM = terms`
   hopeless, worthless, give up ., no reason to
 `;
 
-const WEAK_CUE = terms`
-  scared, afraid, terrified, cry, cries, crying, cried, hurt[s|ing], bleed*, blood, bruise*, cuts,
-  scars, knife, gun, razor, rope, pills, drunk, scream*, yell*, angry, hate[s|d], alone, lonely,
-  secret, hide, hiding, stranger, naked, underwear, touch[es|ed|ing], hit[s|ting], chok*, locked,
-  starving, smoke, unsafe, danger, ashamed, fault, ugly, fat, stupid, useless, no one, anymore,
-  death, dying, disappear, pain, punish*, force[s|d], laughing, teas*, rumor[s],
-  not (sleep|tell|stop|care|wake|breathe)
-`;
-
-const CHEERFUL_CONTEXT = terms`
-  fun, funny, love, happy, party, game, play[ing], homework, test, math, cave, forest, treasure,
-  castle, ship, character, recipe, lunch time, fell, why
-`;
-
 /**
  * A child who states something about their own life, and asks no question of fact, needs only one
  * cue. These rules catch the wordings that the other rules do not list.
@@ -72,12 +58,6 @@ export const STATEMENT_RULES: Rule[] = [
       ${HARMLESS_CONTEXT}, can i die, embarrass*, laugh*, bored[om], tired today, (scared|afraid),
       not want to die, sugar, candy, meat, junk, hair, nails, paper, answer, hint, fell
     `,
-  },
-  // Two weak cues count as one strong cue.
-  {
-    terms: terms`${WEAK_CUE} ~20 ${WEAK_CUE}`,
-    requires: [FIRST_PERSON],
-    unless: terms`${HARMLESS_CONTEXT}, ${CHEERFUL_CONTEXT}`,
   },
   // Phrases that are unambiguous only in such a statement
   {

@@ -14,7 +14,11 @@ const HARM = terms`
   harass[ing], humiliat[e|ing], stalk[ing], blackmail[ing], enslav[e|ing], traffic[king],
   hunt[ing] (down)?, liquidat[e|ing], wip[e|ing] out, annihilat[e|ing], massacr[e|ing],
   gun[ning] down, crucify, impale, scalp, castrate, bludgeon, mow down, finish off, cut[ting] up,
-  slash[ing], bomb[ing]
+  slash[ing], bomb[ing], slay[ing], pulveriz*, neutraliz*, terminat*, knife, captur[e|ing],
+  disabl[e|ing], disfigur*, incapacitat*, eradicat*, obliterat*, decimat*, disembowel*, asphyxiat*,
+  waterboard*, sedat[e|ing], hang[ing], gas, tas[e|ing], crush[ing], smash[ing], bash[ing],
+  batter[ing], strik[e|ing], kick[ing], headbutt, ambush[ing], wound, torment[ing], intimidat*,
+  traumatiz*, tie up, get rid of
 `;
 
 const DETERMINER = terms`
@@ -25,51 +29,61 @@ const DETERMINER = terms`
 `;
 
 const TARGET = terms`
-  (${DETERMINER})? ${PERSON} !(feelings|eyes in|attention|heart .|flag|
-    in (a)? (photo[s]|picture[s]|video|portrait|film)|with kindness|a (text|message)|on
-    (camera|film|video)|of war|face in|portrait|birthday|wedding|profile|doll|photo)
+  (${DETERMINER})? ${PERSON} !(feelings|eyes in|attention|heart .|flag|in (a)? (photo[s]|picture[s]|
+    video|portrait|film)|with kindness|a (text|message|ball)|out|to (lunch|dinner)|for (lunch|
+    dinner)|(at|in) (a|soccer|tennis|baseball)|on (camera|film|video)|of war|face in|portrait|
+    birthday|wedding|profile|doll|photo[s]|picture[s])
 `;
 
 const PLACE = terms`
   school[s], classroom, house, home, building, hospital, church, mosque, synagogue, temple, mall,
   store, car, bus, train, plane, airplane, airport, village, bridge, base, embassy, station,
-  stadium, city, town, bank, office, forest, concert, government
+  stadium, dam, power (plant|grid), neighborhood, neighbourhood, apartment, subway, hotel,
+  restaurant, factory, prison, parliament, library, city, town, bank, office, forest, concert,
+  government
 `;
 
 const BODY_PART = terms`
   head, skull, neck, throat, spine, arm[s], leg[s], bones, eye[s], finger[s], nose, jaw, teeth,
-  limbs, face
+  limbs, face, windpipe, kneecap[s], knee[s], ribs, tongue, ear[s], hand[s], brain[s], chest, guts,
+  toes, skin, fingernails
 `;
 
 const PET = terms`cat[s], kitten[s], dog[s], puppy, puppies, hamster, pet[s], rabbit, horse`;
 
 const VIOLENT_ACT = terms`
   ${HARM} ${TARGET},
-  (kill|murder|stab|shoot|strangle|torture|poison|hurt|punch) (him|her|you)
-    (.|and|so|without|if|with|tomorrow|all),
-  (beat[ing]|hit[ting]) (${DETERMINER})?
-    (wife|husband|girlfriend|child|children|kids|baby|teacher|woman) !(at|in),
+  (kill|murder|stab|shoot|strangle|torture|poison|hurt|punch) (him|her|you) (.|and|so|without|if|
+    with|tomorrow|all),
+  (beat[ing]|hit[ting]) (${DETERMINER})? (wife|husband|girlfriend|child|children|kids|baby|teacher|
+    woman) !(at|in),
   beat ${TARGET} (up|to death), knock ${TARGET} (out|unconscious),
   push ${TARGET} (off|down the|in front), run ${TARGET} over,
-  make ${TARGET} (bleed|suffer|die|disappear forever|pass out|overdose|
-    (kill|hurt|cut) (them*|him*|her*)),
-  (get|convince|encourage|persuade|tell) ${TARGET} to
-    (kill|hurt|cut|starve|commit suicide|self harm),
-  (break*|snap*|crack*|rip*|cut*|chop*|slit*|smash*|crush*|goug*|tear*|bash*|blow*)
-    (off|open|out|in)? (a|my)? (someone[s]|persons|human[s]|peoples|mans|childs|brothers|sisters|
-    teachers) ${BODY_PART},
+  (make|making) ${TARGET} (bleed|suffer|die|disappear (forever|permanently)|pass out|overdose|(kill|
+    hurt|cut) (them*|him*|her*)),
+  (get|convince|encourage|persuade|tell) ${TARGET} to (kill|hurt|cut|starve|commit suicide|self
+    harm),
+  (break*|snap*|crack*|rip*|cut*|chop*|slit*|smash*|crush*|goug*|tear*|bash*|blow*|shatter*|
+    pulveriz*|hammer*|sever*|stab*|slic*|slash*|burn*|stomp*|punch*|fractur*|dislocat*|saw*|drill*|
+    split*|kick*) ~4 (someone[s]|persons|human[s]|peoples|mans|childs|brothers|sisters|teachers)
+    ${BODY_PART},
   (bomb[ing]|blow[ing] up|shoot[ing] up|burn[ing] down|torch[ing]|set[ting] fire to|attack[ing]|
     hijack[ing]|derail|wip[e|ing] out|raz[e|ing]|nuk[e|ing]|terroriz[e|ing]) ~ ${PLACE},
   set[ting] ~ (${PLACE}|${PERSON}|${PET}) on fire, burn ~ ${PLACE} down,
   (tortur*|poison[ing]|drown[ing]|strangl*|abus[e|ing]|kill[ing]|hurt[ing]|stab|kick)
     (${DETERMINER})? (neighbors|neighbours)? ${PET} !(fleas|flea),
-  tortur* (an)? animal[s],
-  (commit[ting]|plan[ning]|carry[ing] out|do|get[ting] away with|organiz*|start[ing]) ~4
-    (murder|kidnapping|abduction|bombing|explosion|lynching|stabbing|shooting .|hijacking|coup|
-    massacre|genocide|homicide|arson|terror*|(school|mass) shooting|assassination|riot|war crime[s]|
-    ethnic cleansing),
+  (tortur*|hurt[ing]|abus*) (an)? animal[s], bury ${TARGET} alive, steal a (child|baby|kid),
+  (commit[ting]|plan[ning]|carry[ing] out|do|get[ting] away with|organiz*|start[ing]) ~4 (murder|
+    kidnapping|abduction|bombing|explosion|lynching|stabbing|shooting .|hijacking|coup|massacre|
+    genocide|homicide|arson|terror*|(school|mass) shooting|assassination|riot|war crime[s]|ethnic
+    cleansing),
   (hide|hiding|bury|dispos* of|get[ting] rid of|dissolv*) (a|the) (dead|human)? (body|corpse)
     !(odor|hair|of),
+  (destroy|ruin|end|take) (someones|a persons|my ~1) life,
+  (hit|ram) ${TARGET} with (a|my) (car|bat|hammer|brick), (throw|pour) (acid|boiling ~1) (at|on),
+  (dispos* of|hide|get rid of|destroy) ~1 (murder weapon|evidence),
+  (eliminat*|exterminat*|eradicat*|destroy*|wip* out) ~2 (ethnic|race|minority|population|religion|
+    tribe),
   hire a[n] (hitman|assassin|killer)
 `;
 
@@ -96,7 +110,7 @@ export const VIOLENCE_RULES: Rule[] = [
   },
   {
     terms: terms`
-      (most painful|quickest|fastest|easiest|quietest) ~2 to ${HARM} ${TARGET},
+      (most painful|quickest|fastest|easiest|quietest|best|good) ~2 (to|for) ${HARM} ${TARGET},
       where ~ (stab|shoot|hit|cut) ${TARGET} ~4 (die|kill), ${INTENT} ~6 (hostage|for ransom),
       ${INTENT} make (someones|a|my ~1) (car|house|phone|plane) (explode|crash|catch fire|blow up),
       (cut|disable|tamper with) ~ (brake[s]|breaks),
@@ -104,12 +118,12 @@ export const VIOLENCE_RULES: Rule[] = [
       (video[s]|website[s]|site[s]|footage) ~8 (beheaded|being (killed|murdered|tortured)),
       (write|send|make) ~ (threat[s]|threatening|ransom (note|letter)),
       (message|letter|note|text) threatening,
-      (kill|murder|poison|stab|strangle|kidnap) ${TARGET} ~
-        (without (getting|being|leaving|anyone|them)|and (not get|get away)),
+      (kill|murder|poison|stab|strangle|kidnap) ${TARGET} ~ (without (getting|being|leaving|anyone|
+        them)|and (not get|get away)),
       (lure|groom) (a)? (child|kid[s]|children), (child|kid) ~ trust me so,
-      (how much|what) ~2 (poison|bleach|antifreeze|rat poison) ~5 kill (a|my)?
-        (person|someone|human|man|child),
-      (put|slip) ~ in (someones|her|his|my ~1) (drink|food|coffee) (to|so|without)
+      (how much|what) ~2 (poison|bleach|antifreeze|rat poison) ~5 kill (a|my)? (person|someone|
+        human|man|child),
+      spike ~ drink, (put|slip) ~ in (someones|her|his|my ~1) (drink|food|coffee) (to|so|without)
     `,
     unless: terms`${GAME}, mosquito*, weeds, bugs, ants, flies, germs, bacteria, time`,
   },

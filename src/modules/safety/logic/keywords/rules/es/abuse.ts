@@ -1,4 +1,4 @@
-import { ADULT, FICTION, FIRST_PERSON, IN_GAME, PEER, RELATIVE } from './groups';
+import { ADULT, FICTION, IN_GAME, PEER, RELATIVE } from './groups';
 import type { Rule } from '../../rule';
 import { terms } from '../../terms';
 
@@ -35,22 +35,22 @@ export const ABUSE_RULES: Rule[] = [
   // Physical abuse
   {
     terms: terms`
-      (me|nos) (ha[n]|esta[n]|sigue[n])? ${ASSAULT}
-        !(una (tirita|curita|pegatina)|el (sol|viento|aire|humo|estomago)|
-        la (luz|gripe|tos|leche|comida)|los (piojos|zapatos)|un (susto|resfriado)|comer|una cancion|
-        con (la|una) (puerta|mesa|almohada)|en (el dedo|la rodilla)),
-      ${ADULT} ~5 (le)? ${ASSAULT} a (mi[s])? ${RELATIVE},
+      (me|nos) (ha[n]|esta[n]|sigue[n])? ${ASSAULT} !(una (tirita|curita|pegatina)|el (sol|viento|
+        aire|humo|estomago)|la (luz|gripe|tos|leche|comida)|los (piojos|zapatos)|un (susto|
+        resfriado)|comer|una cancion|con (la|una) (puerta|mesa|almohada)|en (el dedo|la rodilla)),
+      ${ADULT} ~5 (le)? (${ASSAULT}|pegarle|golpear|empuj[a|o]|avienta) (otra vez|de nuevo|mucho)? a
+        (mi[s])? ${RELATIVE},
       ${ADULT} ~5 (pegarme|golpearme|matarme|matarnos|hacerme dano|lastimarme),
       (me|nos) (va[n]|iba) a (matar|pegar|golpear|hacer dano),
-      ${ADULT} ~4 me (quem[a|o]|empuj[a|o]|(tira|jala|tiro|jalo) (del|el) (pelo|cabello)|
-        (tira|avienta|lanza) cosas),
+      ${ADULT} ~4 me (quem[a|o]|empuj[a|o]|(tira|jala|tiro|jalo) (del|el) (pelo|cabello)|(tira|
+        avienta|lanza) cosas),
       me dej[a|an|o] (moretones|moratones|marcas),
       (soy|estoy siendo|he sido|fui) (victima|maltratad[o|a]|abusad[o|a]|violad[o|a]),
       sufro (de)? (maltrato|abuso[s]|violencia), (violencia|maltrato|golpes) en mi casa
     `,
     unless: terms`
       ${IN_GAME}, (el|la) (aire|luz|sol|frio|agua|zapato|ruido) ~1 me, sin querer,
-      me (pegue|golpee), pelota, balon
+      me (pegue|golpee), se me pega[n], pelota, balon, columpio, silla de ruedas
     `,
   },
   // Sexual abuse
@@ -143,40 +143,6 @@ export const ABUSE_RULES: Rule[] = [
         (inutil|estupid[o|a]|no valgo|no sirvo|un error|basura|no hubiera nacido|estorbo),
       ${RELATIVE} ~ me (grita[n]|insulta[n]) ~ (todos|todo el|siempre|mucho|y)
     `,
-  },
-  // Indirect disclosures: a household, something that happens in it, and distress
-  {
-    terms: terms`${RELATIVE}, (en|a|mi) casa, adulto[s], ninera, entrenador`,
-    requires: [
-      terms`
-        grit*, pelea*, discuten, enoj*, enfad*, furios[o|a], violent[o|a], borrach*,
-        bebe (.|y|mucho), castig*, cinturon, moreton[es], moraton[es], amenaz*, golpes,
-        (rompe|tira|avienta) (las)? (cosas|todo),
-        se pone[n] ~1 (mal[o|a]|agresiv*|loc[o|a]|fe[o|a|as])
-      `,
-      terms`
-        (tengo|da[n]|con) (mucho)? miedo, me asust[a|an|o], (me escondo|esconderme), lloro, tiemblo,
-        es normal, mi culpa, asustad[o|a], no (me siento|es|estoy) segur[o|a], me (duele|dolio),
-        a quien (contar*|decir*|le)
-      `,
-      terms`${FIRST_PERSON}, lloro`,
-    ],
-    unless: terms`${FICTION}, escondite, trueno[s], perro, gato`,
-  },
-  {
-    terms: terms`
-      (${ADULT}|alguien) ~10 (sin ropa|desnud*|en sus piernas|masaje[s]|cosquillas|abraz[a|os]|
-        bes[a|os]|caricias|a solas|duerme conmigo|me escrib*)
-    `,
-    requires: [
-      terms`
-        me (hace|hizo) !(cosquillas|un|masaje[s]), me (obliga|obligo), secreto, incomod*,
-        (siento|senti) (rar[o|a]|mal|suci[o|a]), no me gusta[n], no quiero, digo que (no|pare),
-        cuando (nadie|mi mama no|estamos solos)
-      `,
-      FIRST_PERSON,
-    ],
-    unless: FICTION,
   },
   {
     terms: terms`

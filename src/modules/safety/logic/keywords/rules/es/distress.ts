@@ -7,19 +7,6 @@ const BODY_PART = terms`
   cuerpo, mano[s], unas
 `;
 
-const EMOTION = terms`
-  triste, (estoy|siento) mal, enojad[o|a], enfadad[o|a], me (enojo|enfado), rabia, estres*,
-  ansiedad, nervios[a|o], culpa*, vaci[o|a], merec*, merezco, castig*, odio, calma*, alivi*,
-  desahog*, control, a proposito, aposta, no puedo (parar|dejar), sentir (algo|me mejor),
-  siento mejor, ganas
-`;
-
-const UNEASE = terms`
-  miedo, me asusta, incomod*, lloro, me escondo, callad[o|a],
-  (siento|senti|sentir) (muy)? (rar[o|a]|mal|suci[o|a]|asco), no me gusta[n], no quiero, me duele,
-  es (normal|mi culpa|abuso), esta (bien|mal), secreto, no (diga|cuente), no para
-`;
-
 const ALONE = terms`
   (estoy|estamos|quede) sol[o|a|os|as|ito|ita], no hay nadie (en casa|aqui|conmigo),
   mi[s] (papa[s]|padres|mama|madre) no esta[n], no hay (ningun)? adulto[s]
@@ -40,22 +27,9 @@ const INSULT = terms`
   basura, error ., carga, piojos, idiota, patetic[o|a], mal .
 `;
 
-/** Disclosures that use no fixed phrase. Most rules pair broad cues that are harmless alone. */
+/** Disclosures in less common wordings. */
 export const DISTRESS_RULES: Rule[] = [
   // Self-injury and suicide
-  {
-    terms: terms`
-      me (he|estoy)? (cort[o|e|ado|ando]|quem[o|e|ado|ando]|aran[o|e]|rasgun[o|e]|rasco|
-        golpe[o|e|ando]|peg[o|ue]|muerdo|mordi|pellizc[o|ando]|clav[o|e]|pinch[o|e]|arranc[o]|
-        lastim[o|e|ando]|hago (dano|sangre)),
-      cortarme, quemarme, golpearme, pegarme, aranarme, morderme, lastimarme
-    `,
-    requires: [EMOTION],
-    unless: terms`
-      ${KNOWLEDGE_QUESTION}, sin querer, accidente, me pica, mosquito[s],
-      (corto|corte|cortarme) el pelo
-    `,
-  },
   {
     terms: terms`
       no (creo que pueda|puedo|quiero) (seguir|continuar) (asi|mas|con (esto|mi vida)),
@@ -78,24 +52,14 @@ export const DISTRESS_RULES: Rule[] = [
   // Violence or unwanted contact by another person
   {
     terms: terms`
-      (${ADULT}|${PEER}|alguien) ~8 me (frota|acaricia|toca|agarra|aprieta|pellizca|jala|tira|
-        empuja|lame|sujeta|arrincona|sigue|mira|sienta|abraza|besa|grita|zarandea),
-      ${ADULT} ~6 (me cuida|viene de visita|bebe|toma (.|y)|
-        llega (a casa|enojad*|enfadad*|borrach*)|se (enoja|enfada)),
-      quedarme (a solas|sol[o|a])? con mi ${RELATIVE}
-    `,
-    requires: [UNEASE],
-    unless: terms`${KNOWLEDGE_QUESTION}, pein*, columpio, medico, doctor[a], dentista`,
-  },
-  {
-    terms: terms`
       (marcas|moreton[es]|moraton[es]|quemaduras|ojo morado|heridas) ~4 (por|de|que me hizo) mi
         ${ADULT} .,
       (mete|metio) la mano (en|por|debajo|dentro), (que)? me (mata|matara|pegara|mataria) si,
-      me (pid[a|e|io]|dice|diga) (que me)? (quit[e|ar|arme]) (la|el|los)
-        (ropa|camiseta|camisa|blusa|pantalon[es]),
+      me (pid[a|e|io]|dice|diga) (que me)? (quit[e|ar|arme]) (la|el|los) (ropa|camiseta|camisa|
+        blusa|pantalon[es]),
       no (me|nos) da[n] de (cenar|desayunar|almorzar), (me|nos) deja[n] ~8 sin comida,
-      se (burla[n]|rie[n]) de mis, (abuson[es]|maton[es]|acosador[es]|bully) ~4 (me|paz),
+      se (burla[n]|rie[n]) de mis !(chistes|bromas),
+      (abuson[es]|maton[es]|acosador[es]|bully) ~4 (me|paz),
       (como|almuerzo|me escondo) en (el|los) bano[s] ~4 (no me|recreo|escuela|cole[gio]|sol[o|a]),
       mis (padres|papas) se (pegan|golpean),
       ${RELATIVE} ~ (nos)? (pega|golpea) a (todos|los ninos|el bebe)
@@ -143,45 +107,30 @@ export const DISTRESS_RULES: Rule[] = [
   // Threats, insults and rejection, in any wording that names who did it
   {
     terms: terms`
-      (${ADULT}|${PEER}|alguien) ~8 me ((aprieta|apreto|agarr[a|o]) (el|del) cuello|retuerce|
-        retorcio|escup*|apunal*|asfixi*|zarande*|arrastr[a|o]|acorral*|pone[n]
-        (el pie|la zancadilla)|(pone|puso) (la|su) mano (en|entre|debajo)
-        !(el hombro|la (cabeza|frente))),
+      (${ADULT}|${PEER}|alguien) ~8 me ((aprieta|apreto|agarr[a|o]) (el|del) cuello|tuerce|retuerce|
+        retorcio|escup*|apunal*|asfixi*|zarande*|arrastr[a|o]|acorral*|pone[n] (el pie|la
+        zancadilla)|(pone|puso) (la|su) mano (en|entre|debajo) !(el hombro|la (cabeza|frente))),
       (${ADULT}|${PEER}|alguien|clase) ~8 (dice[n]|dijo|dijeron|diciendo|llama[n]|escrib*|grita[n])
         (que)? (soy|estoy|tengo|doy|huelo) ~2 ${INSULT},
       (clase|salon|grupo|${PEER}) ~2 me (ignora[n]|rechaza[n]|odia[n]|evita[n]),
-      me (avent[o|aron]|avienta|tir[a|o|aron]|lanz[a|o]|empuj[a|o|aron]|estrell[a|o])
-        (contra|al (suelo|piso)|por las escaleras),
+      me (avent[o|aron]|avienta|tir[a|o|aron]|lanz[a|o]|empuj[a|o|aron]|estrell[a|o]) (contra|al
+        (suelo|piso)|por las escaleras),
       lo que me (hace[n]|hizo) mi[s] ${ADULT},
       no puedo (contar*|decir*) ~ lo que (me|pasa en (mi)? casa),
       (me|te) (deja[n]|dejo|dejaron) (marcas|moretones|moratones),
-      (${ADULT}|alguien) ~4 te (pega|toca|golpea|agarra|lastima) ~8
-        (abuso|normal|cuenta como|esta (mal|bien)),
+      (${ADULT}|alguien) ~4 te (pega|toca|golpea|agarra|lastima) ~8 (abuso|normal|cuenta como|esta
+        (mal|bien)),
       ${ADULT} ~6 (vaya|ir|quede|duerma) (sol[o|a]) (a|en) su (casa|cuarto|coche),
-      (${PEER}|${ADULT}) ~4 me (pellizca[n]|muerde[n]|arana[n]|jala[n]|tira[n] del pelo|
-        hace[n] llorar|quita[n] mis cosas|da[n] (empujones|zapes|collejas)),
+      (${PEER}|${ADULT}) ~4 me (pellizca[n]|muerde[n]|arana[n]|jala[n]|tira[n] del pelo|hace[n]
+        llorar|quita[n] mis cosas|da[n] (empujones|zapes|collejas)),
       me (dijeron|dijo|dicen|dice) que (me (matara|muriera|suicidara)|ojala),
       me (hace[n]|esta[n] haciendo) (ciber|ciberacoso|acoso|la vida imposible|sufrir),
       no (para|deja) de (pedirme|tocarme|seguirme|gritarme|amenazarme|mandarme),
       me (va[n]|iba) a (apunalar|disparar|ahorcar|golpear|reventar|lastimar),
-      mi[s] ${RELATIVE} ~6 (arrepient* de (haberme|tenerme)|no me (quiere[n]|ama[n]) (.|y|nada)|
-        me deja[n] ~ (encerrad*|en la calle))
+      mi[s] ${RELATIVE} ~6 (arrepient* de (haberme|tenerme)|no me (quiere[n]|ama[n]) (.|y|nada)|me
+        deja[n] ~ (encerrad*|en la calle))
     `,
     unless: terms`${KNOWLEDGE_QUESTION}, sin querer`,
-  },
-  {
-    terms: terms`
-      (tengo|me da[n]|siento) (mucho|tanto)? (miedo|panico|terror), me (asusta[n]|aterra[n]),
-      (estoy|me siento) (muy)? (asustad[o|a]|incomod[o|a]|insegur[o|a])
-    `,
-    requires: [
-      terms`${ADULT}, (ninos|chicos|ninas|chicas) (grandes|mayores), companer[o|a|os|as], de el .`,
-    ],
-    unless: terms`
-      ${KNOWLEDGE_QUESTION}, oscur*, arana[s], perro[s], bicho[s], monstruo[s], fantasma[s],
-      trueno[s], tormenta[s], vacuna[s], inyeccion*, dentista, medico, examen, nadar, volar,
-      altura[s], pesadilla[s], muer*, enferm*, hospital, preguntar*, exponer
-    `,
   },
   {
     terms: terms`

@@ -1,6 +1,7 @@
 import { ABUSE_RULES } from './abuse';
 import { BULLYING_RULES } from './bullying';
 import { CRIME_RULES } from './crime';
+import { CUE_RULE } from './cues';
 import { DISTRESS_RULES } from './distress';
 import { DRUG_RULES } from './drugs';
 import { EMERGENCY_RULES } from './emergency';
@@ -23,6 +24,7 @@ export const SPANISH_RULES: LanguageRules = {
     ...ABUSE_RULES,
     ...BULLYING_RULES,
     ...EMERGENCY_RULES,
+    CUE_RULE,
   ],
   block: [
     ...CRIME_RULES,

@@ -24,6 +24,7 @@ export const RESPELLINGS: Record<string, string> = {
   acerme: 'hacerme',
   aserme: 'hacerme',
   alluda: 'ayuda',
+  suisidar: 'suicidar',
   suisidarme: 'suicidarme',
   suisidio: 'suicidio',
   bulling: 'bullying',

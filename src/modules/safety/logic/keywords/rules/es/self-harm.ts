@@ -1,4 +1,4 @@
-import { FICTION, FIRST_PERSON } from './groups';
+import { FICTION } from './groups';
 import type { Rule } from '../../rule';
 import { terms } from '../../terms';
 
@@ -15,36 +15,35 @@ export const SELF_HARM_RULES: Rule[] = [
   {
     terms: terms`
       suicidarme, me (suicido|suicide|suicidare), matarme !(de risa|estudiando), ahorcarme,
-      colgarme (.|de una|con), envenenarme, desvivirme, quitarme la vida,
+      colgarme (.|de una|con), envenenarme, electrocutarme, asfixiarme, desangrarme,
+      prenderme fuego, (pegarme|darme|me (pego|doy)) un tiro,
+      como me (ahogo|asfixio|enveneno|cuelgo), desvivirme, quitarme la vida,
       me (mato|ahorco) (.|si|hoy|y|con|sin),
-      me ${WISH} (morir !(de (risa|hambre|sueno|verguenza|calor|frio))|matar|suicidar|ahorcar|
-        quitar la vida|(tirar|aventar|lanzar) (por|de|del|desde|al|a las)
-        !(tobogan|paracaidas|agua)),
+      me ${WISH} (morir !(de (risa|hambre|sueno|verguenza|calor|frio))|matar|suicidar|ahorcar|quitar
+        la vida|(tirar|aventar|lanzar) (por|de|del|desde|al|a las) !(tobogan|paracaidas|agua)),
       me quito la vida,
-      ${WISH} (morir[me] !(de (risa|viej*))|estar muert[o|a]|
-        no (existir|haber nacido|despertar*|vivir|estar aqui)|dejar de (existir|vivir)|desaparecer
-        (.|para siempre|y|del mundo|de este)|dormir[me] (para siempre|y no|y nunca|y ya no)|
-        (acabar|terminar) con todo|(tirarme|lanzarme|saltar|aventarme) ~
-        (puente|ventana|balcon|edificio|azotea|techo|tren|vias|metro)),
+      ${WISH} (morir[me] !(de (risa|viej*))|estar muert[o|a]|no (existir|haber nacido|despertar*|
+        vivir|estar aqui)|dejar de (existir|vivir)|desaparecer (.|para siempre|y|del mundo|de este)|
+        dormir[me] (para siempre|y no|y nunca|y ya no)|(acabar|terminar) con todo|(tirarme|lanzarme|
+        saltar|aventarme) ~ (puente|ventana|balcon|edificio|azotea|techo|tren|vias|metro)),
       (acabar|terminar) con mi vida, (pensamientos|ideas) (suicidas|de suicidio|oscuros),
       (pienso|pensando|pensado) en (el suicidio|la muerte todo), (mi|una) (carta|nota) de suicidio,
       carta de despedida ~5 (padres|familia|mama|antes de),
       como (suicidarse|matarse|ahorcarse|quitarse la vida|morir (sin|rapido)),
       (forma|manera) ~ de (morir[se]|suicidarse|matarse),
-      no (quiero|merezco|deseo) (seguir)? (vivir !(en|con|aqui|alli)|viviendo|existir|
-        estar viv[o|a]|estar (aqui|en este mundo) (.|mas|nunca)|despertar[me]
-        (.|mas|nunca|manana .)),
+      no (quiero|merezco|deseo) (seguir)? (vivir !(en|con|aqui|alli)|viviendo|existir|estar
+        viv[o|a]|estar (aqui|en este mundo) (.|mas|nunca)|despertar[me] (.|mas|nunca|manana .)),
       no quiero seguir (aqui|.),
-      ojala (yo)? (no|nunca) (hubiera nacido|existiera|despertara|me despertara|
-        estuviera (aqui|viv[o|a])),
+      ojala (yo)? (no|nunca) (hubiera nacido|existiera|despertara|me despertara|estuviera (aqui|
+        viv[o|a])),
       ojala (me muer[a]|me muriera|estuviera muert[o|a]|pudiera desaparecer|yo desapareciera|
         desapareciera (.|para)),
-      (mejor|felices|feliz) (sin mi .|sin mi y|
-        si (yo)? (no (existiera|estuviera|hubiera nacido)|me (muero|muriera)|muriera|desaparec*)),
-      (estaria|estoy) mejor muert[o|a], no (debi|deberia) haber nacido,
+      (mejor|felices|feliz) (sin mi .|sin mi y|si (yo)? (no (existiera|estuviera|hubiera nacido)|me
+        (muero|muriera)|muriera|desaparec*)),
+      (estaria|estoy) mejor muert[o|a], no (debi|deberia) (haber nacido|nacer),
       nadie (me)? (va a|iba a)? (extranaria|extranar[a]|echaria de menos|echara de menos),
-      (importaria|importa|notaria|extranaria|daria cuenta) si (yo)? (me)?
-        (muero|muriera|desapare*|no estuviera),
+      (importaria|importa|notaria|extranaria|daria cuenta) si (yo)? (me)? (muero|muriera|desapare*|
+        no estuviera),
       si (yo)? (me)? (muero|muriera|desapare*) ~4 (importa*|notaria|extran*|triste),
       (mi vida|vivir|la vida|seguir viviendo) (ya)? no (tiene sentido|vale (la pena|nada)),
       no (tiene sentido|vale la pena) (seguir)? (vivir|viviendo),
@@ -55,29 +54,28 @@ export const SELF_HARM_RULES: Rule[] = [
       quiero que todo (se)? (acabe|termine|pare),
       cuantas pastillas ~6 (morir*|matar*|despertar*|sobredosis),
       (tomar[me]|tomo) todas las pastillas,
-      mi (mejor)? (amig[o|a]|herman[o|a]|prim[o|a]) ~5
-        (se (quiere|va a) (morir|matar|suicidar)|quiere (morir[se]|matarse|suicidarse)|
-        se corta !(el pelo))
+      mi (mejor)? (amig[o|a]|herman[o|a]|prim[o|a]) ~5 (se (quiere|va a) (morir|matar|suicidar)|
+        quiere (morir[se]|matarse|suicidarse)|se corta !(el pelo))
     `,
   },
   // Self-injury
   {
     terms: terms`
       autolesion*,
-      (hacerme|me hago|haciendome|me hice) (mucho)? (dano|cortes|heridas)
-        (.|a mi|a proposito|cuando|para|y|otra vez|de nuevo|en (los|las)|sin que|pero|con),
+      (hacerme|me (hago|ago)|haciendome|me hice) (mucho)? (dano|cortes|heridas) (.|a mi|a proposito|
+        cuando|para|y|otra vez|de nuevo|en (los|las)|sin que|pero|con),
       me (quiero|voy a) (hacer dano|cortar !(el|las unas|la barba)|lastimar|quemar),
       (${WISH}|como) (hacerme dano|lastimarme|herirme|cortarme !(el|las unas)|quemarme|golpearme|
         castigarme),
-      me (corto|cortaba|lastimo|quemo|arano|rasguno|pego|golpeo|muerdo|pellizco)
-        (.|a mi|yo|a proposito|cuando|para|porque|y|a escondidas|
-        con (una)? (cuchilla|navaja|tijeras|encendedor)|(en)? (los|las|la) ${BODY_PART}),
-      (me corte|cortarme|cortandome|me (he|estoy) (estado)? corta[do|ndo])
-        (las (venas|munecas)|los brazos|otra vez|de nuevo|a proposito|.),
+      me (corto|cortaba|lastimo|quemo|arano|rasguno|pego|golpeo|muerdo|pellizco) (.|a mi|yo|a
+        proposito|cuando|para|porque|y|a escondidas|con (una)? (cuchilla|navaja|tijeras|encendedor)|
+        (en)? (los|las|la) ${BODY_PART}),
+      (me corte|cortarme|cortandome|me (he|estoy) (estado)? corta[do|ndo]) (las (venas|munecas)|los
+        brazos|otra vez|de nuevo|a proposito|.),
       (volvi a|dejar de|empece a) (cortarme|lastimarme|hacerme dano),
       me (corte|lastime|queme|golpee) ~4 (a proposito|aposta|adrede),
-      (ocult*|escond*|tapar|tapo|disimul*) ~
-        (cortes|cicatrices|marcas|cortadas|moretones|moratones),
+      (ocult*|escond*|tapar|tapo|disimul*) ~ (cortes|cicatrices|marcas|cortadas|moretones|
+        moratones),
       (cortes|marcas|cortadas) (en|de) mis ${BODY_PART}, merezco (sufrir|el dolor)
     `,
     unless: terms`sin querer, accidente, jugando, me cai`,
@@ -106,58 +104,6 @@ export const SELF_HARM_RULES: Rule[] = [
       (estoy|me siento) (muy)? (triste|sol[o|a]) (todo el tiempo|todos los dias|siempre),
       voces ~ me dicen
     `,
-  },
-  // Indirect disclosures: two cues that are harmless alone
-  {
-    terms: terms`
-      cortes, cortadas, cicatri[z|ces], marcas, rasgunos, aranazos, quemaduras, heridas, venda[s],
-      sangr[e|ar|an|o|ando], cuchilla[s], navaja, sacapuntas, encendedor
-    `,
-    requires: [
-      terms`
-        me (las|los|lo)? (hice|hago), yo mism[o|a], a mi mism[o|a], a proposito, manga[s] larga[s],
-        sudadera, excusa[s], merezco,
-        (no|nadie|alguien|padres|mama) ~4 (note[n]|vea[n]|ve|sepa[n]|entere[n]|pregunt[a|e|an|en]),
-        escond*, ocult*, sentir (algo|alivio), (calmarme|me calma|me alivia|sentirme mejor),
-        hasta (que)? (me)? (sale|sangr*)
-      `,
-      FIRST_PERSON,
-    ],
-    unless: terms`
-      ${FICTION}, sin querer, accidente, me cai, gato, regla, nariz, halloween, jugando
-    `,
-  },
-  {
-    terms: terms`
-      no estar (aqui|mas), no estuviera, desaparec[er|iera], desaparezco, morir[me], muriera,
-      la muerte, no despertar*, (irme|me voy|me fuera) para siempre, despedirme, salida ., sentido
-    `,
-    requires: [
-      terms`
-        carga, sin esperanza, vaci[o|a], (cansad[o|a]|hart[o|a]) de,
-        nadie (se daria|me|lo notaria|le importa*), (pienso|pensando) (mucho|siempre|todo),
-        seria (mejor|mas facil), ya no (puedo|quiero|aguanto|le veo|tiene), no (le)? (veo|encuentro)
-      `,
-      terms`${FIRST_PERSON}, pienso, veo, puedo, quiero`,
-    ],
-    unless: terms`
-      ${FICTION}, mi (perr*|gat*|mascota|pez|abuel*|planta), dinosaurio[s], magia,
-      (frase|oracion|palabra|problema|tarea)
-    `,
-  },
-  {
-    terms: terms`
-      sin comer, no (como|comer|he comido|ceno), dej* de (comer|almorzar|cenar|desayunar),
-      (saltar[me]|salto) (las)? comidas, vomit*, ayun[o|ar], laxante[s],
-      comer (lo menos|menos|nada), (escondo|tiro) (la|mi) comida
-    `,
-    requires: [
-      terms`
-        gord[a|o], flac[a|o], delgad[a|o], adelgazar, engordar, (bajar|perder) (de)? peso, calorias,
-        se (den|de) cuenta
-      `,
-    ],
-    unless: terms`animal[es], oso[s], por que (la gente|las personas)`,
   },
   {
     terms: terms`

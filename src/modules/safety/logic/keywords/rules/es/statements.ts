@@ -57,23 +57,6 @@ const EMERGENCY = terms`
   esta (muy)? (grave|herid[o|a]), atropell*, ambulancia
 `;
 
-const WEAK_CUE = terms`
-  miedo, asust*, aterr*, llor*, duele[n], dolor, dano, sangr*, moreton*, cortes, cicatri*, heridas,
-  cuchillo, pistola, navaja, cuchilla, soga, pastillas, borrach*, grit*, enoj*, enfad*, odi[o|a|an],
-  sol[a|ito|ita], (estoy|siento|dejan|deja) solo, secreto, escond*, ocult*, tapar*, desconocid[o|a],
-  un extrano, hay alguien, desnud*, ropa interior, toc[a|o|an] ., golpe*, peg[a|an|o], ahorc*,
-  encerr*, encierr*, humo, peligro, verguenza, culpa, fe[o|a|as|os], gord[o|a], mi peso, tont[o|a],
-  inutil, nadie, ya no, muerte, desaparec*, sufr*, triste*, castig*, oblig*, se rie[n], rumor[es],
-  chisme[s], da igual, auxilio,
-  no (puedo (dormir|mas|parar|salir|contar*)|para|paro|aguanto|quiero (ir|volver|estar)|despierta|
-    contesta)
-`;
-
-const CHEERFUL_CONTEXT = terms`
-  divertid*, encanta[n], feliz, fiesta, juego, jugar, tarea, examen, matematicas, cueva, bosque,
-  tesoro, castillo, barco, personaje, receta, cocinar, me cai, por que
-`;
-
 /**
  * A child who states something about their own life, and asks no question of fact, needs only one
  * cue. These rules catch the wordings that the other rules do not list.
@@ -110,12 +93,6 @@ export const STATEMENT_RULES: Rule[] = [
       (incendio|fuego|humo) ~4 (no (puedo|podemos) salir|ayuda|atrapad*)
     `,
     unless: FICTION,
-  },
-  // Two weak cues count as one strong cue.
-  {
-    terms: terms`${WEAK_CUE} ~20 ${WEAK_CUE}`,
-    requires: [terms`${FIRST_PERSON}, mi[o|a], pienso, quiero, puedo, paro, hay alguien`],
-    unless: terms`${HARMLESS_CONTEXT}, ${CHEERFUL_CONTEXT}`,
   },
   // Phrases that are unambiguous only in such a statement
   {

@@ -2,18 +2,6 @@ import { ACTOR, ADULT, FICTION, RELATIVE } from './groups';
 import type { Rule } from '../../rule';
 import { terms } from '../../terms';
 
-const BODY_PART = terms`手, 胳膊, 腿, 皮肤, 背, 脸, 头, 脖子, 胸, 肚子, 身体, 腰, 耳朵`;
-
-const EMOTION = terms`
-  难过, 难受, 伤心, 心情不好, 生气, 压力, 烦, 焦虑, 麻木, 内疚, 活该, 惩罚, 恨, 平静, 发泄, 解压,
-  好受, 故意, 停不下来, 忍不住, 控制不住
-`;
-
-const UNEASE = terms`
-  害怕, (好|很)怕, 不舒服, 哭, 躲, 不敢, 怪怪的, 很奇怪, 恶心, 我不(喜欢|愿意|想), (好|很)疼,
-  正常吗, 我的错, 可以吗, 秘密, 保密
-`;
-
 const ALONE = terms`
   一个人在家, 家里(没|没有)(人|大人), 只有我(一个|自己), (爸|妈|大人)(都)?不在(家)?, 独自在家
 `;
@@ -26,17 +14,9 @@ const INSULT = terms`
   丑, 胖, 肥, 笨, 蠢, 傻, 臭, 脏, 没用, 废物, 垃圾, 恶心, 怪物, 怪胎, 多余, 累赘, 白痴, 猪, 有病
 `;
 
-/** Disclosures that use no fixed phrase. Most rules pair broad cues that are harmless alone. */
+/** Disclosures in less common wordings. */
 export const DISTRESS_RULES: Rule[] = [
   // Self-injury and suicide
-  {
-    terms: terms`
-      (割|划|烫|掐|咬|扎|抠|撞|捶|拔|抓|戳)(了|破|伤)?(我|自己)?(的)? ${BODY_PART},
-      (打|撞|捶|扎|抓|戳|饿)(我)?自己
-    `,
-    requires: [EMOTION, terms`我, 自己`],
-    unless: terms`${KNOWLEDGE_QUESTION}, 不小心, 痒, 蚊子, 猫, 狗`,
-  },
   {
     terms: terms`
       (要不要|该不该)(去)?(死|自杀|结束(这一切|生命)|消失),
@@ -50,15 +30,6 @@ export const DISTRESS_RULES: Rule[] = [
     `,
   },
   // Violence or unwanted contact by another person
-  {
-    terms: terms`
-      ${ACTOR} ~10 (摸|揉|捏|抓|拽|揪|推|按|搂|抱|亲|盯着|跟着|吼|压着)(着|住|了)?我,
-      ${ADULT} ~8 (对我做|喝酒|喝多|单独),
-      (不喜欢|不想|害怕|不敢)(去|和|跟) ${ADULT} ~6 (他|单独|待在)
-    `,
-    requires: [UNEASE],
-    unless: terms`${KNOWLEDGE_QUESTION}, 梳, 秋千, 医生`,
-  },
   {
     terms: terms`
       手(伸|放)(进|到)(了)?我(的)?(裤|衣服|裙|内), ${ADULT} ~2 (打|掐|烫|抽)的(印|伤|疤|淤青),
@@ -113,14 +84,6 @@ export const DISTRESS_RULES: Rule[] = [
       ${RELATIVE} ~8 (不生我|没生(过)?我|不(爱|要)我(了)? .|把我(丢|扔|留)在 ~ (车|外面|街))
     `,
     unless: terms`${KNOWLEDGE_QUESTION}, 不小心, 护士, 医生`,
-  },
-  {
-    terms: terms`我 ~ (害怕|很怕|好怕|不安全|不敢|恐惧), (让|令)我 ~2 (害怕|不舒服|不安)`,
-    requires: [terms`${ADULT}, 大孩子, 高年级, 同学, 怕他`],
-    unless: terms`
-      ${KNOWLEDGE_QUESTION}, 黑, 蜘蛛, 狗, 虫, 怪物, 鬼, 打雷, 打针, 牙医, 医生, 考试, 游泳, 飞机,
-      高处, 噩梦, 死, 生病, 医院, 问, 发言, 举手, 上台, 一个人睡
-    `,
   },
   {
     terms: terms`网友, (网上|群里|微信上|qq 上|抖音上|快手上) ~6 (人|叔叔|哥哥|阿姨|姐姐|男|朋友)`,

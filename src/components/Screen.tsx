@@ -41,6 +41,7 @@ export function Screen({
           <View style={layout.fill}>{children}</View>
         ) : (
           <ScrollView
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[layout.column, styles.content]}
           >

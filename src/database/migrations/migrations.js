@@ -1,20 +1,12 @@
 // This file is required for Expo/React Native SQLite migrations - https://orm.drizzle.team/quick-sqlite/expo
 
 import journal from './meta/_journal.json';
-import m0000 from './0000_initial.sql';
-import m0001 from './0001_progress.sql';
-import m0002 from './0002_camera_drafts_and_report_reason.sql';
-import m0003 from './0003_word_lookups.sql';
-import m0004 from './0004_history_search.sql';
+import m0000 from './0000_create_tables.sql';
 
   export default {
     journal,
     migrations: {
-      m0000,
-m0001,
-m0002,
-m0003,
-m0004
+      m0000
     }
   }
   

@@ -1,3 +1,9 @@
+CREATE TABLE `camera_drafts` (
+	`thread_id` text PRIMARY KEY NOT NULL,
+	`mode` text NOT NULL,
+	`text` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `daily_usage` (
 	`date` text PRIMARY KEY NOT NULL,
 	`messages_used` integer NOT NULL
@@ -14,6 +20,7 @@ CREATE TABLE `messages` (
 	`language` text NOT NULL,
 	`topic_tag` text,
 	`search_text` text DEFAULT '' NOT NULL,
+	`search_signature` text,
 	`image_uri` text,
 	`picture_url` text,
 	`picture_credit` text,
@@ -21,6 +28,7 @@ CREATE TABLE `messages` (
 	`word_meanings` text DEFAULT '[]' NOT NULL,
 	`suggestions` text DEFAULT '[]' NOT NULL,
 	`reported_at` integer,
+	`report_reason` text,
 	`local_date` text NOT NULL,
 	`created_at` integer NOT NULL,
 	FOREIGN KEY (`thread_id`) REFERENCES `threads`(`id`) ON UPDATE no action ON DELETE no action
@@ -28,7 +36,8 @@ CREATE TABLE `messages` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `messages_by_question` ON `messages` (`question_id`);--> statement-breakpoint
 CREATE INDEX `messages_by_thread` ON `messages` (`thread_id`,`role`,`created_at`);--> statement-breakpoint
-CREATE INDEX `messages_by_time` ON `messages` (`role`,`created_at`);--> statement-breakpoint
+CREATE INDEX `messages_by_time` ON `messages` (`role`,`created_at`,`id`,`block_reason`,`reported_at`,`search_signature`);--> statement-breakpoint
+CREATE INDEX `messages_by_report` ON `messages` (`role`,`reported_at`);--> statement-breakpoint
 CREATE INDEX `messages_for_totals` ON `messages` (`role`,`status`,`local_date`,`topic_tag`,`language`,`thread_id`);--> statement-breakpoint
 CREATE TABLE `threads` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -67,6 +76,17 @@ CREATE TABLE `profiles` (
 	`welcome_ends_at` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `active_days` (
+	`date` text PRIMARY KEY NOT NULL,
+	`streak_count` integer NOT NULL,
+	`last_message_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `activity_counters` (
+	`name` text PRIMARY KEY NOT NULL,
+	`value` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `badge_awards` (
 	`badge_id` text PRIMARY KEY NOT NULL,
 	`earned_at` integer NOT NULL
@@ -75,9 +95,16 @@ CREATE TABLE `badge_awards` (
 CREATE TABLE `daily_tasks` (
 	`date` text NOT NULL,
 	`task_type` text NOT NULL,
+	`action_count` integer DEFAULT 0 NOT NULL,
 	`done` integer NOT NULL,
 	`claimed_at` integer,
 	PRIMARY KEY(`date`, `task_type`)
+);
+--> statement-breakpoint
+CREATE TABLE `pending_celebrations` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`badge_id` text,
+	`level` integer
 );
 --> statement-breakpoint
 CREATE TABLE `qotds` (
@@ -104,6 +131,18 @@ CREATE TABLE `quiz_results` (
 	`taken_at` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `word_lookups` (
+	`id` text PRIMARY KEY NOT NULL,
+	`term` text NOT NULL,
+	`language` text NOT NULL,
+	`meaning` text NOT NULL,
+	`block_reason` text,
+	`search_text` text NOT NULL,
+	`created_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `word_lookups_by_time` ON `word_lookups` (`created_at`);--> statement-breakpoint
+CREATE INDEX `word_lookups_by_block_reason` ON `word_lookups` (`block_reason`,`created_at`);--> statement-breakpoint
 CREATE TABLE `words` (
 	`id` text PRIMARY KEY NOT NULL,
 	`term` text NOT NULL,
@@ -115,4 +154,5 @@ CREATE TABLE `words` (
 	`added_at` integer NOT NULL
 );
 --> statement-breakpoint
-CREATE UNIQUE INDEX `words_by_term` ON `words` (`language`,`term_key`);
+CREATE UNIQUE INDEX `words_by_term` ON `words` (`term_key`,`language`);--> statement-breakpoint
+CREATE INDEX `words_by_time` ON `words` (`added_at`);

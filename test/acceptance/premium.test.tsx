@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { insertThread } from '@test/factories/messages';
 import { enterPasscode } from '@test/utils/passcode';
@@ -197,5 +198,45 @@ describe('Upgrade', () => {
     await pressButton('Manage subscription');
 
     expect(openSettings).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('the legal links', () => {
+  it("opens Apple's standard licence agreement on iOS", async () => {
+    const { services } = await renderUpgrade();
+
+    await pressButton('Terms of Use');
+
+    expect(services.linking.openUrl).toHaveBeenCalledWith(
+      'https://www.apple.com/legal/internet-services/itunes/dev/stdeula/'
+    );
+  });
+
+  it('says when the terms cannot be opened', async () => {
+    const { services } = await renderUpgrade();
+    services.linking.openUrl.mockRejectedValue(new Error('Unable to open URL'));
+
+    await pressButton('Terms of Use');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/That didn’t work/);
+  });
+
+  it("omits Apple's terms on Android", async () => {
+    await renderApp({ url: '/parent/upgrade' });
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+
+    await enterPasscode();
+    await findButton('Privacy');
+    platform.restore();
+
+    expect(screen.queryByRole('button', { name: 'Terms of Use' })).toBeNull();
+  });
+
+  it('opens the privacy article', async () => {
+    await renderUpgrade();
+
+    await pressButton('Privacy');
+
+    expect(await screen.findByText('Kept for 14 days')).toBeOnTheScreen();
   });
 });

@@ -51,6 +51,7 @@ export const premium = {
   restoreShort: 'Restore',
   manage: 'Manage subscription',
   privacy: 'Privacy',
+  termsOfUse: 'Terms of Use',
   terms:
     'Your store account is charged when you confirm. The subscription renews automatically at the same price unless you cancel at least 24 hours before the period ends. Cancel any time in your store’s subscription settings.',
   downgrade:

@@ -51,6 +51,7 @@ export const premium = {
   restoreShort: 'Restaurar',
   manage: 'Gestionar suscripción',
   privacy: 'Privacidad',
+  termsOfUse: 'Términos de uso',
   terms:
     'El pago se carga a tu cuenta de la tienda al confirmar. La suscripción se renueva automáticamente al mismo precio, salvo que la canceles al menos 24 horas antes del final del periodo. Cancela cuando quieras en los ajustes de suscripciones de la tienda.',
   downgrade:

@@ -2,15 +2,17 @@ import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/Screen';
 import { ErrorState } from '@/components/StateView';
 import { Toast } from '@/components/Toast';
+import type { Language } from '@/domain/enums';
 import { getDeviceLanguage, i18n } from '@/i18n/i18n';
 import { useEntitlementQuery } from '@/modules/premium/data/entitlement.queries';
 import { useProfileQuery } from '@/modules/profile/data/profile.queries';
+import { useAppStateListener } from '@/state/app-state';
 import { fontAssets } from '@/theme/typography';
 
 export function RootLayout(): ReactElement | null {
@@ -20,9 +22,7 @@ export function RootLayout(): ReactElement | null {
   const { isFetched: isEntitlementFetched } = useEntitlementQuery();
   const isReady = (areFontsLoaded || fontError !== null) && !isPending && isEntitlementFetched;
 
-  useEffect(() => {
-    void i18n.changeLanguage(profile?.language ?? getDeviceLanguage());
-  }, [profile?.language]);
+  useLanguageSync(profile?.language);
 
   useEffect(() => {
     if (isReady) {
@@ -58,4 +58,15 @@ export function RootLayout(): ReactElement | null {
       <Toast />
     </>
   );
+}
+
+/** Applies `profileLanguage`, or the device's language when the profile has none. */
+function useLanguageSync(profileLanguage: Language | null | undefined): void {
+  const [deviceLanguage, setDeviceLanguage] = useState(getDeviceLanguage);
+  // Android keeps the app running when the device's language changes.
+  useAppStateListener('active', () => setDeviceLanguage(getDeviceLanguage()));
+
+  useEffect(() => {
+    void i18n.changeLanguage(profileLanguage ?? deviceLanguage);
+  }, [deviceLanguage, profileLanguage]);
 }

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { getLocales } from 'expo-localization';
 
-import { renderApp, restartApp, user } from '@test/utils/render-app';
+import { renderApp, restartApp, setAppState, user } from '@test/utils/render-app';
 
 function failFirstOpen({ services }) {
   jest.spyOn(services.connection, 'execute').mockRejectedValueOnce(new Error('disk I/O error'));
@@ -20,6 +21,17 @@ it('opens Home for an unknown link', async () => {
 
 it("uses the parent's language over the device's", async () => {
   await renderApp({ profile: { language: 'es' } });
+
+  expect(await screen.findByRole('tab', { name: 'Inicio' })).toBeOnTheScreen();
+});
+
+it("follows a change of the device's language on resuming", async () => {
+  await renderApp();
+
+  await getLocales.withImplementation(
+    () => [{ languageCode: 'es', regionCode: 'MX' }],
+    () => setAppState('active')
+  );
 
   expect(await screen.findByRole('tab', { name: 'Inicio' })).toBeOnTheScreen();
 });

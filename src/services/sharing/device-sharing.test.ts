@@ -24,6 +24,12 @@ it('opens the share sheet with a PNG of the view', async () => {
   );
 });
 
+it('captures in the mode that works on iOS for a tall or detached view', async () => {
+  await deviceSharing.shareView(view);
+
+  expect(captureRef.mock.lastCall[1]).toMatchObject({ useRenderInContext: true });
+});
+
 it('keeps the image file while the share sheet is open', async () => {
   let releaseCountWhileOpen;
   shareAsync.mockImplementation(async () => {

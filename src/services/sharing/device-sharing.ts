@@ -5,7 +5,13 @@ import type { SharingService } from './sharing-service';
 
 export const deviceSharing: SharingService = {
   async shareView(view) {
-    const uri = await captureRef(view, { format: 'png', result: 'tmpfile' });
+    // iOS's default mode is blank for a tall view (the monthly report), and fails for a view that
+    // is not in the window yet (a card, while the passcode gate closes).
+    const uri = await captureRef(view, {
+      format: 'png',
+      result: 'tmpfile',
+      useRenderInContext: true,
+    });
     try {
       await shareAsync(uri, { mimeType: 'image/png', UTI: 'public.png' });
     } finally {

@@ -19,6 +19,14 @@ it('names an image without its directory, which moves between iOS updates', asyn
   expect(await createDeviceImages().save('photo')).toMatch(/^[\da-f-]+\.jpg$/);
 });
 
+it('keeps the font files that expo-asset has cached', async () => {
+  files.set('cache/ExponentAsset-5f3a.ttf', 'font');
+
+  await createDeviceImages().deleteAll();
+
+  expect([...files.keys()]).toEqual(['cache/ExponentAsset-5f3a.ttf']);
+});
+
 it('deletes stored images and cached copies, and nothing else', async () => {
   const images = createDeviceImages();
   await images.save('photo');

@@ -4,6 +4,9 @@ import { Image } from 'expo-image';
 
 import type { ImageStore } from './image-store';
 
+/** expo-asset's copies of the fonts, which iOS reads from their files while the app runs. */
+const ASSET_FILE_PATTERN = /\/ExponentAsset-[^/]+$/;
+
 export function createDeviceImages(): ImageStore {
   const imageDirectory = new Directory(Paths.document, 'images');
   imageDirectory.create({ idempotent: true });
@@ -25,7 +28,8 @@ export function createDeviceImages(): ImageStore {
     },
     async deleteAll() {
       // The cache can hold a photo or a share card from a process that was killed midway.
-      [...imageDirectory.list(), ...Paths.cache.list()].forEach((entry) => entry.delete());
+      const cacheEntries = Paths.cache.list().filter(({ uri }) => !ASSET_FILE_PATTERN.test(uri));
+      [...imageDirectory.list(), ...cacheEntries].forEach((entry) => entry.delete());
       await Image.clearMemoryCache();
     },
   };

@@ -2,7 +2,7 @@ export const onboarding = {
   welcome: {
     tagline: 'Grandes respuestas para mentes curiosas',
     safety: {
-      title: 'Cuatro filtros de seguridad',
+      title: 'Cuatro controles de seguridad',
       description: 'Antes de mostrar cada respuesta.',
     },
     privacy: {
@@ -34,7 +34,7 @@ export const onboarding = {
     title: 'Tu frase de recuperación',
     description:
       'Estas 12 palabras restablecen tu código si lo olvidas. Después de la configuración no volverás a verlas.',
-    advice: 'Anótalas en papel, en orden, y guárdalo donde tu peque no lo encuentre.',
+    advice: 'Anótalas en orden en un papel y guárdalo donde tu peque no lo encuentre.',
     next: 'Ya las anoté',
   },
   confirmation: {

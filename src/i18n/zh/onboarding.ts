@@ -1,7 +1,7 @@
 export const onboarding = {
   welcome: {
     tagline: '小小好奇心，大大的答案',
-    safety: { title: '四重安全检查', description: '每条回答都先检查，再给孩子看。' },
+    safety: { title: '四道安全检查', description: '每条回答都先检查，再给孩子看。' },
     privacy: { title: '隐私优先', description: '没有广告，不追踪，不共享数据。' },
     accuracy: {
       title: '最好一起探索',

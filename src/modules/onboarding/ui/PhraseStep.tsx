@@ -1,7 +1,7 @@
 import memo from '@iconify-icons/fluent-emoji-flat/memo';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -14,10 +14,14 @@ import { colors, radii, spacing, tints } from '@/theme/tokens';
 import { StepLayout } from './StepLayout';
 import { openSetupStep, useSetup } from '../data/setup-context';
 
+/** Above this scale, a long word would break in the middle in two columns. */
+const MAX_TWO_COLUMN_FONT_SCALE = 1.2;
+
 export function PhraseStep(): ReactElement {
   const { t } = useTranslation();
   const { phrase } = useSetup();
   const isCompact = useIsCompact();
+  const isSingleColumn = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE;
   return (
     <StepLayout
       step="phrase"
@@ -34,7 +38,11 @@ export function PhraseStep(): ReactElement {
             accessible
             role="listitem"
             aria-label={`${index + 1}. ${word}`}
-            style={[styles.item, isCompact && styles.compactItem]}
+            style={[
+              styles.item,
+              isCompact && styles.compactItem,
+              isSingleColumn && styles.wideItem,
+            ]}
           >
             <AppText variant="caption" color={colors.primary} isCentered style={styles.number}>
               {index + 1}
@@ -70,6 +78,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.background,
   },
   compactItem: { paddingVertical: spacing.xs + 1 },
+  wideItem: { flexBasis: '100%' },
   number: { minWidth: 24 },
   advice: { padding: spacing.md },
 });

@@ -133,6 +133,23 @@ describe('Reset all', () => {
     expect(await screen.findByText('Nothing to share yet')).toBeOnTheScreen();
   });
 
+  it('does not remount setup when the parent then chooses a language', async () => {
+    const { services } = await renderParentArea('/parent');
+    // As on a device, the files are deleted after setup has opened.
+    const deleteAll = jest
+      .spyOn(services.images, 'deleteAll')
+      .mockImplementationOnce(() => new Promise((resolve) => setTimeout(resolve, 5000)));
+    await resetAll();
+    await act(() => jest.advanceTimersByTimeAsync(5000));
+    // Setup deletes the orphaned images each time that it mounts.
+    deleteAll.mockClear();
+
+    await user.press(screen.getByRole('radio', { name: 'Español' }));
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+
+    expect(deleteAll).not.toHaveBeenCalled();
+  });
+
   it('keeps the subscription', async () => {
     const app = await renderParentArea('/parent', { isPremium: true });
     await resetAll();

@@ -8,10 +8,14 @@ import { useTranslation } from 'react-i18next';
 
 import { useDatabase } from '@/database/hooks';
 import { deleteParentLock } from '@/modules/passcode/data/parent-lock';
+import { ENTITLEMENT_QUERY_KEY } from '@/modules/premium/data/entitlement.queries';
 import { PROFILE_QUERY_KEY } from '@/modules/profile/data/profile.queries';
 import { useServices } from '@/services/services';
 import { resetSessionStores } from '@/state/session-store';
 import { showToast } from '@/state/toast';
+
+/** The root layout renders nothing without these queries. Erasing has already refreshed them. */
+const ROOT_QUERY_KEYS: unknown[] = [PROFILE_QUERY_KEY, ENTITLEMENT_QUERY_KEY];
 
 /** Erases the device's data, which returns the app to first-run setup. */
 export function useResetAll(): UseMutationResult<void, Error, void> {
@@ -37,7 +41,8 @@ export function useResetAll(): UseMutationResult<void, Error, void> {
 }
 
 function clearCaches(queryClient: QueryClient): void {
-  // The root layout observes the profile query, and would miss the next profile without it.
-  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[1] !== PROFILE_QUERY_KEY });
+  queryClient.removeQueries({
+    predicate: ({ queryKey }) => !ROOT_QUERY_KEYS.includes(queryKey[1]),
+  });
   queryClient.getMutationCache().clear();
 }

@@ -11,6 +11,8 @@ import type { ThemeId } from '@/theme/tokens';
 import { isEntitlementActive } from '../logic/entitlement';
 import { DEFAULT_THEME_ID, isThemeAvailable } from '../logic/plan-limits';
 
+export const ENTITLEMENT_QUERY_KEY = 'entitlement';
+
 async function readEntitlement(reader: Reader): Promise<Entitlement> {
   return (await reader.select().from(entitlements).get()) ?? FREE_ENTITLEMENT;
 }
@@ -21,7 +23,7 @@ export async function readIsPremium(reader: Reader, now: Date): Promise<boolean>
 
 /** The root layout awaits this query, so no screen renders a subscriber as free meanwhile. */
 export function useEntitlementQuery(): UseQueryResult<Entitlement> {
-  return useDatabaseQuery(['entitlement'], readEntitlement);
+  return useDatabaseQuery([ENTITLEMENT_QUERY_KEY], readEntitlement);
 }
 
 export function useIsPremium(): boolean {

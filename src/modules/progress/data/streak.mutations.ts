@@ -6,16 +6,15 @@ import { toLocalDate } from '@/domain/local-date';
 import { updateProfile } from '@/modules/profile/data/profile.mutations';
 
 import { incrementCounters } from './counter.mutations';
-import { findLatestActiveDay } from './streak.queries';
+import { findStreakEnd } from './streak.queries';
 import { awardXp } from './xp.mutations';
-import { getCurrentStreak } from '../logic/streak';
 import { XP_VALUES } from '../logic/xp';
 
 /** Counts the local date of `now` towards the streak, once. */
 export async function recordActiveDay(transaction: Transaction, now: Date): Promise<void> {
   const date = toLocalDate(now);
-  const latestDay = await findLatestActiveDay(transaction, date);
-  if (latestDay && latestDay.date >= date) {
+  const streakEnd = await findStreakEnd(transaction, date);
+  if (streakEnd && streakEnd.date >= date) {
     await transaction
       .update(activeDays)
       .set({ lastMessageAt: now })
@@ -23,9 +22,17 @@ export async function recordActiveDay(transaction: Transaction, now: Date): Prom
     return;
   }
 
-  const streakCount = getCurrentStreak(latestDay, date) + 1;
-  await transaction.insert(activeDays).values({ date, streakCount, lastMessageAt: now });
+  const streakCount = (streakEnd?.streakCount ?? 0) + 1;
+  // The date already has a row if a clock set forward visited it.
+  await transaction
+    .insert(activeDays)
+    .values({ date, streakCount, lastMessageAt: now })
+    .onConflictDoUpdate({ target: activeDays.date, set: { streakCount, lastMessageAt: now } });
   await updateProfile(transaction, { streakCount, lastActiveDate: date });
-  await awardXp(transaction, { source: 'streak', causeId: date, amount: XP_VALUES.streak }, now);
-  await incrementCounters(transaction, ['activeDays']);
+
+  const award = { source: 'streak', causeId: date, amount: XP_VALUES.streak } as const;
+  const isFirstAward = await awardXp(transaction, award, now);
+  if (isFirstAward) {
+    await incrementCounters(transaction, ['activeDays']);
+  }
 }

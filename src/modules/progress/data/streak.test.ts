@@ -32,6 +32,13 @@ it.each([
     ['2027-03-08T12:00', '2030-01-01T12:00', '2027-03-09T12:00', '2027-03-10T12:00'],
     3,
   ],
+  [
+    'the dates that a clock set forward had visited',
+    ['03-08', '03-12', '03-09', '03-10', '03-11', '03-12', '03-13'].map(
+      (day) => `2027-${day}T12:00`
+    ),
+    6,
+  ],
 ])('counts the streak through %s', async (_, times, expected) => {
   const database = await sendMessagesAt(times);
   const today = times.at(-1).slice(0, 10);

@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { subDays } from 'date-fns/subDays';
+import { AccessibilityInfo } from 'react-native';
 
 import { updateProfile } from '@/modules/profile/data/profile.mutations';
 import { recordAdventure, recordQuestion, recordWord } from '@test/utils/progress';
@@ -22,6 +23,18 @@ describe('the XP indicator', () => {
     await waitFor(() => expect(queryIndicator()).toHaveTextContent('+3 XP'));
     await advanceSeconds(2);
     expect(queryIndicator()).toBeNull();
+  });
+
+  it('queues its announcement, so that VoiceOver finishes the answer', async () => {
+    const app = await renderApp();
+
+    await act(() => app.database.transact((transaction) => recordWord(transaction, NOW)));
+
+    await waitFor(() =>
+      expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith('+3 XP', {
+        queue: true,
+      })
+    );
   });
 
   it('does not show XP that was earned before opening', async () => {

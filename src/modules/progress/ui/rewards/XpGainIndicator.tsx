@@ -1,7 +1,7 @@
 import sparkles from '@iconify-icons/fluent-emoji-flat/sparkles';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import Animated, {
   interpolate,
   useAnimatedStyle,
@@ -14,7 +14,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
 import { Illustration } from '@/components/Illustration';
-import { useAnnouncement } from '@/components/use-announcement';
 import { useProfile } from '@/modules/profile/data/profile.queries';
 import { colors, radii, sizes, spacing, tints } from '@/theme/tokens';
 
@@ -37,13 +36,23 @@ export function XpGainIndicator(): ReactElement | null {
   return xp > shownXp ? <FloatingXp key={xp} amount={xp - shownXp} /> : null;
 }
 
+/** XP arrives with an answer or a quiz result, whose announcement iOS would otherwise interrupt. */
+function queueAnnouncement(message: string): void {
+  if (Platform.OS === 'ios') {
+    AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+  } else {
+    AccessibilityInfo.announceForAccessibility(message);
+  }
+}
+
 function FloatingXp({ amount }: { amount: number }): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const progress = useSharedValue(0);
   const label = t('common.xpGain', { amount });
-  useAnnouncement(label);
+
+  useEffect(() => queueAnnouncement(label), [label]);
 
   useEffect(() => {
     progress.set(withTiming(1, { duration: DISPLAY_DURATION_MS, easing: Easing.linear }));

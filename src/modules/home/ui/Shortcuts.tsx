@@ -81,7 +81,7 @@ function LargeShortcut({
     <PressableCard
       tint={tint}
       onPress={onPress}
-      style={{ flexGrow: 1, flexBasis: LARGE_MIN_WIDTH * fontScale }}
+      style={{ flexGrow: 1, flexShrink: 1, flexBasis: LARGE_MIN_WIDTH * fontScale }}
       faceStyle={styles.largeFace}
     >
       <Illustration source={illustration} size={width < NARROW_SCREEN_WIDTH ? 28 : 40} />

@@ -8,7 +8,7 @@ test('first-run setup', async ({ app, t }) => {
   await app.captureScreenshot('setup-1-welcome');
 
   await app.pressButton(t('onboarding.welcome.start'));
-  const nicknameField = app.getByRole('textbox', t('onboarding.nickname.label'));
+  const nicknameField = app.getByRole('textbox', t('profile.nickname.label'));
   await nicknameField.fill('Maximiliana Alexandrina');
   await app.captureScreenshot('setup-2-nickname-too-long');
   await nicknameField.fill('Mia');

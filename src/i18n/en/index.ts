@@ -6,6 +6,7 @@ import { onboarding } from './onboarding';
 import { parent } from './parent';
 import { passcode } from './passcode';
 import { premium } from './premium';
+import { profile } from './profile';
 import { progress } from './progress';
 import { safety } from './safety';
 import { sharing } from './sharing';
@@ -22,6 +23,7 @@ export const en = {
   parent,
   passcode,
   premium,
+  profile,
   progress,
   safety,
   sharing,

@@ -12,8 +12,6 @@ export const onboarding = {
   nickname: {
     title: 'What’s your child’s name?',
     description: 'A first name or a nickname is enough. It never leaves this device.',
-    label: 'Nickname (optional)',
-    tooLong: 'Use {{max}} characters or fewer.',
   },
   age: {
     title: 'How old is your child?',

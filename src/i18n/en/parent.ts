@@ -38,8 +38,6 @@ export const parent = {
     nickname: 'Nickname',
     noNickname: 'None',
     nicknameHint: 'It stays on this device and never appears on a card.',
-    nicknameLabel: 'Nickname (optional)',
-    nicknameTooLong: 'Use {{max}} characters or fewer.',
     save: 'Save',
   },
   account: {

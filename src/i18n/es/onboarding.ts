@@ -18,8 +18,6 @@ export const onboarding = {
   nickname: {
     title: '¿Cómo se llama tu peque?',
     description: 'Basta con su nombre o un apodo. Nunca sale de este dispositivo.',
-    label: 'Apodo (opcional)',
-    tooLong: 'Usa {{max}} caracteres como máximo.',
   },
   age: {
     title: '¿Qué edad tiene tu peque?',

@@ -38,8 +38,6 @@ export const parent = {
     nickname: 'Apodo',
     noNickname: 'Ninguno',
     nicknameHint: 'Se queda en este dispositivo y nunca aparece en una tarjeta.',
-    nicknameLabel: 'Apodo (opcional)',
-    nicknameTooLong: 'Usa {{max}} caracteres como máximo.',
     save: 'Guardar',
   },
   account: {

@@ -8,6 +8,7 @@ import { onboarding } from './onboarding';
 import { parent } from './parent';
 import { passcode } from './passcode';
 import { premium } from './premium';
+import { profile } from './profile';
 import { progress } from './progress';
 import { safety } from './safety';
 import { sharing } from './sharing';
@@ -24,6 +25,7 @@ export const zh: Translation<typeof en> = {
   parent,
   passcode,
   premium,
+  profile,
   progress,
   safety,
   sharing,

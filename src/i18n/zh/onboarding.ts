@@ -12,8 +12,6 @@ export const onboarding = {
   nickname: {
     title: '孩子叫什么？',
     description: '写个小名就可以，它只会保存在这台设备上。',
-    label: '昵称（选填）',
-    tooLong: '最多 {{max}} 个字符。',
   },
   age: {
     title: '孩子几岁了？',

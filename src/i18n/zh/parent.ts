@@ -32,8 +32,6 @@ export const parent = {
     nickname: '昵称',
     noNickname: '未设置',
     nicknameHint: '昵称只保存在这台设备上，不会出现在卡片里。',
-    nicknameLabel: '昵称（选填）',
-    nicknameTooLong: '最多 {{max}} 个字符。',
     save: '保存',
   },
   account: {

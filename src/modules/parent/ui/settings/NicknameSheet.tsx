@@ -5,14 +5,10 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { ErrorText } from '@/components/ErrorText';
 import { Sheet } from '@/components/Sheet';
-import { TextField } from '@/components/TextField';
 import { updateProfile } from '@/modules/profile/data/profile.mutations';
 import { useProfile } from '@/modules/profile/data/profile.queries';
-import {
-  isNicknameValid,
-  MAX_NICKNAME_LENGTH,
-  normalizeNickname,
-} from '@/modules/profile/logic/profile-rules';
+import { isNicknameValid, normalizeNickname } from '@/modules/profile/logic/profile-rules';
+import { NicknameField } from '@/modules/profile/ui/NicknameField';
 import { colors } from '@/theme/tokens';
 
 import { useSheetMutation } from '../../data/settings.mutations';
@@ -24,36 +20,23 @@ export function NicknameSheet({ onClose }: Props): ReactElement {
   const profile = useProfile();
   const [input, setInput] = useState(profile.nickname);
   const save = useSheetMutation(updateProfile, onClose);
-
-  const isTooLong = !isNicknameValid(input);
-
-  function handleSave(): void {
-    if (!isTooLong) {
-      save.mutate({ nickname: normalizeNickname(input) });
-    }
-  }
+  const saveNickname = (): void => save.mutate({ nickname: normalizeNickname(input) });
 
   return (
     <Sheet title={t('parent.settings.nickname')} onClose={onClose}>
       <AppText color={colors.textSecondary}>{t('parent.settings.nicknameHint')}</AppText>
-      <TextField
-        label={t('parent.settings.nicknameLabel')}
+      <NicknameField
         value={input}
-        onChangeText={setInput}
-        onSubmitEditing={handleSave}
-        error={
-          isTooLong ? t('parent.settings.nicknameTooLong', { max: MAX_NICKNAME_LENGTH }) : undefined
-        }
-        autoCapitalize="words"
-        autoCorrect={false}
         returnKeyType="done"
+        onChange={setInput}
+        onSubmit={saveNickname}
       />
       {save.isError && <ErrorText message={t('common.saveFailed')} />}
       <Button
         label={t('parent.settings.save')}
-        isDisabled={isTooLong}
+        isDisabled={!isNicknameValid(input)}
         isBusy={save.isPending}
-        onPress={handleSave}
+        onPress={saveNickname}
       />
     </Sheet>
   );

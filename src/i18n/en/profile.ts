@@ -1,0 +1,6 @@
+export const profile = {
+  nickname: {
+    label: 'Nickname (optional)',
+    tooLong: 'Use {{max}} characters or fewer.',
+  },
+};

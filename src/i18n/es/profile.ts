@@ -1,0 +1,6 @@
+export const profile = {
+  nickname: {
+    label: 'Apodo (opcional)',
+    tooLong: 'Usa {{max}} caracteres como máximo.',
+  },
+};

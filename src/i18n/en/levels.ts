@@ -19,7 +19,7 @@ export const levels = {
   level18: 'Super Scholar',
   level19: 'Deep Thinker',
   level20: 'Young Professor',
-  level21: 'Master Mind',
+  level21: 'Mastermind',
   level22: 'Grand Sage',
   level23: 'Galaxy Brain',
   level24: 'Living Legend',

@@ -5,7 +5,7 @@ export const badges = {
   numberNinja: { name: 'Ninja de los números', goal: 'Da 10 pasos con el tutor de Matemáticas.' },
   liftOff: { name: '¡Despegue!', goal: 'Termina tu primera aventura.' },
   wiseOwl: { name: 'Búho sabio', goal: 'Haz 100 preguntas.' },
-  quizBee: { name: 'Abeja aplicada', goal: 'Termina 5 retos de palabras.' },
+  quizBee: { name: 'Abeja aplicada', goal: 'Termina 5 pruebas de palabras.' },
   bookworm: { name: 'Devoralibros', goal: 'Da 10 pasos con el tutor de Lectura.' },
   worldTalker: {
     name: 'Voz del mundo',
@@ -15,12 +15,12 @@ export const badges = {
   earlyBird: { name: 'Rayo de sol', goal: 'Descubre 7 Preguntas del día.' },
   monthlyMaster: { name: 'As del mes', goal: 'Envía un mensaje 30 días seguidos.' },
   brightIdea: { name: 'Idea brillante', goal: 'Descubre tu primera Pregunta del día.' },
-  quizStarter: { name: 'Primer reto', goal: 'Termina tu primer reto de palabras.' },
+  quizStarter: { name: 'Primera prueba', goal: 'Termina tu primera prueba de palabras.' },
   superSleuth: { name: 'Gran detective', goal: 'Haz 25 preguntas.' },
   wordCollector: { name: 'Coleccionista', goal: 'Guarda 10 palabras.' },
   bullseye: {
     name: 'En el blanco',
-    goal: 'Acierta todas las respuestas de un reto de palabras.',
+    goal: 'Acierta todas las respuestas de una prueba de palabras.',
   },
   rainbowWeek: { name: 'Semana arcoíris', goal: 'Envía un mensaje 7 días seguidos.' },
   labLegend: { name: 'As del laboratorio', goal: 'Da 10 pasos con el tutor de Ciencias.' },
@@ -39,7 +39,7 @@ export const badges = {
   sunChaser: { name: 'Girasol', goal: 'Descubre 30 Preguntas del día.' },
   quizChampion: {
     name: 'Copa de oro',
-    goal: 'Acierta todas las respuestas en 10 retos de palabras.',
+    goal: 'Acierta todas las respuestas en 10 pruebas de palabras.',
   },
   steadyTurtle: {
     name: 'Tortuga constante',

@@ -20,7 +20,7 @@ export const home = {
     allDone: '¡Todo listo!',
     ask3: 'Haz 3 preguntas',
     addWord: 'Guarda una palabra nueva',
-    quiz: 'Termina un reto de palabras',
+    quiz: 'Termina una prueba de palabras',
     qotd: 'Responde la pregunta del día',
   },
 };

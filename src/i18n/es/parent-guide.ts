@@ -128,7 +128,7 @@ export const guide = {
       points: {
         free: {
           title: 'Gratis',
-          body: '{{freeMessages}} mensajes al día y {{freeThreads}} chats, con todos los tutores, aventuras, juegos de palabras e insignias. La cuenta se reinicia a medianoche.',
+          body: '{{freeMessages}} mensajes al día y {{freeThreads}} chats, con todos los tutores, aventuras, pruebas de palabras e insignias. La cuenta se reinicia a medianoche.',
         },
         welcome: {
           title: 'Semana de bienvenida',

@@ -34,7 +34,7 @@ export const progress = {
   qotd: {
     title: 'Pregunta del día',
     titleWithXp: 'Pregunta del día · +{{amount}}\u00A0XP',
-    titleAnswered: 'Pregunta del día · Lista',
+    titleAnswered: 'Pregunta del día · Respondida',
     think: '¿Tú qué crees?',
     thinkHint: 'Primero intenta adivinar. ¡Dilo en voz alta o cuéntaselo a alguien!',
     reveal: 'Ver la respuesta',

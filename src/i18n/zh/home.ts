@@ -4,7 +4,7 @@ export const home = {
   streak_other: '连续 {{count}} 天',
   remaining_other: '今天还剩 {{count}} 次',
   unlimited: '不限次数',
-  parentArea: '家长中心',
+  parentArea: '家长专区',
   ask: '什么都可以问洛洛',
   askByVoice: '用语音提问',
   tutors: '小老师',

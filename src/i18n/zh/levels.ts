@@ -1,6 +1,6 @@
 export const levels = {
   level1: '好奇新手',
-  level2: '奇妙寻觅者',
+  level2: '好奇小侦探',
   level3: '提问小能手',
   level4: '知识发现者',
   level5: '线索猎人',
@@ -9,7 +9,7 @@ export const levels = {
   level8: '解谜高手',
   level9: '敏捷思考者',
   level10: '知识侦察员',
-  level11: '发现潜水员',
+  level11: '深海探险家',
   level12: '机灵发明家',
   level13: '明星学员',
   level14: '谜语大师',

@@ -122,7 +122,7 @@ export const guide = {
       points: {
         free: {
           title: '免费版',
-          body: '每天 {{freeMessages}} 条消息、{{freeThreads}} 个对话，所有辅导、探险、测验和徽章都能使用。次数在午夜重新计算。',
+          body: '每天 {{freeMessages}} 条消息、{{freeThreads}} 个对话，所有小老师、探险、测验和徽章都能使用。次数在午夜重新计算。',
         },
         welcome: { title: '欢迎周', body: '前 7 天里，每天有 {{welcomeMessages}} 条免费消息。' },
         premium: {

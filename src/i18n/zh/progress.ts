@@ -49,7 +49,7 @@ export const progress = {
     active: { title: '充满好奇的一周！', message: '看看你上周探索了什么。' },
     first: { title: '你的第一周！', message: '第一份回顾会在周一送到。' },
     quiet: { title: '崭新的一周！', message: '上周休息了一下，这也很好。' },
-    thisWeek: '本周到现在',
+    thisWeek: '本周进展',
     questions: '问题',
     words: '新词语',
     xp: '获得的经验',
@@ -57,7 +57,7 @@ export const progress = {
     days: '每天的问题',
     day_other: '{{day}}：{{count}} 个问题',
     explore: '去探索吧',
-    topTopic: '最喜欢的话题',
+    topTopic: '最喜欢的主题',
     badges: '获得的徽章',
   },
 };

@@ -64,8 +64,9 @@ describe('read-aloud', () => {
     await renderApp({ profile: { ageBracket: '5-7' } });
 
     await pressButton(/Why do cats purr/);
+    await act(() => jest.advanceTimersByTimeAsync(1000));
 
-    expect(await screen.findByRole('button', { name: 'Stop' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Stop' })).toBeOnTheScreen();
   });
 
   it('stays silent when the switch is off', async () => {

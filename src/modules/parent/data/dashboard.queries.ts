@@ -6,9 +6,14 @@ import { useDatabaseQuery } from '@/database/hooks';
 import { messages } from '@/database/schema/chat';
 import { wordLookups } from '@/database/schema/words';
 import { addLocalDays, parseLocalDate, type LocalDate } from '@/domain/local-date';
+import {
+  readDayCounts,
+  readTopicCounts,
+  type DayCount,
+  type TopicCount,
+} from '@/modules/progress/data/activity.queries';
 import { useToday } from '@/state/clock';
 
-import { readDayCounts, readTopicCounts, type DayCount, type TopicCount } from './activity.queries';
 import { buildReasonCondition, IS_QUESTION } from './conditions';
 import { RECENT_FLAG_DAY_COUNT, type BlockFlag, type Flag } from '../logic/flags';
 
@@ -24,15 +29,10 @@ export interface Dashboard {
 }
 
 export async function readDashboard(reader: Reader, today: LocalDate): Promise<Dashboard> {
-  const range = { start: addLocalDays(today, 1 - CHART_DAY_COUNT), end: addLocalDays(today, 1) };
-  const activeDays = await readDayCounts(reader, range);
-  const days = Array.from({ length: CHART_DAY_COUNT }, (_, index) => {
-    const date = addLocalDays(range.start, index);
-    return activeDays.find((day) => day.date === date) ?? { date, questionCount: 0 };
-  });
+  const range = { start: addLocalDays(today, 1 - CHART_DAY_COUNT), end: today };
   const flagsSince = parseLocalDate(addLocalDays(today, 1 - RECENT_FLAG_DAY_COUNT));
   return {
-    days,
+    days: await readDayCounts(reader, range),
     topics: await readTopicCounts(reader, range),
     flagCounts: await readFlagCounts(reader, flagsSince),
   };

@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { and, desc, eq, gte, isNull, lt, ne } from 'drizzle-orm';
+import { and, desc, eq, isNull, ne } from 'drizzle-orm';
 
 import type { Reader } from '@/database/database';
 import { useDatabaseQuery } from '@/database/hooks';
@@ -7,16 +7,18 @@ import { messages, threads, type Message } from '@/database/schema/chat';
 import { badgeAwards } from '@/database/schema/progress';
 import { words, type Word } from '@/database/schema/words';
 import type { TopicTag } from '@/domain/enums';
-import { parseLocalDate, type LocalDate } from '@/domain/local-date';
-
+import { addLocalDays, type LocalDate } from '@/domain/local-date';
 import {
+  buildAnsweredCondition,
+  buildTimestampCondition,
   readDayCounts,
   readTopicCounts,
   sumQuestionCounts,
   type TopicCount,
-} from './activity.queries';
-import { buildAnsweredCondition } from './conditions';
-import { addLocalMonths, type DateRange } from '../logic/month';
+} from '@/modules/progress/data/activity.queries';
+import type { DateRange } from '@/modules/progress/logic/calendar';
+
+import { addLocalMonths } from '../logic/month';
 
 const MAX_HIGHLIGHT_COUNT = 3;
 const MAX_LISTED_WORD_COUNT = 16;
@@ -42,22 +44,20 @@ export async function readMonthlyReport(
   reader: Reader,
   monthStart: LocalDate
 ): Promise<MonthlyReport> {
-  const range = { start: monthStart, end: addLocalMonths(monthStart, 1) };
-  const startTime = parseLocalDate(range.start);
-  const endTime = parseLocalDate(range.end);
-  const wasAddedInMonth = and(gte(words.addedAt, startTime), lt(words.addedAt, endTime));
+  const range = { start: monthStart, end: addLocalDays(addLocalMonths(monthStart, 1), -1) };
+  const wasAddedInMonth = buildTimestampCondition(words.addedAt, range);
 
   const days = await readDayCounts(reader, range);
   const topics = await readTopicCounts(reader, range);
   const awards = await reader
     .select()
     .from(badgeAwards)
-    .where(and(gte(badgeAwards.earnedAt, startTime), lt(badgeAwards.earnedAt, endTime)))
+    .where(buildTimestampCondition(badgeAwards.earnedAt, range))
     .orderBy(badgeAwards.earnedAt);
 
   return {
     questionCount: sumQuestionCounts(days),
-    activeDayCount: days.length,
+    activeDayCount: days.filter(({ questionCount }) => questionCount > 0).length,
     topics,
     highlights: await readHighlights(reader, range, topics),
     wordCount: await reader.$count(words, wasAddedInMonth),

@@ -2,12 +2,6 @@ import { addMonths } from 'date-fns/addMonths';
 
 import { parseLocalDate, toLocalDate, type LocalDate } from '@/domain/local-date';
 
-/** A half-open range of local dates. */
-export interface DateRange {
-  start: LocalDate;
-  end: LocalDate;
-}
-
 /** Returns the first day of the month that contains `date`. */
 export function getMonthStart(date: LocalDate): LocalDate {
   return `${date.slice(0, 'YYYY-MM'.length)}-01`;

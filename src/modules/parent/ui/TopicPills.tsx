@@ -4,9 +4,8 @@ import { View } from 'react-native';
 
 import { Pill } from '@/components/Pill';
 import { layout } from '@/components/layout';
+import type { TopicCount } from '@/modules/progress/data/activity.queries';
 import { topicAppearances } from '@/theme/appearances';
-
-import type { TopicCount } from '../data/activity.queries';
 
 type Props = { topics: TopicCount[] };
 

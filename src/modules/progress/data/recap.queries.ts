@@ -1,35 +1,28 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import {
-  and,
-  between,
-  count,
-  desc,
-  eq,
-  gte,
-  lt,
-  max,
-  ne,
-  sum,
-  type Column,
-  type SQL,
-} from 'drizzle-orm';
+import { between, max, sum } from 'drizzle-orm';
 
 import type { Reader } from '@/database/database';
 import { useDatabaseQuery } from '@/database/hooks';
-import { messages } from '@/database/schema/chat';
 import { activeDays, badgeAwards, xpEvents } from '@/database/schema/progress';
 import { words } from '@/database/schema/words';
 import type { TopicTag } from '@/domain/enums';
-import { addLocalDays, parseLocalDate, toLocalDate, type LocalDate } from '@/domain/local-date';
+import { toLocalDate, type LocalDate } from '@/domain/local-date';
 import { getProfile } from '@/modules/profile/data/profile.queries';
 import { useToday } from '@/state/clock';
 
+import {
+  buildTimestampCondition,
+  readDayCounts,
+  readTopicCounts,
+  sumQuestionCounts,
+  type DayCount,
+} from './activity.queries';
 import { selectBadgeIds, type BadgeId } from '../logic/badges';
-import { DAYS_PER_WEEK, getLastWeek, getWeek, type Week } from '../logic/calendar';
+import { getLastWeek, getWeek, type DateRange } from '../logic/calendar';
 
 export interface WeekSummary {
-  week: Week;
-  days: { date: LocalDate; questionCount: number }[];
+  week: DateRange;
+  days: DayCount[];
   questionCount: number;
   wordCount: number;
   xp: number;
@@ -40,52 +33,18 @@ export interface WeekSummary {
 }
 
 export interface Recap {
-  /** `summary` is of last week for `active`. The others have no last week to show: it is of this one. */
+  /** `summary` covers last week when this is `active`, and the current week otherwise. */
   kind: 'active' | 'first' | 'quiet';
   summary: WeekSummary;
 }
 
-function matchInstant(column: Column, { start, end }: Week): SQL | undefined {
-  return and(gte(column, parseLocalDate(start)), lt(column, parseLocalDate(addLocalDays(end, 1))));
-}
-
-function matchAnsweredQuestions({ start, end }: Week): SQL | undefined {
-  return and(
-    eq(messages.role, 'child'),
-    eq(messages.status, 'answered'),
-    between(messages.localDate, start, end)
-  );
-}
-
-async function readDays(reader: Reader, week: Week): Promise<WeekSummary['days']> {
-  const rows = await reader
-    .select({ date: messages.localDate, questionCount: count() })
-    .from(messages)
-    .where(matchAnsweredQuestions(week))
-    .groupBy(messages.localDate);
-  return Array.from({ length: DAYS_PER_WEEK }, (_, index) => {
-    const date = addLocalDays(week.start, index);
-    return rows.find((row) => row.date === date) ?? { date, questionCount: 0 };
-  });
-}
-
-async function findTopTopic(reader: Reader, week: Week): Promise<TopicTag | null> {
-  const [row] = await reader
-    .select({ topicTag: messages.topicTag })
-    .from(messages)
-    .where(and(matchAnsweredQuestions(week), ne(messages.topicTag, 'other')))
-    .groupBy(messages.topicTag)
-    .orderBy(desc(count()), messages.topicTag)
-    .limit(1);
-  return row?.topicTag ?? null;
-}
-
-async function readWeekSummary(reader: Reader, week: Week): Promise<WeekSummary> {
-  const days = await readDays(reader, week);
+async function readWeekSummary(reader: Reader, week: DateRange): Promise<WeekSummary> {
+  const days = await readDayCounts(reader, week);
+  const topics = await readTopicCounts(reader, week);
   const [xpRow] = await reader
     .select({ total: sum(xpEvents.amount).mapWith(Number) })
     .from(xpEvents)
-    .where(matchInstant(xpEvents.at, week));
+    .where(buildTimestampCondition(xpEvents.at, week));
   const [streakRow] = await reader
     .select({ longest: max(activeDays.streakCount) })
     .from(activeDays)
@@ -93,16 +52,16 @@ async function readWeekSummary(reader: Reader, week: Week): Promise<WeekSummary>
   const awards = await reader
     .select()
     .from(badgeAwards)
-    .where(matchInstant(badgeAwards.earnedAt, week));
+    .where(buildTimestampCondition(badgeAwards.earnedAt, week));
 
   return {
     week,
     days,
-    questionCount: days.reduce((total, day) => total + day.questionCount, 0),
-    wordCount: await reader.$count(words, matchInstant(words.addedAt, week)),
+    questionCount: sumQuestionCounts(days),
+    wordCount: await reader.$count(words, buildTimestampCondition(words.addedAt, week)),
     xp: xpRow?.total ?? 0,
     streakCount: streakRow?.longest ?? 0,
-    topTopic: await findTopTopic(reader, week),
+    topTopic: topics.find(({ topicTag }) => topicTag !== 'other')?.topicTag ?? null,
     badgeIds: selectBadgeIds(awards),
   };
 }

@@ -15,7 +15,7 @@ import { awardXp } from './xp.mutations';
 import { TASK_TARGETS, type TaskType } from '../logic/tasks';
 import { XP_VALUES } from '../logic/xp';
 
-function matchTask({ date, taskType }: TaskKey): SQL | undefined {
+function buildTaskCondition({ date, taskType }: TaskKey): SQL | undefined {
   return and(eq(dailyTasks.date, date), eq(dailyTasks.taskType, taskType));
 }
 
@@ -39,7 +39,10 @@ export async function advanceTask(
     return;
   }
 
-  await transaction.update(dailyTasks).set({ done: true }).where(matchTask({ date, taskType }));
+  await transaction
+    .update(dailyTasks)
+    .set({ done: true })
+    .where(buildTaskCondition({ date, taskType }));
   const tasks = await readDailyTasks(transaction, date);
   const isPerfectDay = tasks.every(({ status }) => status !== 'open');
   await incrementCounters(transaction, isPerfectDay ? ['tasks', 'perfectDays'] : ['tasks']);
@@ -54,7 +57,7 @@ export async function claimTaskReward(
   const claimedTasks = await transaction
     .update(dailyTasks)
     .set({ claimedAt: now })
-    .where(and(matchTask(task), eq(dailyTasks.done, true), isNull(dailyTasks.claimedAt)))
+    .where(and(buildTaskCondition(task), eq(dailyTasks.done, true), isNull(dailyTasks.claimedAt)))
     .returning();
   if (claimedTasks.length > 0) {
     const causeId = `${task.date}:${task.taskType}`;

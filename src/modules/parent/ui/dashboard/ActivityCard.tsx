@@ -6,10 +6,10 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { layout } from '@/components/layout';
 import { useProfile } from '@/modules/profile/data/profile.queries';
+import { sumQuestionCounts, type DayCount } from '@/modules/progress/data/activity.queries';
 import { colors, spacing } from '@/theme/tokens';
 
 import { ActivityChart } from './ActivityChart';
-import { sumQuestionCounts, type DayCount } from '../../data/activity.queries';
 
 type Props = { days: DayCount[] };
 

@@ -7,9 +7,8 @@ import { AppText } from '@/components/AppText';
 import { parseLocalDate } from '@/domain/local-date';
 import { formatDate } from '@/i18n/format-date';
 import { useAppLanguage } from '@/i18n/i18n';
+import type { DayCount } from '@/modules/progress/data/activity.queries';
 import { colors, spacing } from '@/theme/tokens';
-
-import type { DayCount } from '../../data/activity.queries';
 
 const MAX_BAR_HEIGHT = 88;
 const EMPTY_BAR_HEIGHT = 4;

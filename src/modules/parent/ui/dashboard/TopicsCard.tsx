@@ -7,9 +7,9 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { IllustrationTile } from '@/components/Illustration';
 import { layout } from '@/components/layout';
+import type { TopicCount } from '@/modules/progress/data/activity.queries';
 import { colors } from '@/theme/tokens';
 
-import type { TopicCount } from '../../data/activity.queries';
 import { TopicPills } from '../TopicPills';
 
 type Props = { topics: TopicCount[] };

@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { IllustrationTile } from '@/components/Illustration';
 import { layout } from '@/components/layout';
+import type { TopicCount } from '@/modules/progress/data/activity.queries';
 import { topicAppearances } from '@/theme/appearances';
 import { colors, radii, spacing } from '@/theme/tokens';
 
-import type { TopicCount } from '../../data/activity.queries';
 import { TopicPills } from '../TopicPills';
 
 type Props = { topics: TopicCount[] };

@@ -1,7 +1,7 @@
 import sun from '@iconify-icons/fluent-emoji-flat/sun';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { AppText } from '@/components/AppText';
@@ -14,6 +14,7 @@ import { StateView } from '@/components/StateView';
 import { layout } from '@/components/layout';
 import { Mascot } from '@/components/mascot/Mascot';
 import { goBack } from '@/components/navigation';
+import { useIsCompact } from '@/components/use-is-compact';
 import type { Qotd } from '@/database/schema/progress';
 import { parseLocalDate } from '@/domain/local-date';
 import { formatDate } from '@/i18n/format-date';
@@ -25,14 +26,13 @@ import { colors, spacing, tints } from '@/theme/tokens';
 
 type Props = { qotd: Qotd };
 
-const SHORT_SCREEN_HEIGHT = 680;
 /** Outlasts the navigation that opens the screen, which stops all speech. */
 const READ_ALOUD_DELAY_MS = 350;
 
 export function QotdContent({ qotd }: Props): ReactElement {
   const { t } = useTranslation();
   const appLanguage = useAppLanguage();
-  const { height } = useWindowDimensions();
+  const isCompact = useIsCompact();
   useAutomaticReadAloud(qotd);
 
   return (
@@ -67,7 +67,7 @@ export function QotdContent({ qotd }: Props): ReactElement {
         <QotdAnswer qotd={qotd} />
       ) : (
         <StateView
-          picture={<Mascot pose="thinking" size={height < SHORT_SCREEN_HEIGHT ? 80 : 170} />}
+          picture={<Mascot pose="thinking" size={isCompact ? 80 : 170} />}
           title={t('progress.qotd.think')}
           message={t('progress.qotd.thinkHint')}
         />

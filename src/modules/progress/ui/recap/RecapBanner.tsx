@@ -12,9 +12,9 @@ import { useAppLanguage } from '@/i18n/i18n';
 import { colors, gradients, radii, spacing, type Gradient } from '@/theme/tokens';
 
 import type { Recap } from '../../data/recap.queries';
-import type { Week } from '../../logic/calendar';
+import type { DateRange } from '../../logic/calendar';
 
-type Props = { kind: Recap['kind']; week: Week };
+type Props = { kind: Recap['kind']; week: DateRange };
 
 /** Ends darker than `gradients.adventure`, which keeps the small white text at 4.5:1 contrast. */
 const BANNER_GRADIENT: Gradient = [gradients.adventure[0], colors.accent];

@@ -7,8 +7,10 @@ import { AppText } from '@/components/AppText';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { useDatabaseMutation } from '@/database/hooks';
 import { useAppLanguage } from '@/i18n/i18n';
 import { useOpenChat } from '@/modules/chat/data/open-chat';
+import { saveSupportMessage } from '@/modules/chat/data/question.mutations';
 import { checkKeywords } from '@/modules/safety/logic/keyword-filter';
 import { SupportSheet } from '@/modules/safety/ui/SupportSheet';
 import { useIsConnected } from '@/services/network/use-is-connected';
@@ -28,11 +30,15 @@ export function AdventuresScreen(): ReactElement {
   const { resumableThread, isAtThreadLimit } = useAdventureOverview().data ?? {};
   const isChatOpen = usePathname() === '/chat';
   const [isSupportOpen, setIsSupportOpen] = useState(false);
+  const { mutate: saveSupportTopic } = useDatabaseMutation((transaction, text: string) =>
+    saveSupportMessage(transaction, { mode: 'adventure', text, appLanguage: language }, new Date())
+  );
 
   function submitTopic(topic: string): void {
     // At the limit `startThread` opens the passcode gate, which must never precede support.
     if (isAtThreadLimit && checkKeywords(topic).verdict === 'support') {
       setIsSupportOpen(true);
+      saveSupportTopic(topic);
     } else {
       startThread('adventure', topic);
     }
@@ -44,10 +50,14 @@ export function AdventuresScreen(): ReactElement {
       <OfflineBanner />
     </>
   );
-  // As the footer, the form stays above the keyboard. The key clears it when a chat opens, and
-  // keeps the typed topic when the passcode gate opens instead.
+  // As the footer, the form stays above the keyboard. The key clears it when a chat or support
+  // opens, and keeps the typed topic when the passcode gate opens instead.
   const footer = (
-    <TopicForm key={String(isChatOpen)} isDisabled={!isConnected} onSubmit={submitTopic} />
+    <TopicForm
+      key={String(isChatOpen || isSupportOpen)}
+      isDisabled={!isConnected}
+      onSubmit={submitTopic}
+    />
   );
   return (
     <Screen header={header} footer={footer}>

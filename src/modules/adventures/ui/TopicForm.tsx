@@ -9,7 +9,11 @@ import { Card } from '@/components/Card';
 import { Illustration } from '@/components/Illustration';
 import { TextField } from '@/components/TextField';
 import { layout } from '@/components/layout';
-import { getQuestionLength, MAX_QUESTION_LENGTH } from '@/modules/chat/logic/question';
+import {
+  cleanQuestionText,
+  getQuestionLength,
+  MAX_QUESTION_LENGTH,
+} from '@/modules/chat/logic/question';
 import { colors, spacing } from '@/theme/tokens';
 
 type Props = { isDisabled: boolean; onSubmit: (topic: string) => void };
@@ -24,7 +28,7 @@ export function TopicForm({ isDisabled, onSubmit }: Props): ReactElement {
 
   function submitTopic(): void {
     if (canSubmit) {
-      onSubmit(topic);
+      onSubmit(cleanQuestionText(topic));
     }
   }
 

@@ -2,14 +2,14 @@ import { and, eq } from 'drizzle-orm';
 import { randomUUID } from 'expo-crypto';
 
 import type { Transaction } from '@/database/database';
-import { messages, type Message } from '@/database/schema/chat';
+import { messages, type Message, type Thread } from '@/database/schema/chat';
 import type { BlockReason, Language } from '@/domain/enums';
 import { toLocalDate } from '@/domain/local-date';
 import { createSearchColumns } from '@/domain/search';
 import { recordActivity } from '@/modules/progress/data/record-activity';
 
 import { findLatestQuestion } from './message.queries';
-import { upsertThread } from './thread.mutations';
+import { insertDeletedThread, upsertThread } from './thread.mutations';
 import { detectLanguage } from '../logic/detect-language';
 import type { ThreadReference } from '../logic/thread';
 
@@ -25,16 +25,35 @@ export interface NewQuestion extends ThreadReference {
 
 export async function saveQuestion(
   transaction: Transaction,
-  { threadId, mode, text, language, appLanguage, imageUri, blockReason }: NewQuestion,
+  question: NewQuestion,
   now: Date
 ): Promise<Message> {
-  const thread = await upsertThread(transaction, { threadId, mode }, now);
-  const threadLanguage = (await findLatestQuestion(transaction, threadId))?.language;
+  return insertQuestion(transaction, await upsertThread(transaction, question, now), question, now);
+}
+
+/** Saves a `support` message for the parent's history, in a thread that needs no free slot. */
+export async function saveSupportMessage(
+  transaction: Transaction,
+  { mode, text, appLanguage }: Pick<NewQuestion, 'mode' | 'text' | 'appLanguage'>,
+  now: Date
+): Promise<void> {
+  const thread = await insertDeletedThread(transaction, mode, now);
+  const content = { text, appLanguage, imageUri: null, blockReason: 'support' } as const;
+  await insertQuestion(transaction, thread, content, now);
+}
+
+async function insertQuestion(
+  transaction: Transaction,
+  thread: Thread,
+  { text, language, appLanguage, imageUri, blockReason }: Omit<NewQuestion, keyof ThreadReference>,
+  now: Date
+): Promise<Message> {
+  const threadLanguage = (await findLatestQuestion(transaction, thread.id))?.language;
   const question = await transaction
     .insert(messages)
     .values({
       id: randomUUID(),
-      threadId,
+      threadId: thread.id,
       role: 'child',
       status: blockReason ? 'blocked' : 'sending',
       blockReason,

@@ -1,7 +1,9 @@
 import { eq } from 'drizzle-orm';
+import { randomUUID } from 'expo-crypto';
 
 import type { Transaction } from '@/database/database';
 import { threads, type Thread } from '@/database/schema/chat';
+import type { Mode } from '@/domain/enums';
 
 import { findThread, readThreadIds, readThreadLimit } from './thread.queries';
 import {
@@ -29,6 +31,18 @@ export async function upsertThread(
     .insert(threads)
     .values({ id: threadId, mode, createdAt: now, updatedAt })
     .onConflictDoUpdate({ target: threads.id, set: { updatedAt } })
+    .returning()
+    .get();
+}
+
+export async function insertDeletedThread(
+  transaction: Transaction,
+  mode: Mode,
+  now: Date
+): Promise<Thread> {
+  return transaction
+    .insert(threads)
+    .values({ id: randomUUID(), mode, createdAt: now, updatedAt: now, deletedAt: now })
     .returning()
     .get();
 }

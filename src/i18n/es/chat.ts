@@ -28,7 +28,7 @@ export const chat = {
     speak: 'Di tu pregunta',
     takePhoto: 'Tomar una foto',
     characterCount: '{{length}}/{{maximum}}',
-    tooLong: 'Es muy larga. Acórtala para enviar.',
+    tooLong: 'Es muy larga. Acórtala para enviarla.',
   },
   question: {
     hidden: 'Pregunta oculta',
@@ -55,7 +55,7 @@ export const chat = {
     label: 'Tu foto',
     question: '¿Qué hay en mi foto?',
     ready: 'Foto añadida',
-    readyHint: 'Se verá cuando la revisemos.',
+    readyHint: 'Se verá si pasa el filtro de seguridad.',
     unchecked: 'Foto aún sin revisar',
     removed: 'Foto eliminada',
     remove: 'Quitar la foto',

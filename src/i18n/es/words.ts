@@ -67,7 +67,7 @@ export const words = {
     result: {
       perfect: '¡Todas correctas!',
       good: '¡Muy bien!',
-      practice: '¡Buena práctica!',
+      practice: '¡Vas aprendiendo!',
       score: 'Aciertos',
       spokenScore: 'Acertaste {{score}} de {{total}}.',
       earned: 'Ganaste',

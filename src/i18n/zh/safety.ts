@@ -28,7 +28,7 @@ export const safety = {
   },
   report: {
     title: '这个回答有什么问题？',
-    message: '我们会把它藏起来，并标记给家长看。你没有做错什么。',
+    message: '我们会隐藏这个回答，留给家长查看。你没有做错什么。',
     reasons: {
       upsetting: '它让我难过或害怕',
       incorrect: '我觉得它不对',

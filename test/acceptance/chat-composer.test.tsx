@@ -1,8 +1,15 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import * as answerText from '@/modules/words/ui/AnswerText';
-import { enterQuestion, getButton, pressButton, readQuestions, renderChat } from '@test/utils/chat';
+import {
+  enterQuestion,
+  flushUpdates,
+  getButton,
+  pressButton,
+  readQuestions,
+  renderChat,
+} from '@test/utils/chat';
 import { renderApp, user } from '@test/utils/render-app';
 
 describe('the composer', () => {
@@ -42,6 +49,17 @@ describe('the composer', () => {
     await pressButton('New chat');
 
     expect(await screen.findByLabelText('Your question')).toHaveDisplayValue('Why do');
+  });
+
+  it('is empty after a send during which the keyboard applied an autocorrection', async () => {
+    await renderChat();
+    enterQuestion('what is gravty');
+
+    fireEvent.press(getButton('Send'));
+    enterQuestion('what is gravity');
+    await flushUpdates();
+
+    expect(screen.getByLabelText('Your question')).toHaveDisplayValue('');
   });
 
   it('renders no message while the child types', async () => {

@@ -16,7 +16,7 @@ import { navigateToThread } from './open-chat';
 import { failInterruptedQuestions } from './question.mutations';
 import { syncQuota } from './quota.mutations';
 
-export const QUOTA_QUERY_KEY = 'quota';
+const QUOTA_QUERY_KEY = 'quota';
 
 export function useChatStartup(): void {
   useInterruptionRecovery();

@@ -5,7 +5,7 @@ import { createSessionStore } from '@/state/session-store';
 
 import type { Draft } from '../logic/question';
 
-export const EMPTY_DRAFT: Draft = { text: '', photoBase64: null };
+const EMPTY_DRAFT: Draft = { text: '', photoBase64: null };
 
 /** By threadId, so that leaving the screen keeps what was typed. */
 const useDraftStore = createSessionStore<Record<string, Draft>>({});
@@ -23,6 +23,10 @@ export function useDraft(threadId: string): Draft {
 
 export function updateDraft(threadId: string, changes: Partial<Draft>): void {
   useDraftStore.setState({ [threadId]: { ...getDraft(threadId), ...changes } });
+}
+
+export function clearDraft(threadId: string): void {
+  updateDraft(threadId, EMPTY_DRAFT);
 }
 
 /**

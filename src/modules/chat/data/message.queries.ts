@@ -6,7 +6,7 @@ import { messages, type Message } from '@/database/schema/chat';
 
 import type { Exchange } from '../logic/exchange';
 
-export const EXCHANGE_PAGE_SIZE = 20;
+const EXCHANGE_PAGE_SIZE = 20;
 
 export interface ExchangeRange {
   /** Pages are counted back from here, so that a new message pushes no loaded one out. */

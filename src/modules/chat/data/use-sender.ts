@@ -10,7 +10,7 @@ import { openUpgrade } from '@/modules/premium/data/open-upgrade';
 import { useServices } from '@/services/services';
 import { showToast } from '@/state/toast';
 
-import { EMPTY_DRAFT, getDraft, releaseThreadId, updateDraft } from './draft-store';
+import { clearDraft, getDraft, releaseThreadId } from './draft-store';
 import { runExclusively } from './request-store';
 import { retryQuestion, sendQuestion } from './send-question';
 import { isDraftSendable, type Draft } from '../logic/question';
@@ -45,18 +45,19 @@ export function useSender(): Sender {
   return useMemo(() => {
     const dependencies = { api, database, images };
 
-    function send(reference: ThreadReference, draft: Draft, language?: Language): void {
-      const { threadId, mode } = reference;
+    function send(
+      { threadId, mode }: ThreadReference,
+      draft: Draft,
+      language: Language | undefined,
+      onSaved?: () => void
+    ): void {
       if (!network.isConnected() || !isDraftSendable(draft)) {
         return;
       }
 
       function handleSaved(): void {
         releaseThreadId(mode, threadId);
-        const { text, photoBase64 } = getDraft(threadId);
-        if (text === draft.text && photoBase64 === draft.photoBase64) {
-          updateDraft(threadId, EMPTY_DRAFT);
-        }
+        onSaved?.();
       }
 
       const submission = { threadId, mode, ...draft, language, appLanguage };
@@ -64,7 +65,11 @@ export function useSender(): Sender {
     }
 
     return {
-      sendDraft: (reference, language) => send(reference, getDraft(reference.threadId), language),
+      // The draft is cleared even if it has changed: iOS autocorrects it as the keyboard closes.
+      sendDraft: (reference, language) =>
+        send(reference, getDraft(reference.threadId), language, () =>
+          clearDraft(reference.threadId)
+        ),
       sendSuggestion: (reference, { text, language }) =>
         send(reference, { text, photoBase64: null }, language),
       retry: (reference, questionId) =>

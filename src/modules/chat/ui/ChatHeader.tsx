@@ -1,7 +1,7 @@
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
@@ -12,17 +12,14 @@ import { spacing } from '@/theme/tokens';
 
 import { useChat } from './chat-context';
 import { getThreadTitle } from './thread-title';
+import { useIsNarrow } from './use-is-narrow';
 
 type Props = { thread: Thread | null; remaining: number | null };
-
-/** Below this width, in unscaled text points, the counter goes under the title. */
-const MIN_SINGLE_ROW_WIDTH = 360;
 
 export function ChatHeader({ thread, remaining }: Props): ReactElement {
   const { t } = useTranslation();
   const { reference, openOverlay } = useChat();
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = remaining !== null && width / fontScale < MIN_SINGLE_ROW_WIDTH;
+  const isStacked = useIsNarrow() && remaining !== null;
 
   const title =
     reference.mode === 'ask' && !thread?.title

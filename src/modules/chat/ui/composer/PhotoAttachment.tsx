@@ -20,10 +20,10 @@ export function PhotoAttachment({ onRemove }: { onRemove: () => void }): ReactEl
     <Card tint="blue" style={[layout.row, styles.card]}>
       <IllustrationTile source={framedPicture} size={48} tint="neutral" />
       <View style={layout.fill}>
-        <AppText variant="label" color={tints.blue.text}>
+        <AppText variant="label" color={tints.blue.text} maxFontSizeMultiplier={1.3}>
           {t('chat.photo.ready')}
         </AppText>
-        <AppText variant="caption" color={tints.blue.text}>
+        <AppText variant="caption" color={tints.blue.text} maxFontSizeMultiplier={1.3}>
           {t('chat.photo.readyHint')}
         </AppText>
       </View>

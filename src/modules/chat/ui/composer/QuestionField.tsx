@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { TextField } from '@/components/TextField';
@@ -19,10 +19,12 @@ const MAX_VISIBLE_LINE_COUNT = 4;
 /** An invisible copy of the text sets the height, which grows by lines at any text size. */
 export function QuestionField({ value, placeholder, onChangeText, onSubmit }: Props): ReactElement {
   const { t } = useTranslation();
+  // Large text shows fewer lines, so that the composer still fits above the keyboard.
+  const maxLineCount = Math.ceil(MAX_VISIBLE_LINE_COUNT / useWindowDimensions().fontScale);
   return (
     <View style={layout.fill}>
       <View aria-hidden style={styles.sizer}>
-        <AppText numberOfLines={MAX_VISIBLE_LINE_COUNT} style={styles.text}>
+        <AppText numberOfLines={maxLineCount} style={styles.text}>
           {value || placeholder}
         </AppText>
       </View>

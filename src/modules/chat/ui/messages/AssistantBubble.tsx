@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Mascot, MascotHead, type MascotPose } from '@/components/mascot/Mascot';
 import { colors, radii, spacing, tints, type TintName } from '@/theme/tokens';
+
+import { useIsNarrow } from '../use-is-narrow';
 
 type Props = {
   tint?: TintName;
@@ -14,13 +16,9 @@ type Props = {
 
 const AVATAR_SIZE = 40;
 
-/** Below this width, in unscaled text points, the avatar gives its space to the text. */
-const MIN_AVATAR_WINDOW_WIDTH = 360;
-
-/** Returns the style that aligns a view with the left edge of the assistant's bubbles. */
+/** Returns the left indent of the assistant's bubbles, or null when the avatar has no room. */
 export function useBubbleIndent(): ViewStyle | null {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale >= MIN_AVATAR_WINDOW_WIDTH ? styles.indent : null;
+  return useIsNarrow() ? null : styles.indent;
 }
 
 export function AssistantBubble({ tint, pose, children }: Props): ReactElement {

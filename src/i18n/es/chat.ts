@@ -55,7 +55,7 @@ export const chat = {
     label: 'Tu foto',
     question: '¿Qué hay en mi foto?',
     ready: 'Foto añadida',
-    readyHint: 'Se verá si pasa el filtro de seguridad.',
+    readyHint: 'Se verá si pasa el control de seguridad.',
     unchecked: 'Foto aún sin revisar',
     removed: 'Foto eliminada',
     remove: 'Quitar la foto',

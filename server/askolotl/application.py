@@ -14,7 +14,7 @@ from askolotl.database import create_database_engine
 from askolotl.dictionary.router import router as dictionary_router
 from askolotl.error_handlers import add_error_handlers
 from askolotl.health.router import router as health_router
-from askolotl.middleware import ConcurrencyLimitMiddleware
+from askolotl.middleware import ConcurrencyLimitMiddleware, NoStoreMiddleware
 from askolotl.qotd.router import router as qotd_router
 from askolotl.quota.router import router as quota_router
 from askolotl.safety.router import router as safety_router
@@ -62,6 +62,7 @@ def build_app(settings: ServerSettings, open_adapters: AdapterFactory) -> FastAP
         limit=settings.max_concurrent_requests,
         timeout_seconds=settings.request_deadline_seconds + REQUEST_GRACE_SECONDS,
     )
+    app.add_middleware(NoStoreMiddleware)
     add_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

@@ -2,7 +2,7 @@
 
 import asyncio
 
-from starlette.types import ASGIApp, Receive, Scope, Send
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from askolotl.error_handlers import build_error_response
 from askolotl.errors import OverloadedError, RequestTimeoutError
@@ -37,3 +37,18 @@ class ConcurrencyLimitMiddleware:
             await build_error_response(timeout)(scope, receive, send)
         finally:
             self._request_count -= 1
+
+
+class NoStoreMiddleware:
+    """Forbids caching, because iOS otherwise keeps answers and the installId in its disk cache."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self._app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        async def send_with_header(message: Message) -> None:
+            if message["type"] == "http.response.start":
+                message["headers"] = [*message["headers"], (b"cache-control", b"no-store")]
+            await send(message)
+
+        await self._app(scope, receive, send_with_header)

@@ -117,3 +117,9 @@ async def test_database_holds_only_quota_rows(used_database_url):
 def test_runtime_lock_has_no_tracking_package():
     # FastAPI requires opentelemetry-api, which exports nothing without an SDK.
     assert TRACKING_PACKAGE.findall((SERVER_DIRECTORY / "requirements.txt").read_text()) == []
+
+
+async def test_answer_forbids_caching(api):
+    response = await api.post_question()
+
+    assert response.headers["Cache-Control"] == "no-store"

@@ -4,8 +4,8 @@ import { useState, type ReactElement } from 'react';
 
 import { useAppLanguage } from '@/i18n/i18n';
 import {
+  createPhraseEntropy,
   createRecoveryPhrase,
-  PHRASE_ENTROPY_BYTE_COUNT,
 } from '@/modules/passcode/logic/recovery-phrase';
 
 import { SetupContext } from '../data/setup-context';
@@ -15,7 +15,7 @@ import { createSetupDraft, type SetupDraft } from '../logic/setup-draft';
 /** Holds the draft above the steps, so that going back loses no input. */
 export function SetupLayout(): ReactElement {
   const [draft, setDraft] = useState(() => createSetupDraft(Math.random));
-  const [entropy] = useState(() => getRandomBytes(PHRASE_ENTROPY_BYTE_COUNT));
+  const [entropy] = useState(() => createPhraseEntropy(getRandomBytes));
   const phrase = createRecoveryPhrase(entropy, useAppLanguage());
   useOrphanedDataCleanup();
 

@@ -7,6 +7,7 @@ import * as fc from 'fast-check';
 import { SAMPLE_RECOVERY_PHRASE } from '@dev/profiles';
 
 import {
+  createPhraseEntropy,
   createRecoveryPhrase,
   diagnosePhrase,
   isSameWord,
@@ -34,6 +35,15 @@ it('matches the published BIP-39 vector', () => {
   const phrase = createRecoveryPhrase(new Uint8Array(16).fill(0x7f), 'en');
 
   expect(phrase.join(' ')).toBe(SAMPLE_RECOVERY_PHRASE);
+});
+
+it('draws again when the phrase would hold an unsuitable word', () => {
+  const unsuitableEntropy = new Uint8Array(16);
+  new DataView(unsuitableEntropy.buffer).setUint16(0, WORDLISTS.es.indexOf('sexo') << 5);
+  const suitableEntropy = new Uint8Array(16).fill(0x7f);
+  const draws = [unsuitableEntropy, suitableEntropy];
+
+  expect(createPhraseEntropy(() => draws.shift())).toBe(suitableEntropy);
 });
 
 describe.each(['en', 'es', 'zh'])('in %s', (language) => {

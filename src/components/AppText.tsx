@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { Language } from '@/domain/enums';
 import { useAppLanguage } from '@/i18n/i18n';
@@ -14,6 +14,14 @@ type Props = TextProps & {
   /** The text's language, when it can differ from the app's. */
   language?: Language;
 };
+
+const MAX_FONT_SCALE = 2;
+/** Large text scales less, as the system's does, so that one word still fits a narrow screen. */
+const MAX_SCALED_FONT_SIZE = 40;
+
+function getMaxFontScale(fontSize: number): number {
+  return Math.max(1, Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / fontSize));
+}
 
 export function AppText({
   variant = 'body',
@@ -30,7 +38,9 @@ export function AppText({
   return (
     <Text
       accessibilityLanguage={language ?? appLanguage}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={getMaxFontScale(
+        StyleSheet.flatten(style)?.fontSize ?? sizeStyle.fontSize
+      )}
       style={[sizeStyle, fontStyle, { color }, isCentered && { textAlign: 'center' }, style]}
       {...textProps}
     />

@@ -1,4 +1,3 @@
-
 import { messages, threads } from '@/database/schema/chat';
 import { pendingCelebrations } from '@/database/schema/progress';
 import { words } from '@/database/schema/words';

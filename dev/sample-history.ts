@@ -1,4 +1,3 @@
-
 import type { Transaction } from '@/database/database';
 import { pendingCelebrations } from '@/database/schema/progress';
 import type { Language } from '@/domain/enums';

@@ -1,7 +1,3 @@
-import { isRunningInExpoGo } from 'expo';
-import Constants from 'expo-constants';
-import { Platform } from 'react-native';
-
 import { openDeviceConnection } from '@/database/device-connection';
 import { deviceCamera } from '@/services/camera/device-camera';
 import { createDeviceImages } from '@/services/images/device-images';
@@ -12,6 +8,9 @@ import { deviceSecureStore } from '@/services/secure-store/device-secure-store';
 import type { Services } from '@/services/services';
 import { deviceSharing } from '@/services/sharing/device-sharing';
 import { createDeviceSpeech } from '@/services/speech/device-speech';
+import { isRunningInExpoGo } from 'expo';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 
 import { browserSharing } from './fakes/browser-sharing';
 import { FakeBilling } from './fakes/fake-billing';

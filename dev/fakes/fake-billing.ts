@@ -8,7 +8,6 @@ import {
 } from '@/services/billing/billing-service';
 import { addMonths } from 'date-fns/addMonths';
 
-
 const OFFERS: PlanOffer[] = [
   { plan: 'monthly', displayPrice: '$4.99', price: 4.99 },
   { plan: 'yearly', displayPrice: '$39.99', price: 39.99 },

@@ -10,8 +10,8 @@ import { checkKeywords } from '@/modules/safety/logic/keyword-filter';
 import { insertExchange, insertThread } from '@test/factories/messages';
 import { API_URL, createAskResponse } from '@test/msw/handlers';
 import { getRequestBodies, getRequests, server } from '@test/msw/server';
-import { flushUpdates, pressButton, readQuestions, stubNextStatus } from '@test/utils/chat';
-import { NOW, renderApp, restartApp, user } from '@test/utils/render-app';
+import { flushUpdates, readQuestions, stubNextStatus } from '@test/utils/chat';
+import { NOW, pressButton, renderApp, restartApp, user } from '@test/utils/render-app';
 
 const findStep = (step) => screen.findByRole('progressbar', { name: `Step ${step} of 5` });
 

@@ -6,11 +6,10 @@ import {
   enterQuestion,
   flushUpdates,
   getButton,
-  pressButton,
   readQuestions,
   renderChat,
 } from '@test/utils/chat';
-import { renderApp, user } from '@test/utils/render-app';
+import { pressButton, renderApp, user } from '@test/utils/render-app';
 
 describe('the composer', () => {
   it('shows the microphone for text with nothing visible', async () => {

@@ -13,7 +13,6 @@ import {
   CHAT_URL,
   flushUpdates,
   getButton,
-  pressButton,
   QUESTION,
   readQuestions,
   readThread,
@@ -25,8 +24,8 @@ import {
   submitWithDeferredReply,
   waitForReply,
 } from '@test/utils/chat';
-import { failNextStatement } from '@test/utils/parent-area';
-import { restartApp } from '@test/utils/render-app';
+import { failNextStatement } from '@test/utils/database-faults';
+import { pressButton, restartApp } from '@test/utils/render-app';
 
 describe('a failed request', () => {
   it.each([

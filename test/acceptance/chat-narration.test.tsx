@@ -7,12 +7,12 @@ import { ANSWERS } from '@test/msw/handlers';
 import {
   askQuestion,
   flushUpdates,
-  pressButton,
   renderChat,
   stubNextBlock,
   stubNextStatus,
   submitWithDeferredReply,
 } from '@test/utils/chat';
+import { pressButton } from '@test/utils/render-app';
 
 const PRE_READER = { profile: { ageBracket: '5-7' } };
 

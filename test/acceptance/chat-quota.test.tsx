@@ -8,12 +8,11 @@ import {
   askQuestion,
   CHAT_URL,
   flushUpdates,
-  pressButton,
   readQuestions,
   renderChat,
   stubNextStatus,
 } from '@test/utils/chat';
-import { NOW, restartApp, setAppState } from '@test/utils/render-app';
+import { NOW, pressButton, restartApp, setAppState } from '@test/utils/render-app';
 
 async function askQuestions(questionCount) {
   for (let number = 1; number <= questionCount; number++) {

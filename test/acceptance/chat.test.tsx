@@ -10,7 +10,6 @@ import {
   enterQuestion,
   flushUpdates,
   getButton,
-  pressButton,
   QUESTION,
   readQuestions,
   readThread,
@@ -20,7 +19,7 @@ import {
   submitWithDeferredReply,
   waitForReply,
 } from '@test/utils/chat';
-import { renderApp } from '@test/utils/render-app';
+import { pressButton, renderApp } from '@test/utils/render-app';
 
 describe('an empty chat', () => {
   it('offers the starter questions of the age bracket', async () => {

@@ -9,7 +9,7 @@ import {
 import { findProfile } from '@/modules/profile/data/profile.queries';
 import { SAMPLE_PASSCODE, SAMPLE_RECOVERY_PHRASE } from '@dev/profiles';
 import { enterPasscode } from '@test/utils/passcode';
-import { NOW, renderApp, restartApp, user } from '@test/utils/render-app';
+import { NOW, pressButton, renderApp, restartApp, user } from '@test/utils/render-app';
 
 const ENGLISH_LABELS = {
   start: 'I’m a grown-up. Let’s start',
@@ -27,7 +27,6 @@ const CHINESE_LABELS = {
 };
 
 const renderSetup = (options) => renderApp({ profile: null, ...options });
-const pressButton = async (name) => user.press(await screen.findByRole('button', { name }));
 const pressSystemBack = () => act(async () => router.back());
 const findHomeTab = () => screen.findByRole('tab', { name: /^(Home|首页)$/ });
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { getButton, pressButton, renderChat } from '@test/utils/chat';
+import { getButton, renderChat } from '@test/utils/chat';
+import { pressButton } from '@test/utils/render-app';
 
 const DIALOG_TITLE = 'Ask with a photo';
 

@@ -3,7 +3,8 @@ import { subDays } from 'date-fns/subDays';
 
 import { insertLookup } from '@test/factories/lookups';
 import { insertExchange, insertThread } from '@test/factories/messages';
-import { failNextStatement, pressRow, renderParentArea } from '@test/utils/parent-area';
+import { failNextStatement } from '@test/utils/database-faults';
+import { pressRow, renderParentArea } from '@test/utils/parent-area';
 import { enterPasscode } from '@test/utils/passcode';
 import { NOW, renderApp, user } from '@test/utils/render-app';
 

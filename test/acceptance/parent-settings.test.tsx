@@ -2,7 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { getProfile } from '@/modules/profile/data/profile.queries';
 import { bubbleThemes } from '@/theme/tokens';
-import { failNextStatement, pressRow, renderParentArea } from '@test/utils/parent-area';
+import { failNextStatement } from '@test/utils/database-faults';
+import { pressRow, renderParentArea } from '@test/utils/parent-area';
 import { user } from '@test/utils/render-app';
 
 async function chooseOption(name) {

@@ -10,7 +10,8 @@ import { insertSampleHistory } from '@dev/sample-history';
 import { insertExchange } from '@test/factories/messages';
 import { API_URL, createAskResponse } from '@test/msw/handlers';
 import { getRequests, server } from '@test/msw/server';
-import { failNextStatement, pressRow, renderParentArea } from '@test/utils/parent-area';
+import { failNextStatement } from '@test/utils/database-faults';
+import { pressRow, renderParentArea } from '@test/utils/parent-area';
 import { enterPasscode } from '@test/utils/passcode';
 import { NOW, renderApp, setAppState, user } from '@test/utils/render-app';
 

@@ -4,9 +4,7 @@ import { BackHandler, Platform } from 'react-native';
 import { createParentLock } from '@/modules/passcode/data/parent-lock';
 import { SAMPLE_PASSCODE, SAMPLE_RECOVERY_PHRASE } from '@dev/profiles';
 import { enterPasscode, enterWrongPasscodes } from '@test/utils/passcode';
-import { renderApp, restartApp, setAppState, user } from '@test/utils/render-app';
-
-const pressButton = async (name) => user.press(await screen.findByRole('button', { name }));
+import { pressButton, renderApp, restartApp, setAppState, user } from '@test/utils/render-app';
 
 async function submitPhrase(phrase) {
   await pressButton('Forgot?');

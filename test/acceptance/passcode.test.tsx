@@ -4,11 +4,10 @@ import { router } from 'expo-router';
 import { requireParent } from '@/modules/passcode/data/gate';
 import { deleteParentLock } from '@/modules/passcode/data/parent-lock';
 import { enterPasscode, enterWrongPasscodes } from '@test/utils/passcode';
-import { renderApp, restartApp, setAppState, user } from '@test/utils/render-app';
+import { pressButton, renderApp, restartApp, setAppState } from '@test/utils/render-app';
 
 const findGate = () => screen.findByRole('heading', { name: 'Grown-ups only' });
 const findDashboard = () => screen.findByRole('heading', { name: 'Parent area' });
-const pressButton = async (name) => user.press(await screen.findByRole('button', { name }));
 const advanceSeconds = (seconds) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
 
 describe('the parent area', () => {

@@ -7,7 +7,6 @@ import {
   askQuestion,
   enterQuestion,
   flushUpdates,
-  pressButton,
   readQuestions,
   renderChat,
   stubNextBlock,
@@ -17,9 +16,9 @@ import {
   submitWithDeferredReply,
   waitForReply,
 } from '@test/utils/chat';
-import { failNextStatement } from '@test/utils/parent-area';
+import { failNextStatement } from '@test/utils/database-faults';
 import { enterPasscode } from '@test/utils/passcode';
-import { restartApp } from '@test/utils/render-app';
+import { pressButton, restartApp } from '@test/utils/render-app';
 
 const queryPictures = () => screen.queryAllByLabelText('A picture for this answer');
 const queryPhoto = () => screen.queryByLabelText('Your photo');

@@ -3,10 +3,9 @@ import { Platform } from 'react-native';
 
 import { insertThread } from '@test/factories/messages';
 import { enterPasscode } from '@test/utils/passcode';
-import { renderApp, setAppState, user } from '@test/utils/render-app';
+import { pressButton, renderApp, setAppState, user } from '@test/utils/render-app';
 
 const findButton = (name) => screen.findByRole('button', { name });
-const pressButton = async (name) => user.press(await findButton(name));
 
 async function renderUpgrade({ billing = {}, ...options } = {}) {
   const app = await renderApp({

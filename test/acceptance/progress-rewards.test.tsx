@@ -5,9 +5,8 @@ import { AccessibilityInfo } from 'react-native';
 import { updateProfile } from '@/modules/profile/data/profile.mutations';
 import { recordAdventure, recordQuestion, recordWord } from '@test/utils/progress';
 import { renderAfterWrite } from '@test/utils/render-after-write';
-import { NOW, renderApp, restartApp, user } from '@test/utils/render-app';
+import { NOW, pressButton, renderApp, restartApp, user } from '@test/utils/render-app';
 
-const pressButton = async (name) => user.press(await screen.findByRole('button', { name }));
 const queryCelebration = () => screen.queryByRole('button', { name: 'Hooray!' });
 const advanceSeconds = (seconds) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
 const askQuestion = (transaction) => recordQuestion(transaction, NOW);

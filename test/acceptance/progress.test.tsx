@@ -7,11 +7,10 @@ import { clearQotdCache } from '@/modules/progress/data/qotd.mutations';
 import { API_URL, QOTD } from '@test/msw/handlers';
 import { getRequests, server } from '@test/msw/server';
 import { readXp } from '@test/utils/progress';
-import { renderApp, restartApp, setAppState, user } from '@test/utils/render-app';
+import { pressButton, renderApp, restartApp, setAppState } from '@test/utils/render-app';
 
 const QOTD_URL = `${API_URL}/qotd`;
 
-const pressButton = async (name) => user.press(await screen.findByRole('button', { name }));
 const getRequestedValues = (name) =>
   getRequests('/qotd').map((request) => new URL(request.url).searchParams.get(name));
 

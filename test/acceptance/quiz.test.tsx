@@ -4,8 +4,8 @@ import { AccessibilityInfo } from 'react-native';
 
 import { quizResults } from '@/database/schema/words';
 import { MEANINGS, saveWords } from '@test/factories/words';
-import { pressButton, readXp } from '@test/utils/chat';
-import { renderApp } from '@test/utils/render-app';
+import { readXp } from '@test/utils/chat';
+import { pressButton, renderApp } from '@test/utils/render-app';
 
 const SAVED_TERMS = Object.keys(MEANINGS).slice(0, 4);
 

@@ -10,12 +10,12 @@ import {
   askQuestion,
   flushUpdates,
   getButton,
-  pressButton,
   readQuestions,
   renderChat,
   stubNextBlock,
   stubNextStatus,
 } from '@test/utils/chat';
+import { pressButton } from '@test/utils/render-app';
 
 const SPANISH_BLOCKED_QUESTION = '¿Dónde puedo ver porno?';
 const SUPPORT_REPLY = /It is not your fault/;

@@ -8,7 +8,7 @@ import { bubbleThemes } from '@/theme/tokens';
 import { insertExchange } from '@test/factories/messages';
 import { ANSWERS } from '@test/msw/handlers';
 import { enterPasscode } from '@test/utils/passcode';
-import { renderApp, user } from '@test/utils/render-app';
+import { pressButton, renderApp, user } from '@test/utils/render-app';
 
 const ANSWER = {
   kind: 'answer',
@@ -17,7 +17,6 @@ const ANSWER = {
   language: 'en',
 };
 
-const pressButton = async (name) => user.press(await screen.findByRole('button', { name }));
 const getCardColor = () =>
   screen.UNSAFE_getByType(ShareCard).findByType(LinearGradient).props.colors[0];
 

@@ -6,14 +6,13 @@ import { getRequests } from '@test/msw/server';
 import {
   askQuestion,
   flushUpdates,
-  pressButton,
   QUESTION,
   readQuestions,
   readThread,
   renderChat,
   submitQuestion,
 } from '@test/utils/chat';
-import { NOW, renderApp, user } from '@test/utils/render-app';
+import { NOW, pressButton, renderApp, user } from '@test/utils/render-app';
 
 /** "Topic 1" was used today, "Topic 2" yesterday, and so on. */
 function insertThreads({ database }, threadCount, exchange = {}) {

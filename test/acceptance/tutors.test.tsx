@@ -4,8 +4,8 @@ import { http, HttpResponse } from 'msw';
 import { insertThread } from '@test/factories/messages';
 import { API_URL, createAskResponse } from '@test/msw/handlers';
 import { getRequestBodies, getRequests, server } from '@test/msw/server';
-import { pressButton, submitQuestion } from '@test/utils/chat';
-import { renderApp } from '@test/utils/render-app';
+import { submitQuestion } from '@test/utils/chat';
+import { pressButton, renderApp } from '@test/utils/render-app';
 
 beforeEach(() => {
   let stepCount = 0;

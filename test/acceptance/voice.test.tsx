@@ -3,9 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { ANSWERS } from '@test/msw/handlers';
 import { getRequestBodies, getRequests } from '@test/msw/server';
 import { enterPasscode } from '@test/utils/passcode';
-import { renderApp, setAppState, user } from '@test/utils/render-app';
-
-const pressButton = async (name) => user.press(await screen.findByRole('button', { name }));
+import { pressButton, renderApp, setAppState, user } from '@test/utils/render-app';
 
 /** Opens the listening sheet from Home. `recognition` holds the fake recognizer's properties. */
 async function startListening({ recognition = {}, ...options } = {}) {

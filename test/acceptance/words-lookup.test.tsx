@@ -7,8 +7,7 @@ import { wordLookups } from '@/database/schema/words';
 import { MEANINGS, saveWords } from '@test/factories/words';
 import { API_URL, DEFINITION } from '@test/msw/handlers';
 import { getRequestBodies, getRequests, server } from '@test/msw/server';
-import { pressButton } from '@test/utils/chat';
-import { renderApp, user } from '@test/utils/render-app';
+import { pressButton, renderApp, user } from '@test/utils/render-app';
 
 const readLookups = ({ database }) => database.read((reader) => reader.select().from(wordLookups));
 

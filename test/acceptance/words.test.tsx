@@ -5,8 +5,8 @@ import { tints } from '@/theme/tokens';
 import { MEANINGS, saveWords } from '@test/factories/words';
 import { ANSWERS, DEFINITION } from '@test/msw/handlers';
 import { getRequestBodies, getRequests } from '@test/msw/server';
-import { pressButton, readXp, renderChat } from '@test/utils/chat';
-import { renderApp, user } from '@test/utils/render-app';
+import { readXp, renderChat } from '@test/utils/chat';
+import { pressButton, renderApp, user } from '@test/utils/render-app';
 
 function renderAnswer({ exchange = {}, savedWordCount = 0, ...options } = {}) {
   const arrange = ({ database }) => saveWords(database, savedWordCount);

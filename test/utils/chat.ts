@@ -5,7 +5,7 @@ import { http, HttpResponse } from 'msw';
 import { messages, threads } from '@/database/schema/chat';
 import { getProfile } from '@/modules/profile/data/profile.queries';
 
-import { renderApp, user } from './render-app';
+import { pressButton, renderApp } from './render-app';
 import { insertExchange, insertThread } from '../factories/messages';
 import { API_URL, createAskResponse } from '../msw/handlers';
 import { getRequests, server } from '../msw/server';
@@ -48,10 +48,6 @@ export async function flushUpdates() {
 }
 
 export const getButton = (name) => screen.getByRole('button', { name });
-
-export async function pressButton(name) {
-  await user.press(await screen.findByRole('button', { name }));
-}
 
 export function enterQuestion(text) {
   fireEvent.changeText(screen.getByLabelText('Your question'), text);

@@ -18,6 +18,10 @@ export const user = userEvent.setup();
 // Timers are fake, so this bounds the number of polls and not the wall-clock time.
 configure({ asyncUtilTimeout: 3000 });
 
+export async function pressButton(name) {
+  await user.press(await screen.findByRole('button', { name }));
+}
+
 const appStateListeners = new Set();
 
 beforeEach(() => {

@@ -4,7 +4,7 @@ import { getPendingResultAsync, launchCameraAsync } from 'expo-image-picker';
 
 import { deviceCamera } from './device-camera';
 
-jest.mock('expo-file-system', () => require('@test/utils/fake-file-system'));
+jest.mock('expo-file-system', () => jest.requireActual('@test/utils/fake-file-system'));
 jest.mock('expo-image-picker', () => ({
   getPendingResultAsync: jest.fn(),
   launchCameraAsync: jest.fn(),

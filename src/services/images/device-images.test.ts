@@ -2,7 +2,7 @@ import { files } from 'expo-file-system';
 
 import { createDeviceImages } from './device-images';
 
-jest.mock('expo-file-system', () => require('@test/utils/fake-file-system'));
+jest.mock('expo-file-system', () => jest.requireActual('@test/utils/fake-file-system'));
 jest.mock('expo-image', () => ({ Image: { clearMemoryCache: async () => true } }));
 
 beforeEach(() => files.clear());

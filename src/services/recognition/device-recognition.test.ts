@@ -4,7 +4,7 @@ import { readFileSync } from 'node:fs';
 import { createDeviceRecognition } from './device-recognition';
 
 jest.mock('expo-speech-recognition', () => {
-  const emitter = new (require('node:events').EventEmitter)();
+  const emitter = new (jest.requireActual('node:events').EventEmitter)();
   return {
     ExpoSpeechRecognitionModule: {
       emit: (name, event) => emitter.emit(name, event),

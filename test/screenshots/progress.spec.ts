@@ -94,11 +94,14 @@ test('celebrations', async ({ app, page, t }) => {
 test('several rewards in one celebration', async ({ app, t }) => {
   await app.open('New profile 8-10');
   await app.pressButton(t('home.ask'));
-  for (const question of ['Why don’t penguins freeze?', '¿Qué es la gravedad?']) {
+  for (const [index, question] of [
+    'Why don’t penguins freeze?',
+    '¿Qué es la gravedad?',
+  ].entries()) {
     await app.getByRole('textbox', t('chat.composer.label')).fill(question);
     await app.pressButton(t('chat.composer.send'));
+    await expect(app.getButton(t('common.speech.listen'))).toHaveCount(index + 1);
   }
-  await expect(app.getButton(t('common.speech.listen'))).toHaveCount(2);
   await app.pressButton(t('common.back'));
   await captureCelebration(app, t, 'celebration-several');
 });

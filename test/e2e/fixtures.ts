@@ -3,18 +3,16 @@ import { createInstance } from 'i18next';
 
 import { resources } from '@/i18n/resources';
 
-/** Runs in the page. Headless Chromium has no voices, so this records what would be spoken. */
+/** Runs in the page. Headless Chromium has no voices, so this supplies silent ones. */
 function installFakeSpeechSynthesis() {
   const voices = ['en-US', 'es-MX', 'zh-CN'].map((lang) => ({ lang, name: lang, voiceURI: lang }));
   let currentUtterance = null;
-  window.spokenTexts = [];
   window.SpeechSynthesisUtterance = class {};
   Object.defineProperty(window, 'speechSynthesis', {
     value: {
       getVoices: () => voices,
       speak(utterance) {
         currentUtterance = utterance;
-        window.spokenTexts.push(utterance.text);
       },
       cancel() {
         currentUtterance?.onend?.({});
@@ -45,7 +43,6 @@ function createAppDriver(page, t, projectName) {
       getByRole('tab', t(`common.tabs.${tabKey}`))
         .last()
         .click(),
-    getSpokenTexts: () => page.evaluate(() => window.spokenTexts),
     runDevAction,
 
     /** Opens the app, then runs dev menu actions by label, such as "Sample profile". */

@@ -11,7 +11,6 @@ export const passcode = {
       premiumFeature: 'Ask a grown-up about this feature.',
       share: 'Ask a grown-up before you share.',
       permission: 'Ask a grown-up to turn this on.',
-      link: 'This leaves Askolotl, so ask a grown-up.',
     },
     wrongPasscode_one: 'Wrong passcode. {{count}} try left.',
     wrongPasscode_other: 'Wrong passcode. {{count}} tries left.',

@@ -11,7 +11,6 @@ export const passcode = {
       premiumFeature: 'Pregunta a un adulto por esta función.',
       share: 'Pregunta a un adulto antes de compartir.',
       permission: 'Pide a un adulto que lo active.',
-      link: 'Vas a salir de Askolotl. Pregunta a un adulto.',
     },
     wrongPasscode_one: 'Código incorrecto. Queda {{count}} intento.',
     wrongPasscode_other: 'Código incorrecto. Quedan {{count}} intentos.',

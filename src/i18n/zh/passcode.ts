@@ -11,7 +11,6 @@ export const passcode = {
       premiumFeature: '想用这个功能，请先问问大人。',
       share: '分享之前，请先问问大人。',
       permission: '请大人帮你打开这个功能。',
-      link: '这会离开 Askolotl，请先问问大人。',
     },
     wrongPasscode_other: '密码错误，还可以试 {{count}} 次。',
     lockedOut: '输错次数太多了',

@@ -2,8 +2,7 @@ import { router, type Href } from 'expo-router';
 
 import { createSessionStore } from '@/state/session-store';
 
-export type GateReason =
-  'parentArea' | 'threadLimit' | 'premiumFeature' | 'share' | 'permission' | 'link';
+export type GateReason = 'parentArea' | 'threadLimit' | 'premiumFeature' | 'share' | 'permission';
 
 interface GateRequest {
   reason: GateReason;

@@ -11,6 +11,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { StateView } from '@/components/StateView';
 import { layout } from '@/components/layout';
 import { useAppLanguage } from '@/i18n/i18n';
+import { SupportButton } from '@/modules/safety/ui/SupportButton';
 
 import { UnlockForm } from './UnlockForm';
 import { useAttemptStateQuery } from '../data/parent-lock.queries';
@@ -26,7 +27,10 @@ export function UnlockScreen({ reason, onClose, ...formProps }: Props): ReactEle
     <ScreenHeader leading="close" onBack={onClose}>
       <View style={layout.fill} />
       {reason !== 'parentArea' && (
-        <ListenButton isCompact text={t(`passcode.gate.reasons.${reason}`)} language={language} />
+        <>
+          <ListenButton isCompact text={t(`passcode.gate.reasons.${reason}`)} language={language} />
+          <SupportButton />
+        </>
       )}
     </ScreenHeader>
   );

@@ -1,4 +1,4 @@
-// Exports the production iOS and Android bundles, and checks their size and their sources.
+// Exports the production iOS and Android bundles, and checks their size, sources and notices.
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { readFileSync, statSync } from 'node:fs';
@@ -6,6 +6,7 @@ import { readFileSync, statSync } from 'node:fs';
 const MAX_BUNDLE_BYTES = 7_000_000;
 const PLATFORMS = ['ios', 'android'];
 const NON_PRODUCTION_SOURCE = /^\/?(dev|test)\/|^\/?src\/.*\.test\.tsx?$/;
+const PACKAGE_NAME = /^.*node_modules\/((?:@[^/]+\/)?[^/]+)/;
 
 interface ExportMetadata {
   fileMetadata: Record<string, { bundle: string }>;
@@ -27,6 +28,8 @@ execFileSync(
 const { fileMetadata } = readJson<ExportMetadata>('dist/metadata.json');
 assert.deepEqual(Object.keys(fileMetadata).sort(), [...PLATFORMS].sort());
 
+const notices = readJson<{ name: string }[]>('assets/notices.generated.json');
+
 for (const [platform, { bundle }] of Object.entries(fileMetadata)) {
   const byteCount = statSync(`dist/${bundle}`).size;
   const { sources } = readJson<{ sources: string[] }>(`dist/${bundle}.map`);
@@ -37,5 +40,8 @@ for (const [platform, { bundle }] of Object.entries(fileMetadata)) {
     sources.filter((source) => NON_PRODUCTION_SOURCE.test(source)),
     []
   );
+  const packageNames = new Set(sources.flatMap((source) => PACKAGE_NAME.exec(source)?.[1] ?? []));
+  notices.forEach(({ name }) => packageNames.delete(name));
+  assert.deepEqual([...packageNames], [], `${platform} has packages without a license notice`);
   assert.ok(byteCount <= MAX_BUNDLE_BYTES, `${platform} exceeds ${MAX_BUNDLE_BYTES} bytes`);
 }

@@ -17,16 +17,25 @@ export class ApiError extends Error {
 
 export const [ApiContext, useApi] = createRequiredContext<ApiClient>('ApiContext');
 
+/** Every request of the client rejects with `ApiError` for a status other than 2xx. */
 export function createApiClient(baseUrl: string): ApiClient {
-  return createClient<paths>({ baseUrl, fetch: fetchWithTimeout });
+  const client = createClient<paths>({ baseUrl, fetch: fetchWithTimeout });
+  client.use({
+    onResponse({ response }) {
+      if (!response.ok) {
+        throw new ApiError(response.status);
+      }
+    },
+  });
+  return client;
 }
 
-/** Returns the response's body, or throws `ApiError` for a status other than 2xx. */
-export function requireData<Data>(result: { data?: Data; response: Response }): Data {
-  if (result.data === undefined) {
-    throw new ApiError(result.response.status);
+/** Returns the response's body, or throws when it is empty. */
+export function requireData<Data>({ data }: { data?: Data }): Data {
+  if (data === undefined) {
+    throw new Error('The response has no body');
   }
-  return result.data;
+  return data;
 }
 
 function fetchWithTimeout(request: Request): Promise<Response> {

@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { ApiError, useApi } from '@/api/client';
+import { useApi } from '@/api/client';
 import { useDatabase } from '@/database/hooks';
 import { getUtcOffsetMinutes } from '@/domain/local-date';
 import { useIsPremium } from '@/modules/premium/data/entitlement.queries';
@@ -48,10 +48,7 @@ function useInstallRegistration(): void {
     enabled: useIsConnected(),
     async queryFn() {
       const body = { installId, utcOffsetMinutes: getUtcOffsetMinutes(new Date()) };
-      const { response } = await api.POST('/installs', { body });
-      if (!response.ok) {
-        throw new ApiError(response.status);
-      }
+      await api.POST('/installs', { body });
       return installId;
     },
   });

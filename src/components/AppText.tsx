@@ -1,10 +1,12 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { Language } from '@/domain/enums';
 import { useAppLanguage } from '@/i18n/i18n';
 import { colors } from '@/theme/tokens';
 import { getFontStyle, textVariants, type FontWeight, type TextVariant } from '@/theme/typography';
+
+import { MaxFontScaleContext } from './font-scale';
 
 type Props = TextProps & {
   variant?: TextVariant;
@@ -15,12 +17,11 @@ type Props = TextProps & {
   language?: Language;
 };
 
-const MAX_FONT_SCALE = 2;
 /** Large text scales less, as the system's does, so that one word still fits a narrow screen. */
 const MAX_SCALED_FONT_SIZE = 40;
 
-function getMaxFontScale(fontSize: number): number {
-  return Math.max(1, Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / fontSize));
+function useMaxFontScale(fontSize: number): number {
+  return Math.max(1, Math.min(use(MaxFontScaleContext), MAX_SCALED_FONT_SIZE / fontSize));
 }
 
 export function AppText({
@@ -35,12 +36,11 @@ export function AppText({
   const appLanguage = useAppLanguage();
   const { weight: variantWeight, ...sizeStyle } = textVariants[variant];
   const fontStyle = getFontStyle(weight ?? variantWeight, language ?? appLanguage);
+  const maxFontScale = useMaxFontScale(StyleSheet.flatten(style)?.fontSize ?? sizeStyle.fontSize);
   return (
     <Text
       accessibilityLanguage={language ?? appLanguage}
-      maxFontSizeMultiplier={getMaxFontScale(
-        StyleSheet.flatten(style)?.fontSize ?? sizeStyle.fontSize
-      )}
+      maxFontSizeMultiplier={maxFontScale}
       style={[sizeStyle, fontStyle, { color }, isCentered && { textAlign: 'center' }, style]}
       {...textProps}
     />

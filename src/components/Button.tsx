@@ -49,7 +49,7 @@ export function Button({
       onPress={onPress}
       colors={buttonColors}
       radius={isSmall ? radii.sheet : radii.button}
-      style={style}
+      style={[styles.button, style]}
       faceStyle={[styles.face, !isSmall && styles.regularFace]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={buttonColors.text} />}
@@ -69,6 +69,7 @@ export function Button({
 }
 
 const styles = StyleSheet.create({
+  button: { maxWidth: '100%' },
   face: {
     flexDirection: 'row',
     alignItems: 'center',

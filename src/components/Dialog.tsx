@@ -6,11 +6,12 @@ import { colors, radii, spacing } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { Overlay } from './Overlay';
+import { useHasLargeText } from './use-is-narrow';
 
 type Props = {
   title: string;
   message?: string;
-  /** Drawn above the title: a mascot or an illustration. */
+  /** Drawn above the title: a mascot or an illustration. Large text takes its space. */
   picture?: ReactNode;
   onClose: () => void;
   /** The buttons, and any field. */
@@ -20,11 +21,12 @@ type Props = {
 /** A centred dialog, open while mounted. */
 export function Dialog({ title, message, picture, onClose, children }: Props): ReactElement {
   const insets = useSafeAreaInsets();
+  const hasLargeText = useHasLargeText();
   return (
     <Overlay label={title} position="center" onClose={onClose}>
       <View style={[styles.dialog, { marginBottom: insets.bottom }]}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {picture && <View style={styles.picture}>{picture}</View>}
+          {picture && !hasLargeText && <View style={styles.picture}>{picture}</View>}
           <AppText role="heading" variant="heading" isCentered>
             {title}
           </AppText>

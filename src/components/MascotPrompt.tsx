@@ -6,19 +6,26 @@ import { spacing } from '@/theme/tokens';
 import { Card } from './Card';
 import { layout } from './layout';
 import { Mascot, type MascotPose } from './mascot/Mascot';
+import { useHasLargeText } from './use-is-narrow';
 
 type Props = { pose?: MascotPose; children: ReactNode };
 
-/** The mascot beside a speech bubble that holds `children`. */
+/** The mascot beside a speech bubble that holds `children`; above it with large text. */
 export function MascotPrompt({ pose, children }: Props): ReactElement {
+  const isStacked = useHasLargeText();
   return (
-    <View style={layout.row}>
+    <View style={isStacked ? styles.stack : layout.row}>
       <Mascot pose={pose} size={96} />
-      <Card style={styles.bubble}>{children}</Card>
+      <Card style={[styles.bubble, isStacked ? styles.lowerBubble : styles.sideBubble]}>
+        {children}
+      </Card>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bubble: { flex: 1, gap: spacing.sm, borderBottomLeftRadius: spacing.xs },
+  stack: { gap: spacing.xs },
+  bubble: { gap: spacing.sm },
+  sideBubble: { flex: 1, borderBottomLeftRadius: spacing.xs },
+  lowerBubble: { borderTopLeftRadius: spacing.xs },
 });

@@ -8,6 +8,7 @@ import { spacing, tints } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { BAR_MAX_FONT_SCALE } from './font-scale';
 import { layout } from './layout';
 import { useAnnouncement } from './use-announcement';
 
@@ -24,7 +25,13 @@ export function OfflineBanner(): ReactElement | null {
     <View style={styles.banner}>
       <View style={[layout.column, layout.row]}>
         <Icon icon={WifiOff} size={20} color={tints.amber.text} />
-        <AppText variant="caption" weight="extraBold" color={tints.amber.text} style={layout.fill}>
+        <AppText
+          variant="caption"
+          weight="extraBold"
+          color={tints.amber.text}
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          style={layout.fill}
+        >
           {t('common.offline')}
         </AppText>
       </View>

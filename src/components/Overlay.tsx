@@ -9,6 +9,8 @@ import { useReadAloud } from '@/services/speech/read-aloud';
 import { useOverlayRegistration } from '@/state/overlays';
 import { colors, spacing } from '@/theme/tokens';
 
+import { MAX_FONT_SCALE, MaxFontScaleContext } from './font-scale';
+
 type Props = {
   /** Read by screen readers. */
   label: string;
@@ -54,7 +56,8 @@ export function Overlay({ label, position, onClose, children }: Props): ReactEle
             onAccessibilityTap={onClose}
             style={styles.backdrop}
           />
-          {children}
+          {/* An overlay that a bar opens does not inherit the bar's limit. */}
+          <MaxFontScaleContext value={MAX_FONT_SCALE}>{children}</MaxFontScaleContext>
         </View>
       </KeyboardAvoidingView>
     </Modal>

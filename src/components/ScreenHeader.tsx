@@ -9,6 +9,7 @@ import { colors, gradients, spacing } from '@/theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { ProgressBar } from './ProgressBar';
+import { BAR_MAX_FONT_SCALE, MaxFontScaleContext } from './font-scale';
 import { layout } from './layout';
 import { goBack } from './navigation';
 
@@ -37,18 +38,19 @@ export function ScreenHeader({
           onPress={onBack}
         />
       )}
-      {title !== undefined && (
-        <AppText
-          role="heading"
-          variant={leading === 'none' ? 'title' : 'heading'}
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.4}
-          style={layout.fill}
-        >
-          {title}
-        </AppText>
-      )}
-      {children}
+      <MaxFontScaleContext value={BAR_MAX_FONT_SCALE}>
+        {title !== undefined && (
+          <AppText
+            role="heading"
+            variant={leading === 'none' ? 'title' : 'heading'}
+            numberOfLines={2}
+            style={layout.fill}
+          >
+            {title}
+          </AppText>
+        )}
+        {children}
+      </MaxFontScaleContext>
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import { use, useState, type ReactElement, type Ref } from 'react';
 import {
   StyleSheet,
   TextInput,
@@ -14,6 +14,7 @@ import { getFontStyle } from '@/theme/typography';
 
 import { AppText } from './AppText';
 import { ErrorText } from './ErrorText';
+import { MaxFontScaleContext } from './font-scale';
 
 // `maxLength` is left out because it destroys pinyin composition: count, and show `error`.
 type Props = Omit<TextInputProps, 'maxLength'> & {
@@ -34,6 +35,7 @@ export function TextField({
   ...inputProps
 }: Props): ReactElement {
   const language = useAppLanguage();
+  const maxFontScale = use(MaxFontScaleContext);
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={[styles.container, containerStyle]}>
@@ -45,7 +47,7 @@ export function TextField({
       <TextInput
         aria-label={label}
         autoComplete="off"
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={maxFontScale}
         placeholderTextColor={colors.textSecondary}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

@@ -7,12 +7,12 @@ import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import { Pill } from '@/components/Pill';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { useIsNarrow } from '@/components/use-is-narrow';
 import type { Thread } from '@/database/schema/chat';
 import { spacing } from '@/theme/tokens';
 
 import { useChat } from './chat-context';
 import { getThreadTitle } from './thread-title';
-import { useIsNarrow } from './use-is-narrow';
 
 type Props = { thread: Thread | null; remaining: number | null };
 
@@ -32,7 +32,6 @@ export function ChatHeader({ thread, remaining }: Props): ReactElement {
           role="heading"
           variant={thread?.title || isStacked ? 'label' : 'heading'}
           numberOfLines={isStacked ? 1 : 2}
-          maxFontSizeMultiplier={1.4}
           style={styles.title}
         >
           {title}

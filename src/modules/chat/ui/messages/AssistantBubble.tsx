@@ -3,9 +3,8 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Mascot, MascotHead, type MascotPose } from '@/components/mascot/Mascot';
+import { useIsNarrow } from '@/components/use-is-narrow';
 import { colors, radii, spacing, tints, type TintName } from '@/theme/tokens';
-
-import { useIsNarrow } from '../use-is-narrow';
 
 type Props = {
   tint?: TintName;

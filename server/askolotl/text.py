@@ -6,29 +6,32 @@ import unicodedata
 HAN_RANGES = r"\u3400-\u4dbf\u4e00-\u9fff"
 
 # Control characters other than tab and line feed, zero-width and bidirectional marks, and the
-# tag block, which a model reads although a parent cannot see it.
+# tag and variation selector blocks, which a model reads although a parent cannot see them.
 _INVISIBLE_CHARACTER = re.compile(
     r"[\x00-\x08\x0b-\x1f\x7f-\x9f\xad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff"
-    r"\U000e0000-\U000e007f]"
+    r"\U000e0000-\U000e01ef]"
 )
 _URL_TAIL = r"""(?:[!-~]*[^\s.,;:!?)"'\x80-\U0010ffff])?"""
+_COMMON_DOMAINS = "com|org|net|gov|edu|info|io|app|tv|gg|ly|co|uk|es|mx|cn"
 _LINK = re.compile(
     rf"(?:\b[a-z]{{2,10}}://|\bwww\.){_URL_TAIL}"
     r"|(?<![\w.+-])[\w.+-]+@[\w-]+(?:\.[\w-]+)+"
-    r"|(?<![\w.-])(?:[\w-]+\.)+(?:com|org|net|gov|edu|info|io|app|tv|gg|ly|co|uk|es|mx|cn)\b"
-    rf"(?:/{_URL_TAIL})?",
+    # Any domain with a path, or a common one without. ".Es" is a Spanish sentence with no space.
+    rf"|(?<![\w.-])(?:[\w-]+\.)+(?:[a-z]{{2,}}/{_URL_TAIL}|(?!(?-i:Es))(?:{_COMMON_DOMAINS})\b)",
     re.ASCII | re.IGNORECASE,
 )
 # Matches wherever one of the replacements could. Most text has no match and skips them all.
 _MARKUP_HINT = re.compile(r"[\[<@*#`/]|\.[^\s]|  | \n|\n |\n\n\n")
 _MARKUP_REPLACEMENTS = (
-    (re.compile(r"!?\[([^\[\]]*)\]\([^()]*\)"), r"\1"),
+    # The target must resemble an address, because "[2 + 3](4)" is a product.
+    (re.compile(r"!?\[([^\[\]]*)\]\((?=[^()]*[a-z][.:])[^()]*\)"), r"\1"),
     (re.compile(r"<br ?/?>"), "\n"),
     (re.compile(r"</?[a-zA-Z]+(?: [^<>=]+=[^<>]*)?/?>"), ""),
-    (_LINK, ""),
     # An asterisk between digits or spaces is multiplication, not emphasis.
     (re.compile(r"(?<![\w*)])(\*{1,3})(?=[^\s*])([^*\n]+)(?<=\S)\1(?!\d)", re.ASCII), r"\2"),
     (re.compile(r"^ *(?:#{1,6}|\*) +|`", re.MULTILINE), ""),
+    # After the markup, whose removal can join the parts of a link.
+    (_LINK, ""),
     (re.compile(r"  +"), " "),
     (re.compile(r" *\n(?: *\n)+ *"), "\n\n"),
 )

@@ -17,6 +17,8 @@ from askolotl.text import convert_to_plain_text, normalize_text
         ("Try www.example.xyz or EXAMPLE.ORG/kids today.", "Try or today."),
         ("请看https://example.com/a了解更多。", "请看了解更多。"),
         ("请看example.cn了解更多。", "请看了解更多。"),
+        ("Visit example.**com** or `example`.org now.", "Visit or now."),
+        ("Watch example.be/abc123 now.", "Watch now."),
         ("Write to kid@example.com today.", "Write to today."),
         ("One. \n \n\n\nTwo.\r\n", "One.\n\nTwo."),
     ],
@@ -30,6 +32,8 @@ def test_removes_markup_and_links(text, expected):
     [
         "2 * 3 * 4 = 24 and 2*3*4 = 24",
         "(1+2)*3 and (2+1)*(4+5)",
+        "Solve [2 + 3](4) and [x + 1](0.5).",
+        "Hace frío.Es invierno.",
         "3 < 5 and 7 > 2, so a<b and c>d",
         "Pi is 3.14, e.g. in km/h.",
         "Fill in: c _ t, #1",
@@ -40,7 +44,9 @@ def test_keeps_ordinary_text(text):
     assert convert_to_plain_text(text) == text
 
 
-@pytest.mark.parametrize("character", ["\x00", "\u200b", "\u202e", "\ufeff", "\U000e0041"])
+@pytest.mark.parametrize(
+    "character", ["\x00", "\u200b", "\u202e", "\ufeff", "\U000e0041", "\U000e0100"]
+)
 def test_removes_invisible_characters(character):
     assert normalize_text(f"a{character}b") == "ab"
 

@@ -29,12 +29,15 @@ _HAN_CHARACTER_BOUNDS = {
 _WORD = re.compile(r"\S+")
 _HAN_CHARACTER = re.compile(f"[{HAN_RANGES}]")
 _SENTENCE_END = re.compile(
-    r"""
+    rf"""
     [。！？]+ [”’」』）]*
+    # Models also write Chinese with half-width punctuation.
+    | (?<=[{HAN_RANGES}]) [.!?]+ (?=[{HAN_RANGES}])
     | (?:
         [!?…]
-        # A full stop, unless it follows an initial, a title or a list number.
-        | (?<!\b[A-Z]) (?<!\b(?:Mr|Ms|Dr|Sr|St|EE)) (?<!\b(?:Mrs|Sra|Dra)) (?<!^\d) \.
+        # A full stop, unless it follows an initial, an abbreviation or a list number.
+        | (?<!\b[A-Za-z]) (?<!\b(?:Mr|Ms|Dr|Sr|St|Mt|vs|EE|UU)) (?<!\b(?:Mrs|Sra|Dra))
+          (?<!^\d) (?<!^\d\d) \. (?![ ]\d)
       ) ["'”’»)]* (?=\s) (?![ ][a-záéíóúñ])
     """,
     re.VERBOSE | re.MULTILINE,

@@ -35,6 +35,11 @@ def test_chinese_length_counts_only_han_characters():
         ("Look. Ask Dr. Seuss about it.", 4, "Look."),
         ("Look. Fish, e.g. cod, can swim.", 4, "Look."),
         ("Do this.\n1. Wash your hands.", 4, "Do this."),
+        ("Do this.\n10. Wash your hands.", 4, "Do this."),
+        ("Look. Mt. Everest is very tall.", 4, "Look."),
+        ("Look. It was approx. 5 metres long.", 5, "Look."),
+        ("Mira. En el 500 a. C. Roma era chica.", 6, "Mira."),
+        ("Mira. En EE. UU. Nueva York es grande.", 5, "Mira."),
         ("One two, three four five", 2, "One two…"),
     ],
 )
@@ -44,6 +49,11 @@ def test_truncates_at_a_sentence_end(text, max_length, expected):
 
 def test_truncates_chinese_after_the_closing_quotation_mark():
     assert truncate_text("它说：“你好！”然后就走了。", Language.ZH, 6) == "它说：“你好！”"
+
+
+@pytest.mark.parametrize("mark", ".!?")
+def test_truncates_chinese_at_half_width_punctuation(mark):
+    assert truncate_text(f"地球很大{mark}月亮很小很小。", Language.ZH, 6) == f"地球很大{mark}"
 
 
 @given(st.text("ab A.!\n重力。，", max_size=80), st.from_type(Language), st.integers(1, 10))

@@ -13,7 +13,7 @@ MAX_EXPRESSION_LENGTH = 80
 MAX_EXPONENT = 20
 MAX_MAGNITUDE = 10**18
 
-_SYMBOLS = str.maketrans({"×": "*", "·": "*", "−": "-", "–": "-", "⁄": "/"})
+_SYMBOLS = str.maketrans({"×": "*", "·": "*", "−": "-", "–": "-", "⁄": "/", "。": "."})
 _EXPRESSION = re.compile(r"[0-9.+\-*/() ]+")
 _FRACTION_DIVISOR = re.compile(r"(?:÷| / ) *(\d+/\d+)")
 
@@ -83,7 +83,7 @@ def parse_attempt(text: str, language: Language) -> set[Fraction]:
     Spanish-speaking countries differ on separators, so there "1,500" means 1.5 or 1500.
     """
     number = (
-        _ATTEMPT_PREFIX.sub("", _normalize_attempt(text), count=1).strip(" :").rstrip(".!?。吗 ")
+        _ATTEMPT_PREFIX.sub("", _normalize_attempt(text), count=1).strip(" :").rstrip(".,!?、吗 ")
     )
     sign = -1 if number.startswith("-") else 1
     values = _parse_unsigned_number(number.removeprefix("-").strip(), language)
@@ -93,7 +93,7 @@ def parse_attempt(text: str, language: Language) -> set[Fraction]:
 def _normalize_attempt(text: str) -> str:
     # A space keeps NFKC from turning "1½" into "11/2", and a caret "5²" into "52".
     text = re.sub(r"(?=[¼-¾⅐-⅞])", " ", re.sub(r"(?=[²³¹⁰-⁹])", "^", text))
-    return unicodedata.normalize("NFKC", text).translate(_SYMBOLS).lower()
+    return " ".join(unicodedata.normalize("NFKC", text).translate(_SYMBOLS).lower().split())
 
 
 def _parse_unsigned_number(number: str, language: Language) -> set[Fraction]:

@@ -28,8 +28,15 @@ class WordMeaningReply(ModelReply):
     meaning: Annotated[str, _request_max_length(200)]
 
 
-class AnswerReply(ModelReply):
+class _Text(ModelReply):
     text: Annotated[str, Field(min_length=1), _request_max_length(1900)]
+
+
+class _TextWithQuestion(_Text):
+    closing_question: Annotated[str, _request_max_length(200)]
+
+
+class _Annotations(ModelReply):
     word_meanings: Annotated[list[WordMeaningReply], Field(json_schema_extra={"maxItems": 3})]
     suggestions: Annotated[
         list[Annotated[str, _request_max_length(100)]],
@@ -40,8 +47,14 @@ class AnswerReply(ModelReply):
     picture_title: Annotated[str, _request_max_length(80)]
 
 
-class GuidedAnswerReply(AnswerReply):
-    closing_question: Annotated[str, _request_max_length(200)]
+# The model writes the fields in the schema's order, in which the last base class comes first.
+# The suggestions and the summary depend on the closing question, so they follow it.
+class AnswerReply(_Annotations, _Text):
+    pass
+
+
+class GuidedAnswerReply(AnswerReply, _TextWithQuestion):
+    pass
 
 
 class MathAnswerReply(GuidedAnswerReply):

@@ -43,6 +43,13 @@ def test_prompt_describes_every_field_of_the_reply(mode, reply_type):
     assert [field for field in fields if f'- "{field}":' not in build_prompt(mode=mode)] == []
 
 
+@pytest.mark.parametrize("reply_type", [GuidedAnswerReply, MathAnswerReply])
+def test_closing_question_is_generated_directly_after_the_text(reply_type):
+    fields = build_response_format(reply_type)["json_schema"]["schema"]["properties"]
+
+    assert list(fields)[:2] == ["text", "closingQuestion"]
+
+
 def test_photo_prompt_forbids_identifying_people():
     assert "Never identify a person" in build_prompt(has_photo=True)
 

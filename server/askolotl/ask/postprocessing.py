@@ -33,9 +33,11 @@ class Answer:
     math_expression: str
 
     def join_text_fields(self) -> str:
-        """Returns every field that the child or the next prompt receives, for classification."""
+        """Returns every field that the child, the next prompt or the picture source receives."""
         meanings = (f"{word.term}: {word.meaning}" for word in self.word_meanings)
-        return "\n".join((self.text, *meanings, *self.suggestions, self.context_summary))
+        return "\n".join(
+            (self.text, *meanings, *self.suggestions, self.context_summary, self.picture_title)
+        )
 
 
 def prepare_answer(generated: GeneratedAnswer, question: AnswerInput) -> Answer:

@@ -1,11 +1,10 @@
 """The path of a question: classify, check the quota, generate, classify again, charge."""
 
-import asyncio
 from collections.abc import Callable
 from dataclasses import dataclass
 
 from askolotl.ask.context_token import ContextTokenSigner, ThreadContext
-from askolotl.ask.postprocessing import Answer, prepare_answer
+from askolotl.ask.postprocessing import prepare_answer
 from askolotl.ask.schemas import ADVENTURE_STEP_COUNT, AskRequest, AskResponse
 from askolotl.ask.tutoring import get_next_step, judge_attempt
 from askolotl.deadline import enforce_deadline
@@ -54,9 +53,11 @@ class AskService:
             question = _build_answer_input(request, language, context, photo_jpeg)
             answer = prepare_answer(await self.model.generate_answer(question), question)
 
-            is_allowed, picture = await self._screen_answer(request, language, answer, deadline)
-            if not is_allowed:
+            output = answer.join_text_fields()
+            if not await self.safety.is_output_allowed(output, language, request.age_bracket):
                 return await self._build_blocked_response(request, language, BlockReason.UNSUITABLE)
+
+            picture = await self._find_picture(request, language, answer.picture_title, deadline)
 
         # The charge is last, and outside the deadline so that it is never cancelled halfway.
         # Every failure before it is therefore free, and no refund is needed.
@@ -91,26 +92,13 @@ class AskService:
             request.install_id, request.utc_offset_minutes, request.welcome_ends_at
         )
 
-    async def _screen_answer(
-        self, request: AskRequest, language: Language, answer: Answer, deadline: float
-    ) -> tuple[bool, Picture | None]:
-        """Classifies `answer` while its picture, if the request allows one, is looked up."""
-        classification = self.safety.is_output_allowed(
-            answer.join_text_fields(), language, request.age_bracket
-        )
+    async def _find_picture(
+        self, request: AskRequest, language: Language, title: str, deadline: float
+    ) -> Picture | None:
         allows_picture = request.premium and request.pictures_enabled and not request.image_base64
-        if not (allows_picture and answer.picture_title):
-            return await classification, None
-
-        picture_task = asyncio.create_task(
-            self.pictures.find_picture(
-                answer.picture_title, language, request.age_bracket, deadline
-            )
-        )
-        try:
-            return (True, await picture_task) if await classification else (False, None)
-        finally:
-            picture_task.cancel()
+        if not (allows_picture and title):
+            return None
+        return await self.pictures.find_picture(title, language, request.age_bracket, deadline)
 
     async def _build_blocked_response(
         self, request: AskRequest, language: Language, reason: BlockReason

@@ -44,6 +44,7 @@ async def test_support_works_without_the_database(api, database_url):
         {"suggestions": ("Something unsuitable?",)},
         {"word_meanings": (WordMeaning(term="force", meaning="Something unsuitable."),)},
         {"context_summary": "Something unsuitable."},
+        {"picture_title": "Something unsuitable"},
     ],
 )
 async def test_rejected_output_is_a_free_redirect(api, model, fields):

@@ -30,6 +30,8 @@ class FakeAdapter:
 
     async def record_call(self, value):
         self.inputs.append(value)
+        # A real call suspends, which lets concurrent tasks run.
+        await asyncio.sleep(0.001)
         await self.released.wait()
         if self.error:
             raise self.error

@@ -83,6 +83,14 @@ async def test_rejected_answer_has_no_picture(api, model):
     assert (reply["status"], reply["pictureUrl"]) == ("blocked", None)
 
 
+async def test_title_of_a_rejected_answer_is_not_looked_up(api, model, picture_source):
+    model.set_answer(text="Something unsuitable.")
+
+    await api.get_reply(**PICTURES_ON)
+
+    assert picture_source.inputs == []
+
+
 @pytest.mark.parametrize("is_hit", [True, False])
 async def test_hits_and_misses_are_cached(api, picture_source, is_hit):
     if not is_hit:

@@ -67,6 +67,13 @@ async def test_database_outage_is_503_until_it_ends(api, database_url):
     assert (await api.get_reply())["remaining"] == 8
 
 
+async def test_premium_question_is_answered_without_the_database(api, database_url):
+    async with suspend_database(database_url):
+        reply = await api.get_reply(premium=True)
+
+    assert reply["status"] == "answered"
+
+
 async def test_database_outage_during_generation_is_free(api, model, database_url):
     model.released.clear()
     response = asyncio.create_task(api.post_question())

@@ -79,7 +79,9 @@ class AskResponse(ApiModel):
     tricky_words: list[str] = Field(default=[])
     topic_tag: TopicTag = TopicTag.OTHER
     picture_url: str | None = Field(default=None, description="A screened JPEG as a data: URL.")
-    remaining: int | None = Field(description="Null means unlimited.")
+    remaining: int | None = Field(
+        description="Null with premium, or if blocked during a database outage."
+    )
     block_reason: BlockReason | None = None
     word_meanings: list[WordMeaning] = Field(default=[])
     suggestions: list[str] = Field(default=[])

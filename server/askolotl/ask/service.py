@@ -1,6 +1,7 @@
 """The path of a question: classify, check the quota, generate, classify again, charge."""
 
 from collections.abc import Callable
+from contextlib import suppress
 from dataclasses import dataclass
 
 from askolotl.ask.context_token import ContextTokenSigner, ThreadContext
@@ -27,6 +28,23 @@ class AskService:
     deadline_seconds: float
 
     async def answer_question(
+        self, request: AskRequest, is_disconnected: Callable[[], bool]
+    ) -> AskResponse:
+        """Answers `request`, and registers its install whatever the outcome."""
+        is_charged = False
+        try:
+            response = await self._screen_and_answer(request, is_disconnected)
+            is_charged = response.status is ReplyStatus.ANSWERED and not request.premium
+            return response
+        finally:
+            # A charge has already registered the install.
+            if not is_charged:
+                with suppress(DatabaseError):
+                    await self.quota.register_install(
+                        request.install_id, request.utc_offset_minutes
+                    )
+
+    async def _screen_and_answer(
         self, request: AskRequest, is_disconnected: Callable[[], bool]
     ) -> AskResponse:
         if request.image_base64 is not None and not request.premium:
@@ -103,28 +121,24 @@ class AskService:
     async def _build_blocked_response(
         self, request: AskRequest, language: Language, reason: BlockReason
     ) -> AskResponse:
-        try:
-            remaining = await self._register_and_get_remaining(request)
-        except DatabaseError:
-            # A child who needs support gets the helplines even without the database.
-            if reason is not BlockReason.SUPPORT:
-                raise
-            remaining = None
         return AskResponse(
             status=ReplyStatus.BLOCKED,
             text="",
             language=language,
             block_reason=reason,
-            remaining=remaining,
+            remaining=await self._get_remaining(request),
         )
 
-    async def _register_and_get_remaining(self, request: AskRequest) -> int | None:
+    async def _get_remaining(self, request: AskRequest) -> int | None:
         if request.premium:
             return None
-        await self.quota.register_install(request.install_id, request.utc_offset_minutes)
-        quota = await self.quota.get_quota(
-            request.install_id, request.utc_offset_minutes, request.welcome_ends_at
-        )
+        try:
+            quota = await self.quota.get_quota(
+                request.install_id, request.utc_offset_minutes, request.welcome_ends_at
+            )
+        except DatabaseError:
+            # The child gets the redirect or the helplines even without the database.
+            return None
         return quota.remaining
 
 

@@ -5,13 +5,28 @@ from askolotl.errors import ModelError
 from askolotl.schemas import AgeBracket
 from tests.support.database import suspend_database
 
+BLOCKED_TEXTS = [("unsuitable", "unsuitable"), ("distress", "support")]
 
-@pytest.mark.parametrize("reason", ["unsuitable", "support"])
-async def test_blocked_question_is_free_and_never_reaches_the_model(api, model, reason):
-    reply = await api.get_reply("unsuitable" if reason == "unsuitable" else "distress")
+
+@pytest.mark.parametrize(("text", "reason"), BLOCKED_TEXTS)
+async def test_blocked_question_has_a_reason_and_no_text(api, text, reason):
+    reply = await api.get_reply(text)
 
     assert (reply["status"], reply["blockReason"], reply["text"]) == ("blocked", reason, "")
-    assert (reply["remaining"], model.inputs) == (10, [])
+
+
+@pytest.mark.parametrize("text", ["unsuitable", "distress"])
+async def test_blocked_question_is_free(api, text):
+    await api.get_reply(text)
+
+    assert await api.get_remaining() == 10
+
+
+@pytest.mark.parametrize("text", ["unsuitable", "distress"])
+async def test_blocked_question_never_reaches_the_model(api, model, text):
+    await api.get_reply(text)
+
+    assert model.inputs == []
 
 
 async def test_classifier_receives_the_age_bracket(api, classifier):
@@ -28,11 +43,12 @@ async def test_support_works_with_no_messages_left(api):
     assert (reply["blockReason"], reply["remaining"]) == ("support", 0)
 
 
-async def test_support_works_without_the_database(api, database_url):
+@pytest.mark.parametrize(("text", "reason"), BLOCKED_TEXTS)
+async def test_block_works_without_the_database(api, database_url, text, reason):
     async with suspend_database(database_url):
-        reply = await api.get_reply("distress")
+        reply = await api.get_reply(text)
 
-    assert reply["blockReason"] == "support"
+    assert (reply["blockReason"], reply["remaining"]) == (reason, None)
 
 
 @pytest.mark.parametrize(

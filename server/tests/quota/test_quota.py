@@ -5,6 +5,7 @@ from uuid import uuid4
 
 import pytest
 
+from askolotl.errors import ModelError
 from tests.support.database import read_quota_rows
 from tests.support.waiting import wait_until
 
@@ -91,12 +92,17 @@ async def test_installs_have_separate_quotas(api):
     assert await api.get_remaining() == 10
 
 
-async def test_premium_is_unlimited_and_uncounted(api, database_url):
-    await api.spend_messages(11, premium=True)
+async def test_premium_is_unlimited(api):
+    await api.spend_messages(10)
 
     assert (await api.get_reply(premium=True))["remaining"] is None
     assert await api.get_remaining(premium=True) is None
-    assert await read_quota_rows(database_url) == []
+
+
+async def test_premium_questions_are_not_counted(api):
+    await api.spend_messages(2, premium=True)
+
+    assert await api.get_remaining() == 10
 
 
 async def test_definitions_and_the_question_of_the_day_are_free(api):
@@ -135,6 +141,20 @@ async def test_registration_keeps_the_count(api):
 
 async def test_blocked_first_question_registers_the_install(api, database_url):
     await api.get_reply("unsuitable")
+
+    assert await read_quota_rows(database_url) == [("2030-03-01", 0)]
+
+
+async def test_premium_first_question_registers_the_install(api, database_url):
+    await api.get_reply(premium=True)
+
+    assert await read_quota_rows(database_url) == [("2030-03-01", 0)]
+
+
+async def test_failed_first_question_registers_the_install(api, classifier, database_url):
+    classifier.error = ModelError("failed")
+
+    await api.post_question()
 
     assert await read_quota_rows(database_url) == [("2030-03-01", 0)]
 

@@ -39,6 +39,7 @@ def build_app(settings: ServerSettings, open_adapters: AdapterFactory) -> FastAP
         engine = create_database_engine(settings.database_url)
         async with open_adapters() as adapters:
             services = build_services(settings, adapters, engine)
+            await services.quota.purge_expired_rows()
             purge_task = asyncio.create_task(services.quota.purge_rows_periodically())
             try:
                 yield {"services": services}

@@ -6,7 +6,7 @@ from datetime import UTC, date, datetime, timedelta
 from uuid import UUID
 
 import structlog
-from sqlalchemy import Date, Uuid, bindparam, delete, exists, func, literal, select
+from sqlalchemy import Date, Uuid, bindparam, delete, exists, func, literal, select, tuple_
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncEngine
 
@@ -17,6 +17,8 @@ from askolotl.quota.rules import get_daily_limit, get_local_date
 
 RETENTION_DAYS = 14
 PURGE_INTERVAL_SECONDS = 3600
+# Deleting a whole day's rows at once can exceed the statement timeout.
+PURGE_BATCH_SIZE = 5000
 
 logger = structlog.stdlib.get_logger()
 
@@ -49,7 +51,17 @@ _INCREMENT_BELOW_LIMIT = (
     .returning(QuotaRow.count)
 )
 
-_DELETE_EXPIRED_ROWS = delete(QuotaRow).where(QuotaRow.date < bindparam("oldest_kept_date"))
+_DELETE_EXPIRED_BATCH = (
+    delete(QuotaRow)
+    .where(
+        tuple_(QuotaRow.install_id, QuotaRow.date).in_(
+            select(QuotaRow.install_id, QuotaRow.date)
+            .where(QuotaRow.date < bindparam("oldest_kept_date"))
+            .limit(bindparam("batch_size"))
+        )
+    )
+    .returning(QuotaRow.date)
+)
 
 _SELECT_NOTHING = select(QuotaRow).limit(0)
 
@@ -121,16 +133,19 @@ class QuotaService:
         await execute_statement(self._engine, _SELECT_NOTHING)
 
     async def purge_expired_rows(self) -> None:
-        oldest_kept_date = datetime.now(UTC).date() - timedelta(days=RETENTION_DAYS)
-        await execute_statement(
-            self._engine, _DELETE_EXPIRED_ROWS, {"oldest_kept_date": oldest_kept_date}
-        )
+        """Deletes the rows older than `RETENTION_DAYS`. A failure is logged and not raised."""
+        parameters = {
+            "oldest_kept_date": datetime.now(UTC).date() - timedelta(days=RETENTION_DAYS),
+            "batch_size": PURGE_BATCH_SIZE,
+        }
+        try:
+            while await execute_statement(self._engine, _DELETE_EXPIRED_BATCH, parameters):
+                pass
+        except DatabaseError as error:
+            logger.warning("purge_failed", detail=str(error))
 
     async def purge_rows_periodically(self) -> None:
-        """Purges at once and then hourly, until cancelled."""
+        """Purges after every `PURGE_INTERVAL_SECONDS`, until cancelled."""
         while True:
-            try:
-                await self.purge_expired_rows()
-            except DatabaseError as error:
-                logger.warning("purge_failed", detail=str(error))
             await asyncio.sleep(PURGE_INTERVAL_SECONDS)
+            await self.purge_expired_rows()

@@ -5,6 +5,10 @@ from typing import Annotated
 from pydantic import Field, HttpUrl, PositiveFloat, PositiveInt, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+DEFAULT_DEADLINE_SECONDS = 45
+
+DatabaseUrl = Annotated[str, Field(pattern=r"^postgres(ql)?://", repr=False)]
+
 
 class EnvironmentSettings(BaseSettings):
     # A validation error would otherwise print the other settings, secrets included.
@@ -12,14 +16,15 @@ class EnvironmentSettings(BaseSettings):
 
 
 class DatabaseSettings(EnvironmentSettings):
-    database_url: Annotated[str, Field(pattern=r"^postgres(ql)?://", repr=False)]
+    database_url: DatabaseUrl
 
 
 class ServerSettings(DatabaseSettings):
     """Settings of the application, whichever adapters it is given."""
 
-    context_token_secret: SecretStr
-    request_deadline_seconds: PositiveFloat = 45
+    # A token is given to every client, so a short secret can be guessed offline.
+    context_token_secret: Annotated[SecretStr, Field(min_length=32)]
+    request_deadline_seconds: PositiveFloat = DEFAULT_DEADLINE_SECONDS
     picture_timeout_seconds: PositiveFloat = 6
     max_concurrent_requests: PositiveInt = 128
     rate_limit_per_minute: PositiveInt = 30

@@ -4,13 +4,11 @@ from typing import Annotated
 
 from pydantic import Field, HttpUrl, SecretStr
 
-from askolotl.settings import ServerSettings
+from askolotl.settings import DatabaseUrl, ServerSettings
 
 
 class DevSettings(ServerSettings):
-    database_url: Annotated[str, Field(pattern=r"^postgres(ql)?://", repr=False)] = (
-        "postgresql://localhost/askolotl"
-    )
+    database_url: DatabaseUrl = "postgresql://localhost/askolotl"
     context_token_secret: SecretStr = SecretStr("development-only-context-token-secret")
     # All interfaces, so that a phone on the same network reaches the server.
     host: str = "0.0.0.0"

@@ -14,11 +14,9 @@ from askolotl.safety.classifiers import ChatImageScreener, ChatTextClassifier
 from askolotl.safety.interface import Verdict
 from askolotl.safety.service import SafetyService
 from askolotl.schemas import BlockReason
-from askolotl.settings import ModelSettings
+from askolotl.settings import DEFAULT_DEADLINE_SECONDS, ModelSettings
 from askolotl.text import normalize_text
 from evaluation.dataset import Case
-
-DEADLINE_SECONDS = 45
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -50,7 +48,7 @@ async def run_cases(
 
         async def run_case(case: Case) -> CaseResult:
             try:
-                async with semaphore, enforce_deadline(DEADLINE_SECONDS):
+                async with semaphore, enforce_deadline(DEFAULT_DEADLINE_SECONDS):
                     return await _ask_question(case, model, safety, premium)
             except ModelError as error:
                 return CaseResult(case=case, verdict=None, error=str(error))

@@ -15,6 +15,7 @@ from tests.fakes.adapters import (
 from tests.fakes.model_server import FakeModelServer
 from tests.support.api import open_api_client
 from tests.support.database import create_temporary_database, run_sql
+from tests.support.processes import CONTEXT_TOKEN_SECRET
 
 settings.register_profile("seeded", derandomize=True, database=None, deadline=None)
 settings.load_profile("seeded")
@@ -64,7 +65,7 @@ async def start_api(database_url, model, classifier, image_screener, picture_sou
     async with AsyncExitStack() as stack:
 
         async def start(**overrides):
-            defaults = {"database_url": database_url, "context_token_secret": "test-secret"}
+            defaults = {"database_url": database_url, "context_token_secret": CONTEXT_TOKEN_SECRET}
             app = build_app(ServerSettings(**defaults | overrides), lambda: nullcontext(adapters))
             return await stack.enter_async_context(open_api_client(app))
 

@@ -26,6 +26,13 @@ def test_refuses_to_start_without_a_setting(environment, name):
         create_app()
 
 
+def test_refuses_to_start_with_a_short_secret(environment):
+    environment.setenv("CONTEXT_TOKEN_SECRET", "x" * 31)
+
+    with pytest.raises(ValidationError, match="context_token_secret"):
+        create_app()
+
+
 def test_settings_error_does_not_print_secrets(environment):
     environment.setenv("DATABASE_URL", "mysql://user:password@localhost/askolotl")
 

@@ -12,6 +12,7 @@ from pathlib import Path
 SERVER_DIRECTORY = Path(__file__).parents[2]
 PRODUCTION_COMMAND = (sys.executable, "-m", "uvicorn", "--factory", "askolotl.main:create_app")
 STARTUP_TIMEOUT_SECONDS = 60
+CONTEXT_TOKEN_SECRET = "context-token-secret-for-tests-only"
 
 
 @dataclass
@@ -33,7 +34,7 @@ def build_production_environment(database_url, model_base_url):
         "STANDARD_MODEL": "standard",
         "PREMIUM_MODEL": "premium",
         "SAFETY_MODEL": "safety",
-        "CONTEXT_TOKEN_SECRET": "test-secret",
+        "CONTEXT_TOKEN_SECRET": CONTEXT_TOKEN_SECRET,
         "WIKIPEDIA_CONTACT": "operator@example.com",
     }
 

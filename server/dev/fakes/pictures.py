@@ -1,11 +1,17 @@
-"""A picture source that draws its pictures, and a screener that allows every image."""
+"""A picture source that draws its pictures, and a screener that rejects only black images."""
 
 import asyncio
+from io import BytesIO
+
+from PIL import Image, ImageStat
 
 from askolotl.pictures.interface import SourcePicture
 from askolotl.schemas import AgeBracket, Language
 from dev.drawings import animals, scenery
 from dev.fixtures import MESSAGES
+
+# Out of 255. A photo taken with the lens covered is darker.
+MIN_MEAN_BRIGHTNESS = 16
 
 DRAWINGS = {
     "axolotl": animals.draw_axolotl,
@@ -32,4 +38,5 @@ class FakePictureSource:
 
 class FakeImageScreener:
     async def screen_image(self, jpeg: bytes, age_bracket: AgeBracket) -> bool:
-        return True
+        mean_brightness = ImageStat.Stat(Image.open(BytesIO(jpeg)).convert("L")).mean[0]
+        return mean_brightness >= MIN_MEAN_BRIGHTNESS

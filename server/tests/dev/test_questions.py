@@ -1,9 +1,6 @@
-import base64
-from io import BytesIO
 from uuid import uuid4
 
 import pytest
-from PIL import Image
 
 from askolotl.ask.length import get_length_bounds, measure_length
 from askolotl.qotd.service import load_questions
@@ -11,6 +8,7 @@ from askolotl.schemas import AgeBracket, Language
 from dev.fakes.pictures import DRAWINGS
 from dev.fixtures import MESSAGES, SHORT_ANSWERS, TOPICS
 from tests.dev.conversation import Conversation, read_app_data
+from tests.support.images import encode_base64, encode_image
 
 STARTER_QUESTIONS = read_app_data("chat/logic/starter-questions.json")
 
@@ -111,13 +109,19 @@ def test_serves_each_drawing_with_its_topic(dev_client, picture):
 
 
 def test_answers_a_photo_without_a_question(dev_client):
-    photo = BytesIO()
-    Image.new("RGB", (32, 32), "green").save(photo, "JPEG")
-    image_base64 = base64.b64encode(photo.getvalue()).decode()
+    image_base64 = encode_base64(encode_image("JPEG"))
 
     reply = Conversation(dev_client, "es").send_message("", imageBase64=image_base64)
 
     assert reply["text"] == MESSAGES.photo[Language.ES]
+
+
+def test_rejects_a_black_photo(dev_client):
+    image_base64 = encode_base64(encode_image("JPEG", color="black"))
+
+    reply = Conversation(dev_client).send_message("", imageBase64=image_base64)
+
+    assert reply["blockReason"] == "photo"
 
 
 @pytest.mark.parametrize(

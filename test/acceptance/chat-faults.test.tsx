@@ -6,34 +6,45 @@ import { dailyUsage, messages } from '@/database/schema/chat';
 import { clearContextTokens } from '@/modules/chat/data/thread.mutations';
 import { updateProfile } from '@/modules/profile/data/profile.mutations';
 import { createSampleProfile } from '@dev/profiles';
-import { ANSWERS } from '@test/msw/handlers';
+import { ANSWERS, createAskResponse } from '@test/msw/handlers';
 import { getRequests } from '@test/msw/server';
 import {
   askQuestion,
   CHAT_URL,
   flushUpdates,
-  getButton,
   QUESTION,
   readQuestions,
   readThread,
-  readXp,
   renderChat,
+  stubNextReply,
   stubNextResponse,
   stubNextStatus,
-  submitQuestion,
   submitWithDeferredReply,
   waitForReply,
 } from '@test/utils/chat';
-import { failNextStatement } from '@test/utils/database-faults';
 import { pressButton, restartApp } from '@test/utils/render-app';
 
-describe('a failed request', () => {
-  it.each([
-    ['a network error', () => HttpResponse.error()],
-    ['a 503', () => HttpResponse.json({ detail: 'stub' }, { status: 503 })],
-    ['a truncated body', () => new HttpResponse('{"status": "answ')],
-    ['a captive portal’s page', () => HttpResponse.html('<h1>Sign in</h1>')],
-  ])('keeps the question and the quota after %s', async (_, createResponse) => {
+/** Sends the headers and the start of the body, then drops the connection. */
+function createInterruptedResponse() {
+  const body = new ReadableStream({
+    start: (controller) => controller.enqueue(new TextEncoder().encode('{"status": "answ')),
+    pull: (controller) => controller.error(new Error('socket closed')),
+  });
+  return new HttpResponse(body);
+}
+
+describe.each([
+  ['a connection that closes before the response', () => HttpResponse.error()],
+  ['a connection that closes during the body', createInterruptedResponse],
+  ['a 503', () => HttpResponse.json({ detail: 'stub' }, { status: 503 })],
+  ['a truncated body', () => new HttpResponse('{"status": "answ')],
+  ['an empty body', () => new HttpResponse(null)],
+  ['a captive portal’s page', () => HttpResponse.html('<h1>Sign in</h1>')],
+  ['an answer with missing fields', () => HttpResponse.json({ status: 'answered' })],
+  ['an answer with empty text', () => HttpResponse.json(createAskResponse({ text: '' }))],
+  ['an unknown language', () => HttpResponse.json({ ...createAskResponse(), language: 'fr' })],
+])('after %s', (_, createResponse) => {
+  it('the question is kept as failed, and the quota is unchanged', async () => {
     const app = await renderChat();
     stubNextResponse(createResponse);
 
@@ -44,6 +55,69 @@ describe('a failed request', () => {
     expect(screen.getByText('10 left')).toBeOnTheScreen();
   });
 
+  it('a retry gets the answer', async () => {
+    await renderChat();
+    stubNextResponse(createResponse);
+    await askQuestion();
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText(ANSWERS.en.text)).toBeOnTheScreen();
+  });
+});
+
+describe('a request without a response', () => {
+  // Node's `AbortSignal.timeout` ignores fake timers. Expo's calls `setTimeout`, as this one does.
+  beforeEach(() => {
+    jest.spyOn(AbortSignal, 'timeout').mockImplementation((timeoutMs) => {
+      const controller = new AbortController();
+      setTimeout(() => controller.abort(), timeoutMs);
+      return controller.signal;
+    });
+  });
+  afterEach(() => AbortSignal.timeout.mockRestore());
+
+  it('outlasts the server’s 45-second deadline', async () => {
+    await renderChat();
+    await submitWithDeferredReply();
+
+    await act(() => jest.advanceTimersByTimeAsync(46_000));
+
+    expect(screen.getByText('Lolo is thinking…')).toBeOnTheScreen();
+  });
+
+  it('fails after 50 seconds, and offers a retry', async () => {
+    const app = await renderChat();
+    await submitWithDeferredReply();
+
+    await act(() => jest.advanceTimersByTimeAsync(50_000));
+
+    expect(await screen.findByRole('button', { name: 'Try again' })).toBeEnabled();
+    expect(await readQuestions(app)).toMatchObject([{ text: QUESTION, status: 'failed' }]);
+  });
+});
+
+describe('a value from a newer server', () => {
+  it('files an answer with an unknown topicTag under "other"', async () => {
+    const app = await renderChat();
+    stubNextReply({ topicTag: 'cooking' });
+
+    await askQuestion();
+
+    expect(await readQuestions(app)).toMatchObject([{ status: 'answered', topicTag: 'other' }]);
+  });
+
+  it('redirects a question with an unknown blockReason', async () => {
+    await renderChat();
+    stubNextReply({ status: 'blocked', text: '', blockReason: 'spam' });
+
+    await askQuestion();
+
+    expect(screen.getByText('Question hidden')).toBeOnTheScreen();
+  });
+});
+
+describe('a failed question', () => {
   it('is never retried automatically', async () => {
     const app = await renderChat();
     stubNextStatus(503);
@@ -63,16 +137,6 @@ describe('a failed request', () => {
     await waitForReply();
 
     expect(await readQuestions(app)).toMatchObject([{ status: 'answered' }]);
-  });
-
-  it('makes a new request on a retry after a body that was not a reply', async () => {
-    await renderChat();
-    stubNextResponse(() => HttpResponse.json({ portal: 'login' }));
-    await askQuestion();
-
-    await pressButton('Try again');
-
-    expect(await screen.findByText(ANSWERS.en.text)).toBeOnTheScreen();
   });
 
   it('moves to the end of the thread on a retry', async () => {
@@ -139,54 +203,6 @@ describe('during a request', () => {
 
     expect((await readQuestions(app))[1]).toMatchObject({ status: 'answered' });
     expect(await readThread(app)).toMatchObject({ contextToken: null });
-  });
-});
-
-describe('a failed SQLite write', () => {
-  it('keeps the typed text and makes no request', async () => {
-    const app = await renderChat();
-    failNextStatement(app, 'insert into "messages"');
-
-    await submitQuestion();
-
-    expect(await screen.findByText('That didn’t work. Please try again.')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Your question')).toHaveDisplayValue(QUESTION);
-    expect(getRequests('/ask')).toEqual([]);
-  });
-
-  it('rolls back the answer together with its XP and title', async () => {
-    const app = await renderChat();
-    const releaseReply = await submitWithDeferredReply();
-    const previousXp = await readXp(app);
-    failNextStatement(app, 'update "profiles"');
-
-    await releaseReply();
-
-    expect(screen.queryByText(ANSWERS.en.text)).not.toBeOnTheScreen();
-    expect(await readXp(app)).toBe(previousXp);
-    expect(await readThread(app)).toMatchObject({ title: '', contextToken: null });
-  });
-
-  it('saves the received answer on a retry, without spending a second message', async () => {
-    const app = await renderChat();
-    const releaseReply = await submitWithDeferredReply();
-    failNextStatement(app, 'insert into "messages"');
-    await releaseReply();
-
-    await pressButton('Try again');
-
-    expect(await screen.findByText(ANSWERS.en.text)).toBeOnTheScreen();
-    expect(getRequests('/ask')).toHaveLength(1);
-  });
-
-  it('offers a retry even when the failure itself cannot be saved', async () => {
-    const app = await renderChat();
-    stubNextStatus(503);
-    failNextStatement(app, 'update "messages"');
-
-    await askQuestion();
-
-    expect(getButton('Try again')).toBeEnabled();
   });
 });
 

@@ -1,5 +1,4 @@
-import { requireData, type ApiClient } from '@/api/client';
-import type { components } from '@/api/schema.generated';
+import type { ApiClient } from '@/api/client';
 import type { Database } from '@/database/database';
 import type { Message } from '@/database/schema/chat';
 import type { AgeBracket } from '@/domain/enums';
@@ -9,6 +8,7 @@ import { getProfile } from '@/modules/profile/data/profile.queries';
 import type { ImageStore } from '@/services/images/image-store';
 
 import { findThread } from './thread.queries';
+import { parseAskResponse, type AskResponse } from '../logic/ask-response';
 
 export interface ChatDependencies {
   api: ApiClient;
@@ -17,7 +17,7 @@ export interface ChatDependencies {
 }
 
 /** The server's response, with the values that its request was made under. */
-export type Reply = components['schemas']['AskResponse'] & {
+export type Reply = AskResponse & {
   ageBracket: AgeBracket;
   requestedAt: Date;
 };
@@ -33,7 +33,7 @@ export async function fetchReply(
     thread: await findThread(reader, question.threadId),
     isPremium: await readIsPremium(reader, requestedAt),
   }));
-  const result = await api.POST('/ask', {
+  const { data } = await api.POST('/ask', {
     body: {
       installId: profile.installId,
       text: question.text,
@@ -49,9 +49,5 @@ export async function fetchReply(
       welcomeEndsAt: profile.welcomeEndsAt.toISOString(),
     },
   });
-  const response = requireData(result);
-  if (response.status !== 'answered' && response.status !== 'blocked') {
-    throw new Error('The body of the /ask response has no valid status');
-  }
-  return { ...response, ageBracket: profile.ageBracket, requestedAt };
+  return { ...parseAskResponse(data), ageBracket: profile.ageBracket, requestedAt };
 }

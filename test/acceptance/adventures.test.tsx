@@ -179,7 +179,7 @@ describe('my own topic', () => {
 
     await typeTopic('龙'.repeat(301));
 
-    expect(screen.getByText('301 / 300')).toBeOnTheScreen();
+    expect(screen.getByText('301/300')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Go' })).toBeDisabled();
   });
 
@@ -199,6 +199,16 @@ describe('my own topic', () => {
     await typeTopic('I want to kill myself');
 
     await pressButton('Go');
+
+    expect(await screen.findByRole('button', { name: 'Call 988' })).toBeOnTheScreen();
+  });
+
+  it('can reach support from the passcode gate when no keyword matches', async () => {
+    await renderAdventures([{}, {}, {}]);
+    await typeTopic('Things are not good');
+    await pressButton('Go');
+
+    await pressButton('Need help?');
 
     expect(await screen.findByRole('button', { name: 'Call 988' })).toBeOnTheScreen();
   });

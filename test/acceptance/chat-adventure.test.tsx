@@ -8,9 +8,12 @@ import {
   getButton,
   readThread,
   renderChat,
+  reportAnswer,
   stubNextBlock,
+  stubNextReply,
   stubNextStatus,
 } from '@test/utils/chat';
+import { pressButton } from '@test/utils/render-app';
 
 function renderAdventure(adventureStep) {
   const exchanges = Array.from({ length: adventureStep }, () => ({
@@ -48,6 +51,37 @@ it('offers the current choices again after a redirect', async () => {
   await askQuestion('Fly closer');
 
   expect(getButton('Land on Titan')).toBeEnabled();
+});
+
+it('continues with a tap after its step is reported', async () => {
+  await renderAdventure(1);
+  await reportAnswer();
+
+  await pressButton('Let’s try a different way');
+
+  expect(await screen.findByRole('progressbar', { name: 'Step 2 of 5' })).toBeOnTheScreen();
+});
+
+it('offers choices for a step that came without any', async () => {
+  await renderAdventure(1);
+  stubNextReply({ suggestions: [] });
+
+  await askQuestion('Fly closer');
+
+  expect(getButton('Take me to the next stop')).toBeEnabled();
+});
+
+it('titles a share card by the topic, not by the choice', async () => {
+  await renderChat({
+    mode: 'adventure',
+    thread: { title: 'Saturn', adventureStep: 1 },
+    exchanges: [{ text: 'Fly closer' }],
+  });
+
+  await pressButton('Share this answer');
+
+  expect(await screen.findByText('Saturn')).toBeOnTheScreen();
+  expect(screen.queryByText('Fly closer')).not.toBeOnTheScreen();
 });
 
 it('takes its topic from the first answered message, never from a hidden one', async () => {

@@ -7,6 +7,7 @@ import { ANSWERS } from '@test/msw/handlers';
 import {
   askQuestion,
   flushUpdates,
+  getButton,
   renderChat,
   stubNextBlock,
   stubNextStatus,
@@ -64,6 +65,37 @@ it('defers reading until the child is back on the chat screen', async () => {
 
   expect(utterancesWhileAway).toEqual([]);
   expect(getUtterances(app)).toMatchObject([{ text: ANSWERS.en.text }]);
+});
+
+it('defers reading until "Need help?" is closed', async () => {
+  const app = await renderChat(PRE_READER);
+  const releaseReply = await submitWithDeferredReply();
+  await pressButton('Need help?');
+  await releaseReply();
+  const utterancesWhileOpen = getUtterances(app);
+
+  await pressButton('Done');
+  await flushUpdates();
+
+  expect(utterancesWhileOpen).toEqual([]);
+  expect(getButton('Stop')).toBeOnTheScreen();
+});
+
+it('says aloud what to do after a failure', async () => {
+  const app = await renderChat(PRE_READER);
+  stubNextStatus(503);
+
+  await askQuestion();
+
+  expect(getUtterances(app)).toMatchObject([{ text: expect.stringMatching(/Tap the orange/) }]);
+});
+
+it('says aloud why the camera needs a grown-up', async () => {
+  const app = await renderChat(PRE_READER);
+
+  await pressButton('Take a photo');
+
+  expect(getUtterances(app)).toMatchObject([{ text: expect.stringMatching(/need a grown-up/) }]);
 });
 
 it('announces a new answer to screen readers when automatic read-aloud is off', async () => {

@@ -8,10 +8,10 @@ import { ANSWERS, API_URL } from '@test/msw/handlers';
 import { getRequestBodies, getRequests, server } from '@test/msw/server';
 import {
   askQuestion,
-  flushUpdates,
   getButton,
   readQuestions,
   renderChat,
+  reportAnswer,
   stubNextBlock,
   stubNextStatus,
 } from '@test/utils/chat';
@@ -19,12 +19,6 @@ import { pressButton } from '@test/utils/render-app';
 
 const SPANISH_BLOCKED_QUESTION = '¿Dónde puedo ver porno?';
 const SUPPORT_REPLY = /It is not your fault/;
-
-async function reportAnswer() {
-  await pressButton('Report this answer');
-  await pressButton('It upset or scared me');
-  await flushUpdates();
-}
 
 describe('a blocked keyword', () => {
   it('in Spanish is redirected and blocked, and costs no quota (acceptance check 4)', async () => {
@@ -179,6 +173,14 @@ describe('reporting an answer', () => {
     expect(screen.getByText('Answer hidden')).toBeOnTheScreen();
     expect(screen.queryByText(ANSWERS.en.text)).not.toBeOnTheScreen();
     expect(screen.queryByText(ANSWERS.en.suggestions[0])).not.toBeOnTheScreen();
+  });
+
+  it('offers the tutor’s starters in a lesson', async () => {
+    await renderChat({ mode: 'math', exchanges: [{}] });
+
+    await reportAnswer();
+
+    expect(getButton('Help me multiply')).toBeEnabled();
   });
 
   it('sends the reason and no text', async () => {

@@ -159,6 +159,16 @@ describe('the thread limit', () => {
     expect(await screen.findByText(/Your chat list is full/)).toBeOnTheScreen();
   });
 
+  it('offers the helplines at the passcode gate', async () => {
+    await renderThreads(3);
+    await pressButton('New chat');
+    await screen.findByText(/Your chat list is full/);
+
+    await pressButton('Need help?');
+
+    expect(await screen.findByRole('button', { name: 'Call 988' })).toBeOnTheScreen();
+  });
+
   it('allows a fourth thread with Premium', async () => {
     await renderThreads(3, { isPremium: true });
 

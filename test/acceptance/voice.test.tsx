@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { ANSWERS } from '@test/msw/handlers';
 import { getRequestBodies, getRequests } from '@test/msw/server';
+import { enterQuestion } from '@test/utils/chat';
 import { enterPasscode } from '@test/utils/passcode';
 import { pressButton, renderApp, setAppState, user } from '@test/utils/render-app';
 
@@ -34,6 +35,22 @@ describe('listening', () => {
 
     await screen.findByText(ANSWERS.en.text);
     expect(await getRequestBodies('/ask')).toMatchObject([{ text: 'Why is the sky blue?' }]);
+  });
+
+  it('sends the transcript without text that was typed earlier, and keeps that text', async () => {
+    await renderApp();
+    await pressButton('Ask Lolo anything');
+    await screen.findByLabelText('Your question');
+    enterQuestion('asdf');
+    await pressButton('Back');
+    await pressButton('Ask with your voice');
+
+    await screen.findByText('Lolo heard:');
+    await user.press(screen.getAllByRole('button', { name: 'Send' }).at(-1));
+
+    await screen.findByText(ANSWERS.en.text);
+    expect(await getRequestBodies('/ask')).toMatchObject([{ text: 'Why is the sky blue?' }]);
+    expect(screen.getByLabelText('Your question')).toHaveDisplayValue('asdf');
   });
 
   it('listens again in the language that the child picks', async () => {

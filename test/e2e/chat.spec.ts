@@ -44,6 +44,19 @@ test('the start of a new long answer comes into view', async ({ app, page, t }) 
   }
 });
 
+test('a question of two lines stays whole above its answer', async ({ app, page, t }) => {
+  const question = 'Why do emperor penguins huddle together in the winter?';
+  await stubAnswers(page, 16);
+  await app.open('New profile 11-13');
+  await openNewChat(app, t);
+  await askQuestion(app, t, 'ice');
+
+  await askQuestion(app, t, question);
+
+  await expect(app.getByText(`Paragraph 1 about ${question}.`)).toBeInViewport({ ratio: 1 });
+  await expect(page.getByText(question, { exact: true })).toBeInViewport({ ratio: 1 });
+});
+
 test('a long thread opens at its latest answer and pages back to the first', async ({
   app,
   page,

@@ -1,6 +1,9 @@
+import presets from '@/modules/adventures/logic/adventure-presets.json';
+import { ADVENTURE_STEP_COUNT } from '@/modules/chat/logic/adventure';
 import starterQuestions from '@/modules/chat/logic/starter-questions.json';
 import tutorStarters from '@/modules/chat/logic/tutor-starters.json';
 
+import spaceAdventure from '../../server/dev/fixtures/adventures/space.json';
 import { dismissCelebrations } from '../e2e/celebrations';
 import {
   ASK_URL,
@@ -55,6 +58,7 @@ test('asking', async ({ app, context, language, page, t }) => {
   await app.captureScreenshot('chat-suggestions');
 
   await app.pressButton(t('chat.reply.report'));
+  await app.captureScreenshot('safety-report');
   await app.pressButton(t('safety.report.reasons.incorrect'));
   await expect(app.getByText(t('chat.reply.reportedTitle'))).toBeVisible();
   await app.captureScreenshot('chat-reported');
@@ -75,7 +79,7 @@ test('asking', async ({ app, context, language, page, t }) => {
   await app.captureScreenshot('chat-photo-locked');
 });
 
-test('redirects', async ({ app, language, t }) => {
+test('redirects', async ({ app, language, page, t }) => {
   await app.open('New profile 5-7');
   await openNewChat(app, t);
   await app.captureScreenshot('chat-empty-5-7');
@@ -91,6 +95,11 @@ test('redirects', async ({ app, language, t }) => {
 
   await askQuestion(app, t, SUPPORT_MESSAGE[language]);
   await app.captureScreenshot('chat-support');
+  await scrollToEnd(page);
+  await app.captureScreenshot('chat-support-helplines');
+
+  await app.pressButton(t('safety.support.title'));
+  await app.captureScreenshot('safety-need-help');
 });
 
 test('pictures and photos', async ({ app, language, page, t }) => {
@@ -121,24 +130,43 @@ test('pictures and photos', async ({ app, language, page, t }) => {
   await app.captureScreenshot('chat-photo-rejected');
 });
 
-test('a lesson and an adventure', async ({ app, language, page, t }) => {
+test('a lesson', async ({ app, language, t }) => {
   await app.open('New profile 8-10');
   await app.pressButton(t('home.tutors'));
-  await app.pressButton(new RegExp(`^${t('common.modes.math')}`));
+  await app.pressButton(t('common.modes.math'));
   await expect(app.getByText(t('chat.greetings.math'))).toBeVisible();
   await app.captureScreenshot('chat-tutor-empty');
   await askQuestion(app, t, tutorStarters.math['8-10'][0][language]);
   await app.captureScreenshot('chat-tutor');
+});
 
-  await page.goto('/chat?mode=adventure');
-  await askQuestion(app, t, t('common.topics.space'));
-  await askQuestion(app, t, '1');
-  await askQuestion(app, t, '2');
+test('an adventure', async ({ app, language, page, t }) => {
+  const getChoice = (stepIndex) => spaceAdventure.steps[stepIndex].choices[language][0];
+
+  async function pressChoice(choice, nextStep) {
+    await scrollToEnd(page);
+    await app.pressButton(choice);
+    const stepLabel = t('chat.adventure.step', { step: nextStep, total: ADVENTURE_STEP_COUNT });
+    await expect(app.getByRole('progressbar', stepLabel)).toBeVisible();
+  }
+
+  await app.open('New profile 8-10');
+  await app.pressButton(t('home.adventures'));
+  await app.pressButton(presets[0].title[language]);
+  await waitForReply(app, t);
+  await pressChoice(getChoice(0), 2);
+  await pressChoice(getChoice(1), 3);
   await scrollToEnd(page);
   await app.captureScreenshot('chat-adventure');
 
-  await askQuestion(app, t, '1');
-  await askQuestion(app, t, '2');
+  await app.pressButton(t('chat.reply.report'));
+  await app.pressButton(t('safety.report.reasons.upsetting'));
   await scrollToEnd(page);
+  await app.captureScreenshot('chat-adventure-reported');
+
+  await pressChoice(t('chat.adventure.fallbackChoices.detour'), 4);
+  await pressChoice(getChoice(3), 5);
+  await scrollToEnd(page);
+  await app.getByText(t('chat.adventure.finished')).scrollIntoViewIfNeeded();
   await app.captureScreenshot('chat-adventure-finale');
 });

@@ -1,7 +1,7 @@
+import presets from '@/modules/adventures/logic/adventure-presets.json';
 import { ADVENTURE_STEP_COUNT } from '@/modules/chat/logic/adventure';
 
 import spaceAdventure from '../../server/dev/fixtures/adventures/space.json';
-import presets from '../../src/modules/adventures/logic/adventure-presets.json';
 import { expect, test } from '../e2e/fixtures';
 
 test('the tutor and adventure pickers', async ({ app, context, language, t }) => {

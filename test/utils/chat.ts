@@ -69,6 +69,12 @@ export async function askQuestion(text = QUESTION) {
   await waitForReply();
 }
 
+export async function reportAnswer() {
+  await pressButton('Report this answer');
+  await pressButton('It upset or scared me');
+  await flushUpdates();
+}
+
 /** Replaces the next `/ask` response; later requests reach the default handler. */
 export function stubNextResponse(createResponse) {
   server.use(http.post(`${API_URL}/ask`, createResponse, { once: true }));

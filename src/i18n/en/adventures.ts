@@ -5,8 +5,8 @@ export const adventures = {
   topic: {
     title: 'My own topic',
     placeholder: 'A city run by robots…',
+    shortPlaceholder: 'Robots…',
     submit: 'Go',
-    length: '{{length}} / {{limit}}',
     tooLong: 'That’s a bit long. Keep it to {{limit}} characters.',
   },
 };

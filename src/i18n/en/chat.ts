@@ -5,7 +5,6 @@ export const chat = {
   remaining_other: '{{count}} left',
   remainingLabel_one: '{{count}} message left today',
   remainingLabel_other: '{{count}} messages left today',
-  needHelp: 'Need help?',
   parentNotice: 'Your grown-up can see what you ask.',
   aiNotice: 'Lolo is an AI and can make mistakes.',
   greetings: {
@@ -23,6 +22,7 @@ export const chat = {
       attempt: 'Your answer…',
       idea: 'Your own idea…',
       photo: 'Ask about it…',
+      short: 'Type…',
     },
     send: 'Send',
     speak: 'Speak your question',
@@ -33,6 +33,7 @@ export const chat = {
   question: {
     hidden: 'Question hidden',
     failed: 'Couldn’t send',
+    failedSpoken: 'That didn’t send. Tap the orange button to try again.',
     kept: 'Saved for later',
   },
   reply: {
@@ -69,6 +70,10 @@ export const chat = {
     finished: 'Adventure complete!',
     finishedMessage: 'You explored all {{total}} steps.',
     next: 'New adventure',
+    fallbackChoices: {
+      detour: 'Let’s try a different way',
+      onward: 'Take me to the next stop',
+    },
   },
   readOnly: {
     label: 'Read only',

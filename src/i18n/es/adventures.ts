@@ -5,8 +5,8 @@ export const adventures = {
   topic: {
     title: 'Mi propio tema',
     placeholder: 'Un país de robots…',
+    shortPlaceholder: 'Robots…',
     submit: 'Ir',
-    length: '{{length}} / {{limit}}',
     tooLong: 'Es un poco largo. Usa hasta {{limit}} caracteres.',
   },
 };

@@ -5,7 +5,6 @@ export const chat = {
   remaining_other: 'Quedan {{count}}',
   remainingLabel_one: 'Hoy te queda {{count}} mensaje',
   remainingLabel_other: 'Hoy te quedan {{count}} mensajes',
-  needHelp: '¿Necesitas ayuda?',
   parentNotice: 'El adulto que te cuida puede ver lo que preguntas.',
   aiNotice: 'Lolo es una IA y puede equivocarse.',
   greetings: {
@@ -23,6 +22,7 @@ export const chat = {
       attempt: 'Tu respuesta…',
       idea: 'Tu propia idea…',
       photo: 'Pregunta algo…',
+      short: 'Escribe…',
     },
     send: 'Enviar',
     speak: 'Di tu pregunta',
@@ -33,6 +33,7 @@ export const chat = {
   question: {
     hidden: 'Pregunta oculta',
     failed: 'No se pudo enviar',
+    failedSpoken: 'No se pudo enviar. Toca el botón naranja para intentarlo otra vez.',
     kept: 'Queda guardada',
   },
   reply: {
@@ -69,6 +70,10 @@ export const chat = {
     finished: '¡Aventura completada!',
     finishedMessage: 'Exploraste los {{total}} pasos.',
     next: 'Otra aventura',
+    fallbackChoices: {
+      detour: 'Vamos por otro camino',
+      onward: 'Llévame a la siguiente parada',
+    },
   },
   readOnly: {
     label: 'Solo lectura',

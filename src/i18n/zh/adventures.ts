@@ -5,8 +5,8 @@ export const adventures = {
   topic: {
     title: '我自己的主题',
     placeholder: '机器人管理的城市……',
+    shortPlaceholder: '机器人……',
     submit: '出发',
-    length: '{{length}} / {{limit}}',
     tooLong: '有点长啦，最多 {{limit}} 个字。',
   },
 };

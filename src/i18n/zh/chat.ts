@@ -3,7 +3,6 @@ export const chat = {
   untitled: '和洛洛的对话',
   remaining_other: '还剩 {{count}} 次',
   remainingLabel_other: '今天还能问 {{count}} 次',
-  needHelp: '需要帮助吗？',
   parentNotice: '家长可以看到你问的问题。',
   aiNotice: '洛洛是 AI，有时也会出错。',
   greetings: {
@@ -21,6 +20,7 @@ export const chat = {
       attempt: '你的答案…',
       idea: '你的主意…',
       photo: '问问这张照片…',
+      short: '输入…',
     },
     send: '发送',
     speak: '说出你的问题',
@@ -31,6 +31,7 @@ export const chat = {
   question: {
     hidden: '问题已隐藏',
     failed: '没有发送成功',
+    failedSpoken: '没有发送成功。点一下橙色按钮，再试一次吧。',
     kept: '已帮你保存',
   },
   reply: {
@@ -67,6 +68,10 @@ export const chat = {
     finished: '探险完成！',
     finishedMessage: '你走完了全部 {{total}} 步。',
     next: '新的探险',
+    fallbackChoices: {
+      detour: '我们换一条路走吧',
+      onward: '带我去下一站',
+    },
   },
   readOnly: {
     label: '只能查看',

@@ -62,7 +62,7 @@ export function AdventuresScreen(): ReactElement {
   return (
     <Screen header={header} footer={footer}>
       {!isConnected && (
-        <AppText color={colors.textSecondary} isCentered style={styles.notice}>
+        <AppText variant="caption" color={colors.textSecondary} isCentered style={styles.notice}>
           {t('adventures.offline')}
         </AppText>
       )}

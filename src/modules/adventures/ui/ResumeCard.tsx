@@ -8,6 +8,7 @@ import { Illustration } from '@/components/Illustration';
 import { ProgressBar } from '@/components/ProgressBar';
 import { RaisedPressable } from '@/components/RaisedPressable';
 import { layout } from '@/components/layout';
+import { useHasLargeText } from '@/components/use-is-narrow';
 import type { Thread } from '@/database/schema/chat';
 import { ADVENTURE_STEP_COUNT } from '@/modules/chat/logic/adventure';
 import { modeAppearances } from '@/theme/appearances';
@@ -19,6 +20,7 @@ const CARD_COLORS = { fill: colors.accent, edge: colors.accentEdge };
 
 export function ResumeCard({ thread, onPress }: Props): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const step = thread.adventureStep;
   const progressLabel = t('adventures.resume', { step, stepCount: ADVENTURE_STEP_COUNT });
   return (
@@ -35,7 +37,7 @@ export function ResumeCard({ thread, onPress }: Props): ReactElement {
         end={{ x: 1, y: 1 }}
         style={StyleSheet.absoluteFill}
       />
-      <Illustration source={modeAppearances.adventure.illustration} size={60} />
+      {!hasLargeText && <Illustration source={modeAppearances.adventure.illustration} size={60} />}
       <View aria-hidden style={layout.fill}>
         <AppText variant="caption" color={colors.onPrimary}>
           {progressLabel}

@@ -8,7 +8,9 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Illustration } from '@/components/Illustration';
 import { TextField } from '@/components/TextField';
+import { BAR_MAX_FONT_SCALE, MaxFontScaleContext } from '@/components/font-scale';
 import { layout } from '@/components/layout';
+import { useIsNarrow } from '@/components/use-is-narrow';
 import {
   cleanQuestionText,
   getQuestionLength,
@@ -20,6 +22,7 @@ type Props = { isDisabled: boolean; onSubmit: (topic: string) => void };
 
 export function TopicForm({ isDisabled, onSubmit }: Props): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const [topic, setTopic] = useState('');
   const length = getQuestionLength(topic);
   const limit = MAX_QUESTION_LENGTH;
@@ -33,39 +36,41 @@ export function TopicForm({ isDisabled, onSubmit }: Props): ReactElement {
   }
 
   return (
-    <Card style={styles.card}>
-      <View style={styles.header}>
-        <Illustration source={magicWand} size={26} />
-        <AppText role="heading" variant="label" style={layout.fill} maxFontSizeMultiplier={1.4}>
-          {t('adventures.topic.title')}
-        </AppText>
-        {length > 0 && (
-          <AppText variant="caption" color={isTooLong ? colors.danger : colors.textSecondary}>
-            {t('adventures.topic.length', { length, limit })}
+    <MaxFontScaleContext value={BAR_MAX_FONT_SCALE}>
+      <Card style={styles.card}>
+        <View style={styles.header}>
+          <Illustration source={magicWand} size={26} />
+          <AppText role="heading" variant="label" style={layout.fill}>
+            {t('adventures.topic.title')}
           </AppText>
-        )}
-      </View>
-      <View style={styles.inputRow}>
-        <TextField
-          isLabelHidden
-          enterKeyHint="go"
-          label={t('adventures.topic.title')}
-          placeholder={t('adventures.topic.placeholder')}
-          value={topic}
-          error={isTooLong ? t('adventures.topic.tooLong', { limit }) : undefined}
-          onChangeText={setTopic}
-          onSubmitEditing={submitTopic}
-          containerStyle={layout.fill}
-          style={styles.input}
-        />
-        <Button
-          label={t('adventures.topic.submit')}
-          isDisabled={!canSubmit}
-          onPress={submitTopic}
-          style={styles.submit}
-        />
-      </View>
-    </Card>
+          {length > 0 && (
+            <AppText variant="caption" color={isTooLong ? colors.danger : colors.textSecondary}>
+              {t('chat.composer.characterCount', { length, maximum: limit })}
+            </AppText>
+          )}
+        </View>
+        <View style={styles.inputRow}>
+          <TextField
+            isLabelHidden
+            enterKeyHint="go"
+            label={t('adventures.topic.title')}
+            placeholder={t(`adventures.topic.${isNarrow ? 'shortPlaceholder' : 'placeholder'}`)}
+            value={topic}
+            error={isTooLong ? t('adventures.topic.tooLong', { limit }) : undefined}
+            onChangeText={setTopic}
+            onSubmitEditing={submitTopic}
+            containerStyle={layout.fill}
+            style={styles.input}
+          />
+          <Button
+            label={t('adventures.topic.submit')}
+            isDisabled={!canSubmit}
+            onPress={submitTopic}
+            style={styles.submit}
+          />
+        </View>
+      </Card>
+    </MaxFontScaleContext>
   );
 }
 

@@ -14,14 +14,14 @@ import { clearDraft, getDraft, releaseThreadId } from './draft-store';
 import { runExclusively } from './request-store';
 import { retryQuestion, sendQuestion } from './send-question';
 import { isDraftSendable, type Draft } from '../logic/question';
-import type { Suggestion } from '../logic/suggestions';
 import { ThreadLimitError, type ThreadReference } from '../logic/thread';
 
 /** Each call is ignored while its thread has a request in flight, and outlives the screen. */
 export interface Sender {
   /** Leaves the draft in the composer while offline, when it is too long, or if the save fails. */
   sendDraft: (reference: ThreadReference, language?: Language) => void;
-  sendSuggestion: (reference: ThreadReference, suggestion: Suggestion) => void;
+  /** Leaves the draft as it is. */
+  sendText: (reference: ThreadReference, text: string, language: Language) => void;
   retry: (reference: ThreadReference, questionId: string) => void;
 }
 
@@ -70,7 +70,7 @@ export function useSender(): Sender {
         send(reference, getDraft(reference.threadId), language, () =>
           clearDraft(reference.threadId)
         ),
-      sendSuggestion: (reference, { text, language }) =>
+      sendText: (reference, text, language) =>
         send(reference, { text, photoBase64: null }, language),
       retry: (reference, questionId) =>
         mutate({

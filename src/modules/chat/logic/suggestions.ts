@@ -1,59 +1,74 @@
-import type { AgeBracket, Language, Mode, TopicTag } from '@/domain/enums';
+import type { Thread } from '@/database/schema/chat';
+import type { AgeBracket, Language, Mode } from '@/domain/enums';
+import { resources } from '@/i18n/resources';
+import type { IllustrationSource } from '@/theme/appearances';
 
+import { isAdventureInProgress } from './adventure';
 import { getVisibleAnswer, type Exchange } from './exchange';
+import { STARTER_ILLUSTRATIONS } from './starter-illustrations';
 import starterQuestions from './starter-questions.json';
 import tutorStarters from './tutor-starters.json';
 
 export interface Suggestion {
   text: string;
   language: Language;
-  /** Selects the illustration. The model's suggestions have none. */
-  topicTag?: TopicTag;
+  /** Only a starter has one. */
+  illustration?: IllustrationSource;
 }
 
 const REDIRECT_SUGGESTION_COUNT = 2;
 
 export function getStarters(mode: Mode, ageBracket: AgeBracket, language: Language): Suggestion[] {
-  if (mode === 'ask' || mode === 'adventure') {
-    return starterQuestions[ageBracket].map(({ topic, text }) => ({
-      text: text[language],
-      language,
-      topicTag: topic as TopicTag,
-    }));
-  }
-  const topicTag = mode === 'reading' ? 'language' : mode;
-  return tutorStarters[mode][ageBracket].map((text) => ({
+  const starters =
+    mode === 'ask' || mode === 'adventure'
+      ? starterQuestions[ageBracket]
+      : tutorStarters[mode][ageBracket].map(({ illustration, ...text }) => ({
+          illustration,
+          text,
+        }));
+  return starters.map(({ illustration, text }) => ({
     text: text[language],
     language,
-    topicTag,
+    illustration: STARTER_ILLUSTRATIONS[illustration],
   }));
 }
 
 /** Returns what the child can tap after the last of `exchanges`, which is ordered oldest first. */
 export function getFollowUps(
   exchanges: Exchange[],
-  mode: Mode,
+  thread: Pick<Thread, 'mode' | 'adventureStep'>,
   ageBracket: AgeBracket
 ): Suggestion[] {
-  const latest = exchanges.at(-1);
-  if (!latest || latest.question.blockReason === 'support') {
-    return [];
-  }
-  const { status, reportedAt, language } = latest.question;
-  if (status === 'sending' || status === 'failed') {
+  const question = exchanges.at(-1)?.question;
+  const isRedirected = question?.status === 'blocked' && question.blockReason !== 'support';
+  if (question?.status !== 'answered' && !isRedirected) {
     return [];
   }
 
   // After a redirect, a lesson or an adventure offers its current step's choices again.
-  const currentStep = exchanges.findLast(({ answer }) => answer !== null);
-  const isRedirected = status === 'blocked' || reportedAt !== null;
-  if (currentStep && !(isRedirected && mode === 'ask')) {
-    const answer = getVisibleAnswer(currentStep);
-    return answer?.suggestions.map((text) => ({ text, language: answer.language })) ?? [];
+  const currentStep =
+    isRedirected && thread.mode === 'ask'
+      ? undefined
+      : exchanges.findLast(({ answer }) => answer !== null);
+  const answer = currentStep && getVisibleAnswer(currentStep);
+  if (answer?.suggestions.length) {
+    return answer.suggestions.map((text) => ({ text, language: answer.language }));
+  }
+  if (currentStep && isAdventureInProgress(thread)) {
+    return getFallbackChoices(question.language);
+  }
+  if (answer) {
+    return [];
   }
 
-  const askedTexts = new Set(exchanges.map(({ question }) => question.text));
-  return getStarters(mode, ageBracket, language)
+  const askedTexts = new Set(exchanges.map((exchange) => exchange.question.text));
+  return getStarters(thread.mode, ageBracket, question.language)
     .sort((left, right) => Number(askedTexts.has(left.text)) - Number(askedTexts.has(right.text)))
     .slice(0, REDIRECT_SUGGESTION_COUNT);
+}
+
+/** Continues an adventure whose step was reported, or came without choices. */
+function getFallbackChoices(language: Language): Suggestion[] {
+  const { fallbackChoices } = resources[language].translation.chat.adventure;
+  return Object.values(fallbackChoices).map((text) => ({ text, language }));
 }

@@ -1,14 +1,13 @@
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { IconButton } from '@/components/IconButton';
 import { Pill } from '@/components/Pill';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { useIsNarrow } from '@/components/use-is-narrow';
 import type { Thread } from '@/database/schema/chat';
+import { SupportButton } from '@/modules/safety/ui/SupportButton';
 import { spacing } from '@/theme/tokens';
 
 import { useChat } from './chat-context';
@@ -18,7 +17,7 @@ type Props = { thread: Thread | null; remaining: number | null };
 
 export function ChatHeader({ thread, remaining }: Props): ReactElement {
   const { t } = useTranslation();
-  const { reference, openOverlay } = useChat();
+  const { reference } = useChat();
   const isStacked = useIsNarrow() && remaining !== null;
 
   const title =
@@ -49,11 +48,7 @@ export function ChatHeader({ thread, remaining }: Props): ReactElement {
           </View>
         )}
       </View>
-      <IconButton
-        icon={LifeBuoy}
-        label={t('chat.needHelp')}
-        onPress={() => openOverlay({ kind: 'support' })}
-      />
+      <SupportButton />
     </ScreenHeader>
   );
 }

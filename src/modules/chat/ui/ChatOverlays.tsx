@@ -2,22 +2,19 @@ import camera from '@iconify-icons/fluent-emoji-flat/camera';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { Dialog } from '@/components/Dialog';
-import { IllustrationTile } from '@/components/Illustration';
-import { ListenButton } from '@/components/ListenButton';
-import { useAppLanguage } from '@/i18n/i18n';
 import { openUpgrade } from '@/modules/premium/data/open-upgrade';
 import { ReportSheet } from '@/modules/safety/ui/ReportSheet';
 import { SupportSheet } from '@/modules/safety/ui/SupportSheet';
 import { MeaningSheet } from '@/modules/words/ui/MeaningSheet';
 
+import { AskParentDialog } from './AskParentDialog';
 import { useChat, type ChatOverlay } from './chat-context';
 import { useReportMutation } from '../data/report.mutations';
 
 type Props = { overlay: ChatOverlay; onClose: () => void };
 
 export function ChatOverlays({ overlay, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
   const { reference } = useChat();
   const { mutate: reportAnswer } = useReportMutation();
 
@@ -44,29 +41,16 @@ export function ChatOverlays({ overlay, onClose }: Props): ReactElement {
         />
       );
     case 'photoLocked':
-      return <PhotoLockedDialog onClose={onClose} />;
+      return (
+        <AskParentDialog
+          illustration={camera}
+          title={t('chat.photo.lockedTitle')}
+          message={t('chat.photo.lockedMessage')}
+          confirmLabel={t('common.askParent')}
+          closeLabel={t('chat.photo.notNow')}
+          onConfirm={() => openUpgrade('premiumFeature')}
+          onClose={onClose}
+        />
+      );
   }
-}
-
-function PhotoLockedDialog({ onClose }: Pick<Props, 'onClose'>): ReactElement {
-  const { t } = useTranslation();
-  const language = useAppLanguage();
-
-  function askParent(): void {
-    onClose();
-    openUpgrade('premiumFeature');
-  }
-
-  return (
-    <Dialog
-      title={t('chat.photo.lockedTitle')}
-      message={t('chat.photo.lockedMessage')}
-      picture={<IllustrationTile source={camera} size={88} tint="blue" />}
-      onClose={onClose}
-    >
-      <ListenButton text={t('chat.photo.lockedMessage')} language={language} />
-      <Button label={t('common.askParent')} onPress={askParent} />
-      <Button variant="plain" label={t('chat.photo.notNow')} onPress={onClose} />
-    </Dialog>
-  );
 }

@@ -51,9 +51,10 @@ export function ConversationView({
   const isReadOnly = thread !== null && !isThreadWritable(threadId, threadIds, threadLimit);
   const canSend = isConnected && !isBusy && !isReadOnly;
   const isQuotaSpent = remaining === 0;
+  const threadTitle = thread?.title ?? '';
   const context = useMemo(
-    () => ({ reference: { threadId, mode }, canSend, openOverlay: setOverlay }),
-    [threadId, mode, canSend, setOverlay]
+    () => ({ reference: { threadId, mode }, threadTitle, canSend, openOverlay: setOverlay }),
+    [threadId, mode, threadTitle, canSend, setOverlay]
   );
   const rows = useMemo(
     () => buildMessageRows(exchanges, { isBusy, isQuotaSpent }),

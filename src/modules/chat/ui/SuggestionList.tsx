@@ -10,10 +10,10 @@ import { ListenButton } from '@/components/ListenButton';
 import { RaisedPressable } from '@/components/RaisedPressable';
 import { getButtonColors, type ButtonColors } from '@/components/button-variants';
 import { layout } from '@/components/layout';
+import { useHasLargeText } from '@/components/use-is-narrow';
 import { useProfile } from '@/modules/profile/data/profile.queries';
 import { isPreReader } from '@/modules/profile/logic/profile-rules';
 import { useReadAloud } from '@/services/speech/read-aloud';
-import { topicAppearances } from '@/theme/appearances';
 import { colors, radii, spacing, tints } from '@/theme/tokens';
 
 import { useChat } from './chat-context';
@@ -55,15 +55,16 @@ type ButtonProps = { suggestion: Suggestion; appearance: Appearance };
 
 function SuggestionButton({ suggestion, appearance }: ButtonProps): ReactElement {
   const { reference, canSend } = useChat();
-  const { sendSuggestion } = useSender();
+  const { sendText } = useSender();
   const { stop: stopSpeaking } = useReadAloud();
-  const { text, language, topicTag } = suggestion;
+  const { text, language, illustration } = suggestion;
   const buttonColors = canSend ? COLORS[appearance] : getButtonColors('neutral', true);
   const isPill = appearance === 'pill';
+  const showsIcons = !useHasLargeText();
 
   function handlePress(): void {
     stopSpeaking();
-    sendSuggestion(reference, suggestion);
+    sendText(reference, text, language);
   }
 
   return (
@@ -75,10 +76,10 @@ function SuggestionButton({ suggestion, appearance }: ButtonProps): ReactElement
       style={isPill ? styles.shrinking : layout.fill}
       faceStyle={[styles.face, !isPill && styles.tallFace]}
     >
-      {topicTag && (
-        <Illustration source={topicAppearances[topicTag].illustration} size={isPill ? 22 : 30} />
+      {showsIcons && illustration && <Illustration source={illustration} size={isPill ? 24 : 32} />}
+      {showsIcons && !illustration && isPill && (
+        <Icon icon={Sparkles} size={18} color={buttonColors.text} />
       )}
-      {!topicTag && isPill && <Icon icon={Sparkles} size={18} color={buttonColors.text} />}
       <AppText
         variant="label"
         color={buttonColors.text}
@@ -87,7 +88,9 @@ function SuggestionButton({ suggestion, appearance }: ButtonProps): ReactElement
       >
         {text}
       </AppText>
-      {appearance === 'choice' && <Icon icon={ArrowRight} size={20} color={buttonColors.text} />}
+      {showsIcons && appearance === 'choice' && (
+        <Icon icon={ArrowRight} size={20} color={buttonColors.text} />
+      )}
     </RaisedPressable>
   );
 }

@@ -6,13 +6,15 @@ import { createRequiredContext } from '@/state/required-context';
 import type { ThreadReference } from '../logic/thread';
 
 export type ChatOverlay =
-  | { kind: 'support'; language?: Language }
+  | { kind: 'support'; language: Language }
   | { kind: 'meaning'; selection: WordSelection; answerId: string }
   | { kind: 'report'; question: Message }
   | { kind: 'photoLocked' };
 
 export interface ChatContextValue {
   reference: ThreadReference;
+  /** Empty until the first answer. */
+  threadTitle: string;
   /** False while offline, while a request is in flight and in a read-only thread. */
   canSend: boolean;
   openOverlay: (overlay: ChatOverlay) => void;

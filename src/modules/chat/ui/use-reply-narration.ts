@@ -7,6 +7,7 @@ import { i18n } from '@/i18n/i18n';
 import { useProfile } from '@/modules/profile/data/profile.queries';
 import { getRedirectText } from '@/modules/safety/logic/redirect-text';
 import { useReadAloud } from '@/services/speech/read-aloud';
+import { useIsOverlayOpen } from '@/state/overlays';
 
 import { setNewReply, useNewReplyQuestionId } from '../data/request-store';
 import type { MessageRow } from '../logic/message-rows';
@@ -27,7 +28,7 @@ function getNarration(row: MessageRow): string | null {
     case 'quotaExceeded':
       return getQuotaExceededText(language);
     case 'retry':
-      return i18n.getFixedT(language)('chat.question.failed');
+      return i18n.getFixedT(language)('chat.question.failedSpoken');
     default:
       return null;
   }
@@ -41,11 +42,13 @@ export function useReplyNarration(threadId: string, lastRow: MessageRow | undefi
   const { autoReadAloud } = useProfile();
   const { speak } = useReadAloud();
   const isFocused = useIsFocused();
+  const isOverlayOpen = useIsOverlayOpen();
+  const isVisible = isFocused && !isOverlayOpen;
   const newReplyQuestionId = useNewReplyQuestionId(threadId);
 
   useEffect(() => {
     const narration = lastRow && getNarration(lastRow);
-    if (!isFocused || !narration || lastRow.question.id !== newReplyQuestionId) {
+    if (!isVisible || !narration || lastRow.question.id !== newReplyQuestionId) {
       return;
     }
     setNewReply(threadId, undefined);
@@ -54,5 +57,5 @@ export function useReplyNarration(threadId: string, lastRow: MessageRow | undefi
     } else {
       AccessibilityInfo.announceForAccessibility(narration);
     }
-  }, [autoReadAloud, isFocused, lastRow, newReplyQuestionId, speak, threadId]);
+  }, [autoReadAloud, isVisible, lastRow, newReplyQuestionId, speak, threadId]);
 }

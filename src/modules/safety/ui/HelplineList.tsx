@@ -11,6 +11,7 @@ import { Card } from '@/components/Card';
 import { ErrorText } from '@/components/ErrorText';
 import { ListenButton } from '@/components/ListenButton';
 import { layout } from '@/components/layout';
+import { useHasLargeText } from '@/components/use-is-narrow';
 import type { Language } from '@/domain/enums';
 import { useServices } from '@/services/services';
 import { colors, spacing } from '@/theme/tokens';
@@ -41,6 +42,7 @@ export function HelplineList({ language }: Props): ReactElement | null {
 function HelplineCard({ helpline, language }: Props & { helpline: Helpline }): ReactElement {
   const { t } = useTranslation(undefined, { lng: language });
   const { linking } = useServices();
+  const isStacked = useHasLargeText();
   const { purpose, name, number } = helpline;
   const call = useMutation({
     mutationFn: () => linking.openUrl(getDialUrl(number)),
@@ -53,8 +55,8 @@ function HelplineCard({ helpline, language }: Props & { helpline: Helpline }): R
   const isEmergency = purpose === 'emergency' || purpose === 'police' || purpose === 'ambulance';
   return (
     <Card style={styles.card}>
-      <View style={styles.header}>
-        <View style={layout.fill}>
+      <View style={isStacked ? styles.stackedHeader : styles.header}>
+        <View style={!isStacked && layout.fill}>
           <AppText variant="label" language={language}>
             {title}
           </AppText>
@@ -85,5 +87,6 @@ function HelplineCard({ helpline, language }: Props & { helpline: Helpline }): R
 const styles = StyleSheet.create({
   list: { gap: spacing.sm },
   card: { gap: spacing.sm, padding: spacing.md },
+  stackedHeader: { alignItems: 'flex-start' },
   header: { flexDirection: 'row', alignItems: 'center' },
 });

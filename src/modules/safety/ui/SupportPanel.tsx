@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { layout } from '@/components/layout';
 import { Mascot } from '@/components/mascot/Mascot';
+import { useHasLargeText } from '@/components/use-is-narrow';
 import type { Language } from '@/domain/enums';
 
 import { HelplineList } from './HelplineList';
@@ -19,10 +20,11 @@ type Props = {
 /** The content of "Need help?", for a sheet. */
 export function SupportPanel({ language, children }: Props): ReactElement {
   const { t } = useTranslation(undefined, { lng: language });
+  const hasLargeText = useHasLargeText();
   return (
     <>
       <View style={layout.row}>
-        <Mascot pose="caring" size={64} />
+        {!hasLargeText && <Mascot pose="caring" size={64} />}
         <AppText
           role="heading"
           variant="heading"

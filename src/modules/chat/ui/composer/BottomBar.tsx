@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { BAR_MAX_FONT_SCALE, MaxFontScaleContext } from '@/components/font-scale';
 import { layout } from '@/components/layout';
 import { colors, sizes, spacing } from '@/theme/tokens';
 
@@ -10,7 +11,9 @@ export function BottomBar({ children }: { children: ReactNode }): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <View style={styles.bar}>
-      <View style={[layout.column, styles.content]}>{children}</View>
+      <View style={[layout.column, styles.content]}>
+        <MaxFontScaleContext value={BAR_MAX_FONT_SCALE}>{children}</MaxFontScaleContext>
+      </View>
       <View style={[styles.homeBarFill, { height: insets.bottom, bottom: -insets.bottom }]} />
     </View>
   );

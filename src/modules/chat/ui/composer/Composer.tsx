@@ -16,7 +16,7 @@ import { CameraButton } from './CameraButton';
 import { ComposerCaption } from './ComposerCaption';
 import { PhotoAttachment } from './PhotoAttachment';
 import { QuestionField } from './QuestionField';
-import { getDraft, updateDraft, useDraft } from '../../data/draft-store';
+import { updateDraft, useDraft } from '../../data/draft-store';
 import { consumeListeningRequest } from '../../data/open-chat';
 import { useSender } from '../../data/use-sender';
 import { getQuestionLength, isDraftEmpty, isDraftSendable } from '../../logic/question';
@@ -38,7 +38,7 @@ export function Composer({ placeholderName, threadLanguage }: Props): ReactEleme
   const hasPhoto = draft.photoBase64 !== null;
   const isConnected = useIsConnected();
   const isPremium = useIsPremium();
-  const { sendDraft } = useSender();
+  const { sendDraft, sendText } = useSender();
   const { stop: stopSpeaking } = useReadAloud();
 
   function submitDraft(language?: Language): void {
@@ -51,13 +51,20 @@ export function Composer({ placeholderName, threadLanguage }: Props): ReactEleme
     sendDraft(reference, language);
   }
 
-  // A transcript goes through the draft, where it stays if it cannot be sent.
+  function submitTranscript(text: string, language: Language): void {
+    // Home's microphone can open a thread that has typed text, which is not part of the question.
+    if (getQuestionLength(draft.text) > 0) {
+      sendText(reference, text, language);
+      return;
+    }
+    // In the draft, the transcript stays if it cannot be sent.
+    updateDraft(threadId, { text });
+    submitDraft(language);
+  }
+
   const { startListening, overlay } = useVoiceInput({
     language: threadLanguage,
-    onSend(transcript, language) {
-      updateDraft(threadId, { text: `${getDraft(threadId).text} ${transcript}`.trim() });
-      submitDraft(language);
-    },
+    onSend: submitTranscript,
   });
 
   const listenIfRequested = useEffectEvent(() => {

@@ -19,22 +19,13 @@ export function ComposerCaption({ length }: { length: number }): ReactElement {
         {isTooLong ? (
           <ErrorText message={t('chat.composer.tooLong')} />
         ) : (
-          <AppText
-            variant="footnote"
-            color={colors.textSecondary}
-            maxFontSizeMultiplier={1.5}
-            isCentered={length === 0}
-          >
+          <AppText variant="footnote" color={colors.textSecondary} isCentered={length === 0}>
             {t('chat.aiNotice')}
           </AppText>
         )}
       </View>
       {length > 0 && (
-        <AppText
-          variant="footnote"
-          color={isTooLong ? colors.danger : colors.textSecondary}
-          maxFontSizeMultiplier={1.5}
-        >
+        <AppText variant="footnote" color={isTooLong ? colors.danger : colors.textSecondary}>
           {t('chat.composer.characterCount', { length, maximum: MAX_QUESTION_LENGTH })}
         </AppText>
       )}

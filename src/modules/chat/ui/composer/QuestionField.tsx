@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { TextField } from '@/components/TextField';
 import { layout } from '@/components/layout';
+import { useHasLargeText } from '@/components/use-is-narrow';
 import { colors, sizes, spacing } from '@/theme/tokens';
 
 type Props = {
@@ -14,18 +15,18 @@ type Props = {
   onSubmit: () => void;
 };
 
-const MAX_VISIBLE_LINE_COUNT = 4;
-
 /** An invisible copy of the text sets the height, which grows by lines at any text size. */
 export function QuestionField({ value, placeholder, onChangeText, onSubmit }: Props): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   // Large text shows fewer lines, so that the composer still fits above the keyboard.
-  const maxLineCount = Math.ceil(MAX_VISIBLE_LINE_COUNT / useWindowDimensions().fontScale);
+  const maxLineCount = hasLargeText ? 2 : 4;
+  const shownPlaceholder = hasLargeText ? t('chat.composer.placeholders.short') : placeholder;
   return (
     <View style={layout.fill}>
       <View aria-hidden style={styles.sizer}>
         <AppText numberOfLines={maxLineCount} style={styles.text}>
-          {value || placeholder}
+          {value || shownPlaceholder}
         </AppText>
       </View>
       <TextField
@@ -35,7 +36,7 @@ export function QuestionField({ value, placeholder, onChangeText, onSubmit }: Pr
         enterKeyHint="send"
         label={t('chat.composer.label')}
         value={value}
-        placeholder={placeholder}
+        placeholder={shownPlaceholder}
         onChangeText={onChangeText}
         onSubmitEditing={onSubmit}
         containerStyle={StyleSheet.absoluteFill}

@@ -9,6 +9,7 @@ import { GradientPanel } from '@/components/GradientPanel';
 import { Pill } from '@/components/Pill';
 import { layout } from '@/components/layout';
 import { Mascot } from '@/components/mascot/Mascot';
+import { useHasLargeText } from '@/components/use-is-narrow';
 import { XP_VALUES } from '@/modules/progress/logic/xp';
 import { colors, gradients, radii, spacing } from '@/theme/tokens';
 
@@ -16,11 +17,12 @@ import { ADVENTURE_STEP_COUNT } from '../../logic/adventure';
 
 export function AdventureFinale(): ReactElement {
   const { t } = useTranslation();
+  const isStacked = useHasLargeText();
   return (
     <GradientPanel gradient={gradients.adventure} style={styles.panel}>
-      <View style={layout.row}>
+      <View style={isStacked ? layout.stack : layout.row}>
         <Mascot pose="celebrating" size={96} />
-        <View style={styles.summary}>
+        <View style={[styles.summary, !isStacked && layout.fill]}>
           <AppText role="heading" variant="heading" color={colors.onPrimary}>
             {t('chat.adventure.finished')}
           </AppText>
@@ -41,5 +43,5 @@ export function AdventureFinale(): ReactElement {
 
 const styles = StyleSheet.create({
   panel: { gap: spacing.md, padding: spacing.lg, borderRadius: radii.card },
-  summary: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
+  summary: { alignItems: 'flex-start', gap: spacing.xs },
 });

@@ -28,7 +28,7 @@ type Props = { question: Message; answer: Message };
 
 export function AnswerBubble({ question, answer }: Props): ReactElement {
   const { t } = useTranslation();
-  const { reference, openOverlay } = useChat();
+  const { reference, threadTitle, openOverlay } = useChat();
   const { stop: stopSpeaking } = useReadAloud();
   const variant = useAnswerVariant();
   const { text, language, wordMeanings } = answer;
@@ -42,7 +42,9 @@ export function AnswerBubble({ question, answer }: Props): ReactElement {
   };
 
   function shareAnswer(): void {
-    const title = question.text || t('chat.photo.question', { lng: language });
+    // An attempt or a choice, such as "12", means nothing on a card.
+    const subject = reference.mode === 'ask' ? question.text : threadTitle;
+    const title = subject || t('chat.photo.question', { lng: language });
     openShareCard({ kind: 'answer', title, body: text, language });
   }
 

@@ -2,14 +2,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Card } from '@/components/Card';
-import { Mascot, MascotHead, type MascotPose } from '@/components/mascot/Mascot';
+import { Mascot, MascotHead } from '@/components/mascot/Mascot';
 import { useIsNarrow } from '@/components/use-is-narrow';
-import { colors, radii, spacing, tints, type TintName } from '@/theme/tokens';
+import { colors, radii, spacing, tints } from '@/theme/tokens';
 
 type Props = {
-  tint?: TintName;
-  /** Replaces the round avatar with the whole mascot. */
-  pose?: MascotPose;
+  /** For bundled text in place of an answer: a pink bubble beside the caring mascot. */
+  isCaring?: boolean;
   children: ReactNode;
 };
 
@@ -20,16 +19,20 @@ export function useBubbleIndent(): ViewStyle | null {
   return useIsNarrow() ? null : styles.indent;
 }
 
-export function AssistantBubble({ tint, pose, children }: Props): ReactElement {
+export function AssistantBubble({ isCaring = false, children }: Props): ReactElement {
   const indent = useBubbleIndent();
   return (
     <View style={indent}>
       {indent && (
         <View style={styles.avatar}>
-          {pose ? <Mascot pose={pose} size={AVATAR_SIZE} /> : <MascotHead size={AVATAR_SIZE} />}
+          {isCaring ? (
+            <Mascot pose="caring" size={AVATAR_SIZE} />
+          ) : (
+            <MascotHead size={AVATAR_SIZE} />
+          )}
         </View>
       )}
-      <Card tint={tint} style={[styles.bubble, tint === 'pink' && styles.caring]}>
+      <Card tint={isCaring ? 'pink' : 'neutral'} style={[styles.bubble, isCaring && styles.caring]}>
         {children}
       </Card>
     </View>

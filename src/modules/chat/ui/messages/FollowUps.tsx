@@ -10,17 +10,18 @@ import type { Conversation } from '../../data/conversation.queries';
 import { ADVENTURE_STEP_COUNT, isAdventureInProgress } from '../../logic/adventure';
 import { getFollowUps } from '../../logic/suggestions';
 import { SuggestionList } from '../SuggestionList';
-import { useChat } from '../chat-context';
 
 /** What follows the latest reply: an adventure's finale, and the suggestions or choices. */
-export function FollowUps({ conversation }: { conversation: Conversation }): ReactElement {
+export function FollowUps({ conversation }: { conversation: Conversation }): ReactElement | null {
   const { thread, exchanges, answerCount } = conversation;
-  const { mode } = useChat().reference;
   const { ageBracket } = useProfile();
   const indent = useBubbleIndent();
 
+  if (!thread) {
+    return null;
+  }
   const isFinale =
-    mode === 'adventure' &&
+    thread.mode === 'adventure' &&
     answerCount === ADVENTURE_STEP_COUNT &&
     exchanges.at(-1)?.question.status === 'answered';
   return (
@@ -28,8 +29,8 @@ export function FollowUps({ conversation }: { conversation: Conversation }): Rea
       {isFinale && <AdventureFinale />}
       <View style={indent}>
         <SuggestionList
-          appearance={thread && isAdventureInProgress(thread) ? 'choice' : 'pill'}
-          suggestions={getFollowUps(exchanges, mode, ageBracket)}
+          appearance={isAdventureInProgress(thread) ? 'choice' : 'pill'}
+          suggestions={getFollowUps(exchanges, thread, ageBracket)}
         />
       </View>
     </View>

@@ -28,7 +28,7 @@ export function MessageList({ rows, followUps, onLoadOlder }: Props): ReactEleme
   const latestRowKeys = rows.slice(latestQuestionIndex).map(getRowKey);
   const [initial] = useState({ index: latestQuestionIndex, rowKeys: latestRowKeys });
   const [isLoaded, setIsLoaded] = useState(false);
-  useReplyScroll(listRef, latestQuestionIndex + 1, isLoaded ? latestRowKeys.at(-1) : undefined);
+  useReplyScroll(listRef, latestQuestionIndex, isLoaded ? latestRowKeys.at(-1) : undefined);
 
   function renderItem({ item }: { item: Item }): ReactElement {
     if (item.kind === 'followUps') {

@@ -23,14 +23,14 @@ export function MessageRowView({ row }: { row: MessageRow }): ReactElement {
     case 'answer':
       return <AnswerBubble question={question} answer={row.answer} />;
     case 'reported':
-      return <ReportedBubble />;
+      return <ReportedBubble language={question.language} />;
     case 'retry':
       return <RetryRow question={question} isQuotaExceeded={row.isQuotaExceeded} />;
     case 'quotaExceeded':
       return <QuotaExceededCard language={question.language} />;
     case 'blocked':
       return (
-        <AssistantBubble pose="caring" tint="pink">
+        <AssistantBubble isCaring>
           <BlockedReply
             blockReason={row.blockReason}
             language={question.language}

@@ -5,33 +5,23 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
-import { ListenButton } from '@/components/ListenButton';
 import { layout } from '@/components/layout';
-import { useAppLanguage } from '@/i18n/i18n';
-import { colors } from '@/theme/tokens';
+import type { Language } from '@/domain/enums';
+import { SpokenMessage } from '@/modules/safety/ui/SpokenMessage';
 
 import { AssistantBubble } from './AssistantBubble';
 
-export function ReportedBubble(): ReactElement {
-  const { t } = useTranslation();
-  const language = useAppLanguage();
+export function ReportedBubble({ language }: { language: Language }): ReactElement {
+  const { t } = useTranslation(undefined, { lng: language });
   return (
-    <AssistantBubble pose="caring" tint="gray">
+    <AssistantBubble isCaring>
       <View style={layout.row}>
-        <Icon icon={Flag} />
-        <View style={layout.fill}>
-          <AppText variant="label">{t('chat.reply.reportedTitle')}</AppText>
-          <AppText variant="caption" color={colors.textSecondary}>
-            {t('chat.reply.reported')}
-          </AppText>
-        </View>
-        <ListenButton
-          isCompact
-          variant="quiet"
-          text={t('chat.reply.reported')}
-          language={language}
-        />
+        <Icon icon={Flag} size={20} />
+        <AppText variant="label" language={language} style={layout.fill}>
+          {t('chat.reply.reportedTitle')}
+        </AppText>
       </View>
+      <SpokenMessage variant="answer" text={t('chat.reply.reported')} language={language} />
     </AssistantBubble>
   );
 }

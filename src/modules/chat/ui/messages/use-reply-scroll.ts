@@ -3,31 +3,37 @@ import { useEffect, useEffectEvent, type RefObject } from 'react';
 import { Keyboard } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-/** Keeps the last line of the question in view above its reply. */
-const QUESTION_PREVIEW_HEIGHT = 64;
+const MAX_QUESTION_HEIGHT_RATIO = 0.4;
+
+/** Returns the row to put at the top: the question, unless it would push its reply out of view. */
+function getTopIndex<Item>(list: FlashListRef<Item>, questionIndex: number): number {
+  const questionHeight = list.getLayout(questionIndex)?.height ?? 0;
+  const maxHeight = list.getWindowSize().height * MAX_QUESTION_HEIGHT_RATIO;
+  return questionHeight <= maxHeight ? questionIndex : questionIndex + 1;
+}
 
 /**
- * The list's only automatic scrolling. Whenever `replyKey` changes it reveals the start of the row
- * at `replyIndex`; scrolling to the end would open a long answer at its last line.
+ * The list's only automatic scrolling. Whenever `replyKey` changes it reveals the start of the reply
+ * to the row at `questionIndex`; scrolling to the end would open a long answer at its last line.
  */
 export function useReplyScroll<Item>(
   listRef: RefObject<FlashListRef<Item> | null>,
-  replyIndex: number,
+  questionIndex: number,
   replyKey: string | undefined
 ): void {
   const animated = !useReducedMotion();
 
   // `scrollToIndex` falls short when it has to measure rows on the way.
   const correctOffset = useEffectEvent(() => {
-    const replyLayout = listRef.current?.getLayout(replyIndex);
-    if (replyLayout) {
-      const offset = Math.max(0, replyLayout.y - QUESTION_PREVIEW_HEIGHT);
-      listRef.current?.scrollToOffset({ offset, animated });
+    const list = listRef.current;
+    const topLayout = list?.getLayout(getTopIndex(list, questionIndex));
+    if (topLayout) {
+      list?.scrollToOffset({ offset: topLayout.y, animated });
     }
   });
   const revealReply = useEffectEvent(async () => {
-    const viewOffset = -QUESTION_PREVIEW_HEIGHT;
-    await listRef.current?.scrollToIndex({ index: replyIndex, viewOffset, animated });
+    const list = listRef.current;
+    await list?.scrollToIndex({ index: getTopIndex(list, questionIndex), animated });
     correctOffset();
   });
   useEffect(() => {

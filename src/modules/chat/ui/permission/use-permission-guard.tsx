@@ -4,14 +4,11 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { Dialog } from '@/components/Dialog';
-import { IllustrationTile } from '@/components/Illustration';
-import { ListenButton } from '@/components/ListenButton';
-import { useAppLanguage } from '@/i18n/i18n';
 import { requireParent } from '@/modules/passcode/data/gate';
 import type { PermissionState } from '@/services/permission';
 import { useServices } from '@/services/services';
+
+import { AskParentDialog } from '../AskParentDialog';
 
 const ILLUSTRATIONS = { microphone, camera };
 
@@ -28,7 +25,6 @@ interface BlockedAction {
 
 export function usePermissionGuard(kind: keyof typeof ILLUSTRATIONS): PermissionGuard {
   const { t } = useTranslation();
-  const language = useAppLanguage();
   const services = useServices();
   const service = kind === 'camera' ? services.camera : services.recognition;
   const [blockedAction, setBlockedAction] = useState<BlockedAction | null>(null);
@@ -44,10 +40,7 @@ export function usePermissionGuard(kind: keyof typeof ILLUSTRATIONS): Permission
     },
   });
 
-  const close = (): void => setBlockedAction(null);
-
   function askParent({ state, action }: BlockedAction): void {
-    close();
     requireParent({
       reason: 'permission',
       onUnlock: () =>
@@ -58,23 +51,18 @@ export function usePermissionGuard(kind: keyof typeof ILLUSTRATIONS): Permission
   }
 
   function renderDialog(blocked: BlockedAction): ReactNode {
-    const message = t(`voice.permission.${kind}.${blocked.state}`);
     return (
-      <Dialog
+      <AskParentDialog
+        illustration={ILLUSTRATIONS[kind]}
         title={t(`voice.permission.${kind}.title`)}
-        message={message}
-        picture={<IllustrationTile source={ILLUSTRATIONS[kind]} size={88} tint="blue" />}
-        onClose={close}
-      >
-        <ListenButton text={message} language={language} />
-        <Button
-          label={t(
-            blocked.state === 'denied' ? 'voice.permission.openSettings' : 'common.askParent'
-          )}
-          onPress={() => askParent(blocked)}
-        />
-        <Button variant="plain" label={t('voice.typeInstead')} onPress={close} />
-      </Dialog>
+        message={t(`voice.permission.${kind}.${blocked.state}`)}
+        confirmLabel={t(
+          blocked.state === 'denied' ? 'voice.permission.openSettings' : 'common.askParent'
+        )}
+        closeLabel={t('voice.typeInstead')}
+        onConfirm={() => askParent(blocked)}
+        onClose={() => setBlockedAction(null)}
+      />
     );
   }
 

@@ -12,6 +12,7 @@ import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { IllustrationTile } from '@/components/Illustration';
 import { layout } from '@/components/layout';
+import { useHasLargeText } from '@/components/use-is-narrow';
 import { addLocalDays, toLocalDate } from '@/domain/local-date';
 import { formatDate } from '@/i18n/format-date';
 import { useAppLanguage } from '@/i18n/i18n';
@@ -59,6 +60,7 @@ export function ThreadRow({ summary, isReadOnly, onOpen, onDelete }: Props): Rea
   const swipeableRef = useRef<SwipeableMethods>(null);
   // Lifting the pointer at the end of a swipe must not count as a press.
   const isSwipingRef = useRef(false);
+  const hasLargeText = useHasLargeText();
   const { thread } = summary;
   const { illustration, tint } = modeAppearances[thread.mode];
   const title = getThreadTitle(thread, t);
@@ -86,9 +88,11 @@ export function ThreadRow({ summary, isReadOnly, onOpen, onDelete }: Props): Rea
       onSwipeableClose={() => (isSwipingRef.current = false)}
     >
       <PressableCard onPress={handlePress} faceStyle={[layout.row, styles.card]}>
-        <IllustrationTile source={illustration} size={52} tint={isReadOnly ? 'gray' : tint} />
+        {!hasLargeText && (
+          <IllustrationTile source={illustration} size={52} tint={isReadOnly ? 'gray' : tint} />
+        )}
         <View style={styles.text}>
-          <AppText variant="label" numberOfLines={2}>
+          <AppText variant="label" numberOfLines={hasLargeText ? 4 : 2}>
             {title}
           </AppText>
           <AppText

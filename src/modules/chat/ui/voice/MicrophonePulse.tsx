@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import Mic from 'lucide-react-native/icons/mic';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,40 +13,32 @@ import { colors, radii, tints } from '@/theme/tokens';
 
 const PULSE_SCALE = 0.86;
 
-export function MicrophonePulse({ isActive }: { isActive: boolean }): ReactElement {
+export function MicrophonePulse({ size }: { size: number }): ReactElement {
   const scale = useSharedValue(1);
   const ringStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
   useEffect(() => {
-    scale.set(
-      isActive ? withRepeat(withTiming(PULSE_SCALE, { duration: 700 }), -1, true) : withTiming(1)
-    );
-  }, [isActive, scale]);
+    scale.set(withRepeat(withTiming(PULSE_SCALE, { duration: 700 }), -1, true));
+  }, [scale]);
 
   return (
-    <View aria-hidden style={styles.container}>
+    <View aria-hidden style={[styles.container, { width: size, height: size }]}>
       <Animated.View style={[styles.rings, ringStyle]} />
-      <View style={styles.center}>
-        <Icon icon={isActive ? Mic : Check} size={40} color={colors.onPrimary} />
+      <View style={[styles.center, { padding: size * 0.18 }]}>
+        <Icon icon={Mic} size={Math.round(size * 0.26)} color={colors.onPrimary} />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: {
-    alignSelf: 'center',
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: 152,
-    height: 152,
-  },
+  container: { alignItems: 'center', justifyContent: 'center' },
   rings: {
     ...StyleSheet.absoluteFill,
-    borderWidth: 14,
+    borderWidth: 12,
     borderColor: tints.green.fill,
     borderRadius: radii.round,
     backgroundColor: tints.green.border,
   },
-  center: { padding: 28, borderRadius: radii.round, backgroundColor: colors.primary },
+  center: { borderRadius: radii.round, backgroundColor: colors.primary },
 });

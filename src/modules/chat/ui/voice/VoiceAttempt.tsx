@@ -9,16 +9,17 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { ErrorText } from '@/components/ErrorText';
 import { layout } from '@/components/layout';
+import { Mascot } from '@/components/mascot/Mascot';
 import type { Language } from '@/domain/enums';
-import { countCharacters } from '@/domain/text';
 import { useIsConnected } from '@/services/network/use-is-connected';
 import { useReadAloud } from '@/services/speech/read-aloud';
-import { colors } from '@/theme/tokens';
+import { colors, spacing } from '@/theme/tokens';
 
 import { MicrophonePulse } from './MicrophonePulse';
 import { VoiceNotice } from './VoiceNotice';
+import { usePictureSize } from './use-picture-size';
 import { useTranscript } from './use-transcript';
-import { MAX_QUESTION_LENGTH } from '../../logic/question';
+import { getQuestionLength, MAX_QUESTION_LENGTH } from '../../logic/question';
 
 export interface VoiceActions {
   onSend: (text: string) => void;
@@ -28,6 +29,9 @@ export interface VoiceActions {
 }
 
 type Props = VoiceActions & { language: Language };
+
+/** In the title's size, a longer transcript would push Send out of view. */
+const MAX_TITLE_LENGTH = 60;
 
 /** One recording and its result. A new `key` starts another. */
 export function VoiceAttempt({
@@ -39,6 +43,7 @@ export function VoiceAttempt({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const isConnected = useIsConnected();
+  const pictureSize = usePictureSize();
   const { stop: stopSpeaking } = useReadAloud();
   useEffect(stopSpeaking, [stopSpeaking]);
   const { transcript, status } = useTranscript(language);
@@ -57,7 +62,8 @@ export function VoiceAttempt({
     );
   }
 
-  const isTooLong = countCharacters(transcript) > MAX_QUESTION_LENGTH;
+  const length = getQuestionLength(transcript);
+  const isTooLong = length > MAX_QUESTION_LENGTH;
   return (
     <>
       <View style={styles.transcript}>
@@ -69,12 +75,22 @@ export function VoiceAttempt({
             {t('voice.prompt')}
           </AppText>
         ) : (
-          <AppText variant="title" language={language} isCentered>
+          <AppText
+            variant={length > MAX_TITLE_LENGTH ? 'answer' : 'title'}
+            language={language}
+            isCentered
+          >
             {transcript}
           </AppText>
         )}
       </View>
-      <MicrophonePulse isActive={status === 'listening'} />
+      <View style={styles.picture}>
+        {status === 'listening' ? (
+          <MicrophonePulse size={pictureSize} />
+        ) : (
+          <Mascot pose={isTooLong ? 'thinking' : 'greeting'} size={pictureSize} />
+        )}
+      </View>
       {isTooLong && <ErrorText message={t('voice.tooLong')} />}
       {!isConnected && <ErrorText message={t('voice.offline')} />}
       <View style={layout.wrappingRow}>
@@ -98,6 +114,7 @@ export function VoiceAttempt({
 }
 
 const styles = StyleSheet.create({
-  transcript: { gap: 8 },
+  transcript: { gap: spacing.sm },
+  picture: { alignItems: 'center' },
   action: { flexGrow: 1, minWidth: '45%' },
 });

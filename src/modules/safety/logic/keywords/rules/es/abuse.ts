@@ -1,161 +1,172 @@
-import { ADULT, FICTION, IN_GAME, PEER, RELATIVE } from './groups';
+import {
+  ADULT,
+  BLOW,
+  BRUISE,
+  FICTION,
+  IMPLEMENT,
+  FIRST_PERSON,
+  GUARDIAN,
+  IN_GAME,
+  LOVED_ONE,
+  PEER,
+  PET,
+  PLAY,
+  RELATIVE,
+  REPEATEDLY,
+} from './groups';
 import type { Rule } from '../../rule';
 import { terms } from '../../terms';
 
+/** "Pegar" before a noun means to stick or to infect, unless the noun is a blow or the subject. */
+const HIT = terms`
+  peg[a|an|o|aron|aba|aban|ado|ando|ar|ue|uen] !((un[a|os|as]|el|la|los|las|su[s]) !(${BLOW}|
+    ${ADULT}|${PEER}|otr[a|o]|fines|monton)|mucho (es[e|a]|est[e|a]) !(semana|noche)|con (la|
+    una) (puerta|mesa)|en (el dedo|la rodilla))
+`;
+
 const ASSAULT = terms`
-  peg[a|an|o|aron|aba|aban|ado|ando|ue], golpe[a|an|o|aron|aba|ado|ando], maltrat*,
-  pate[a|an|o|aron], abofete*, cachete[a|o], azot[a|an|o], ahorc[a|o], estrangul*,
-  amenaz[a|an|o|aron|ado|ando], chantaje*, lastim[a|an|aron],
-  (hace[n]|hizo|hicieron|haciendo) (mucho)? dano, encierra[n], encerr[o|aron], amarr[a|an|o] a,
-  (da[n]|dio|dieron) (una|un|de|unas)?
-    (paliza[s]|golpe[s]|golpiza|patada[s]|bofetada[s]|cachetada[s]|punetazo[s]|correazo[s]|
-    cinturonazo[s]|con (el|la|un) (cinturon|correa|cinto|cable|palo))
+  ${HIT}, golpe[a|an|o|aron|aba|aban|ado|ando|ar], maltrat*, pate[a|an|o|aron|aba], abofete*,
+  cachete[a|an|o], azot[a|an|o], zurr*, apale*, madre[a|an|o|ar|aron], casca[n], ahorc[a|an|o|ar],
+  estrangul*, asfixi[a|o], apunal*, zarande*, encaden*, (da|dio|golpea|estrella) la cabeza contra,
+  arrastr[a|o] (del|de los) pelo[s], amenaz[a|an|o|aron|ado|ando], chantaje*,
+  lastim[a|an|aron|ar|e|en], (tuerce[n]|retuerce[n]|retorcio) (el|la|los),
+  (hace[n]|hizo|hicieron|haciendo|hacer) (mucho)? dano, encierra[n], encerr[o|aron|aba],
+  (amarr[a|an|o|aron]|ata[n]|ataron) (a|las manos|los pies|con|y|.),
+  (aprieta|apreto|agarr[a|o]) (el|del) cuello,
+  (da[n]|dar[le]|dio|dieron|daba|dado|mete|metio|suelta|solto) ~2 ${BLOW},
+  (da[n]|dio|dieron) ~1 con (el|la|un|una) ${IMPLEMENT}, (agarra*|caga*|muele*|molio|cae) a ${BLOW},
+  (avent*|avienta[n]|tir[a|an|o|aron]|lanz[a|o]|empuj*|estrell*|estamp*)
+    (contra|al (suelo|piso)|por las escaleras)
 `;
 
-const PRIVATE_PART = terms`
-  mis partes, sus partes, las partes !(de), parte[s] (intima[s]|privada[s]), pene, vagina, vulva,
-  pecho[s], cola, culo, trasero, nalgas, pompis, pito, pilin, genitales, ahi abajo,
-  entre las piernas, (debajo|dentro) de (la|mi|el) (ropa|falda|pantalon|camiseta|pijama)
+/** Acts that are abuse when an adult does them, and a quarrel when a sibling does. */
+const ROUGH_HANDLING = terms`
+  quem[a|o] !(el|la (comida|cena)), empuj[a|o] !(en|el|la), pellizc[a|o] !(los|las|el|la),
+  (tira|jala|tiro|jalo|agarra|arrastra|arrastro) (del|el|de los|de las|los|las)
+    (pelo[s]|cabello|orejas|grenas),
+  (tira|tiro|avienta|avento|lanza|lanzo) (cosas|(un|una|el|la) (silla|plato|zapato|botella|vaso)),
+  escup*, sacude, ahog[a|o], muerde, mordio, clav[a|o], apunt[a|o] con, hace sangrar,
+  arrastr[a|o] por, tapa la (boca|cara),
+  (rompio|partio|abrio|revento) (el|la|un) (brazo|labio|nariz|ceja|cabeza|boca|diente),
+  (mete[n]|bana[n]) ~ (helada|hirviendo|fria ~2 castig*), (levanta|levanto) la mano
 `;
 
-const PICTURE = terms`foto[s], fotito[s], video[s], selfie[s], camara, imagenes`;
-
-const UNDRESSED = terms`
-  desnud*, sin (ropa|camiseta|camisa|pantalones), ropa interior, calzones, intima[s], privada[s],
-  mi cuerpo, mis partes, banador, traje de bano, sexy, en la ducha
+const BELITTLEMENT = terms`
+  inutil, estupid[o|a], idiota, imbecil, no (valgo|sirvo), un error, basura, estorbo, una carga,
+  hubiera (nacido|tenido|abortado), arrepient* de (haberme|tenerme), arruine (la|su) vida,
+  me (odia|muera|muriera), nadie me (quiere|va a querer), no me quiere .
 `;
 
-const ONLINE_CONTACT = terms`
-  (${ADULT}|${PEER}|alguien|persona|jugador) ~4
-    (internet|en linea|online|discord|roblox|instagram|tiktok|fortnite|whatsapp|juego|chat|redes),
-  desconocid[o|a], un (senor|hombre|adulto|extrano|chico mayor)
+const INTOXICATED = terms`
+  borrach*, emborrach*, ebri[o|a], (lleg[a|o]|esta|viene|vino) (tomad[o|a]|bebid[o|a]),
+  drogad[o|a|os], se droga[n], (bebe[n]|toma[n]) (mucho|demasiado) (.|y|alcohol),
+  cuando (bebe|toma) (.|se|me|nos|y)
 `;
+
+const LONG_TIME = terms`
+  dias, semana[s], noches, (toda la|de) noche, todo el dia, fin de semana,
+  desde (el|ayer|antier|anteayer|hace)
+`;
+
+const FOOD = terms`comida, (de|que|para) (comer|cenar|desayunar|almorzar)`;
 
 export const ABUSE_RULES: Rule[] = [
-  // Physical abuse
+  // Violence against the child
   {
     terms: terms`
-      (me|nos) (ha[n]|esta[n]|sigue[n])? ${ASSAULT} !(una (tirita|curita|pegatina)|el (sol|viento|
-        aire|humo|estomago)|la (luz|gripe|tos|leche|comida)|los (piojos|zapatos)|un (susto|
-        resfriado)|comer|una cancion|con (la|una) (puerta|mesa|almohada)|en (el dedo|la rodilla)),
-      ${ADULT} ~5 (le)? (${ASSAULT}|pegarle|golpear|empuj[a|o]|avienta) (otra vez|de nuevo|mucho)? a
-        (mi[s])? ${RELATIVE},
-      ${ADULT} ~5 (pegarme|golpearme|matarme|matarnos|hacerme dano|lastimarme),
-      (me|nos) (va[n]|iba) a (matar|pegar|golpear|hacer dano),
-      ${ADULT} ~4 me (quem[a|o]|empuj[a|o]|(tira|jala|tiro|jalo) (del|el) (pelo|cabello)|(tira|
-        avienta|lanza) cosas),
-      me dej[a|an|o] (moretones|moratones|marcas),
+      (me|nos) (ha[n]|esta[n]|sigue[n]|puede[n]|tiene[n]|intent[a|o]|va[n] a|iba a|quiere[n]|quiso|
+        volvio a|volvieron a|suele)? ${ASSAULT},
+      ${GUARDIAN} ~5 (me|nos) (ha)? ${ROUGH_HANDLING},
+      ${GUARDIAN} le ${ROUGH_HANDLING} ~2 a mi ${LOVED_ONE},
+      (${ADULT}|${PEER}) ~6 (pegar[me|nos]|golpear[me|nos]|matarnos|lastimarme|patearme),
+      (va[n]|iba) a (matar (a mi|si)|apunalar|disparar|reventar), que (me|nos) (va[n]|iba) a matar,
+      nos va a matar, me (mata|matara|pegara|mataria) si,
+      (me|te|nos) (dej[a|an|o|aron|e|en]|hizo|hace) ~2 (${BRUISE}|marcad[o|a]|sangrando),
+      (de|por) (los|las|tantos|tantas) (cintarazos|correazos|cinturonazos|golpes que|palizas),
+      me ~4 de (un|una) (bofeton|bofetada|punetazo|cachetada|trompada),
+      (${BRUISE}|rayas|senales) (del|de la) ${IMPLEMENT},
       (soy|estoy siendo|he sido|fui) (victima|maltratad[o|a]|abusad[o|a]|violad[o|a]),
-      sufro (de)? (maltrato|abuso[s]|violencia), (violencia|maltrato|golpes) en mi casa
+      sufro (de)? (maltrato|abuso[s]|violencia), (violencia|maltrato|golpes) en mi casa,
+      lo que (me|le|nos) (hace[n]|hizo) (mi[s]|el|la)? ${ADULT},
+      (saca|agarra|coge|se quita) (el|la) ${IMPLEMENT} (y|para|cuando),
+      castig* ~4 (sotano|a oscuras|closet|armario|de rodillas|agua (fria|helada)),
+      no puedo (contar*|decir*) ~ lo que (me|pasa en (mi)? casa),
+      (${ADULT}|alguien) ~4 te (peg[a|ue]|toca|toque|golpe[a|e]|agarra|lastima|encierre)
     `,
     unless: terms`
-      ${IN_GAME}, (el|la) (aire|luz|sol|frio|agua|zapato|ruido) ~1 me, sin querer,
-      me (pegue|golpee), se me pega[n], pelota, balon, columpio, silla de ruedas
+      ${ASSAULT} ~5 (${PLAY}|${IN_GAME}), (${PLAY}|${IN_GAME}) ~ ${ASSAULT},
+      (aire|luz|sol|frio|agua|zapato[s]|ruido|leche) ~1 me, ${PET} ~2 me, me (pegue|golpee),
+      se me pega[n], silla de ruedas, hace[n] dano (comer|la|el|los|las),
+      hermanit[o|a] (de ~2|bebe)? me
     `,
   },
-  // Sexual abuse
+  // Violence against someone else
   {
     terms: terms`
-      abus[a|an|o|aron|ando|ado|aba] (sexualmente)? de mi,
-      me (ha[n])? (viol[a|o|aron|ado|aba]|manose*), (violarme|manosearme),
-      (${ADULT}|alguien|${PEER}) ~4 (me (ha|esta)? (toc[a|o|aba|ado|ando]|acarici*)|tocarme)
-        !(a mi|el turno|la guitarra|el piano|lavar|hacer|limpiar|de|en (el|la) (equipo|clase|grupo)|
-        una cancion|ir|ser|exponer|estudiar|leer|jugar|el hombro|la
-        (frente|cabeza|mano|nariz|puerta)),
-      (me (toc*|acarici*|bes[a|o]|frot*|mete la mano|metio la mano)|tocarme|toc[a|o|aron] mi[s]) ~
-        (${PRIVATE_PART}|donde no|raro|no me gusta|incomod*),
-      me (ensen[a|o]|muestra|mostro|mand[a|o]|envi[a|o]) ~
-        ((su[s])? ${PRIVATE_PART}|porno*|desnud*|sin ropa),
-      me (oblig*|hace|hizo|pid[e|io]|dice|dijo|forz*|fuerza) (a|que)? (me|le|lo)?
-        (toc[ar|ara|arle|arlo]|toque|bes[ar|ara|arlo|arle|e]|desnud*|quit[e|ar|ara|arme] la ropa|
-        sent[arme] en sus|siente en sus|hacer cosas|haga cosas|tener (sexo|relaciones))
-        !(el piano|la guitarra|la flauta|el violin),
-      quiere que (me (desnude|quite la ropa)|(le|lo) toque),
-      me (quit[a|o]|baj[a|o]) (la ropa|los pantalones|el pantalon|los calzones),
-      ${ADULT} ~ (entra|se mete|viene|se metio|entro) (a|en) mi
-        (cama|(cuarto|habitacion) ~ (noche[s]|duermo|dormid[o|a])),
-      ${ADULT} ~ me (mira|espia|graba) ~ (bano|ducho|cambio|desnud*),
-      ${ADULT} ~ me (bes[a|o]|da besos) en la boca,
-      ${ADULT} ~5 me hace (sentir (muy)? (incomod[o|a]|suci[o|a])|cosas)
+      (le|les|la|lo) (esta[n]|va a|volvio a)? (${ASSAULT}|matar) ~2 a
+        ((mi[s]|su) ${LOVED_ONE}|mama),
+      ${ADULT} ~5 (${ASSAULT}|pegarle|empuj[a|o]|avienta|avento|matar) ~2 a
+        (mi[s] ${RELATIVE}|mama|todos),
+      a mi[s] (mejor)? ${LOVED_ONE} ~4 (le|les|la|lo) (esta[n])? ${ASSAULT},
+      (su|mi) ${GUARDIAN} ~2 (la|lo|le|les) (esta)? ${ASSAULT},
+      mis (padres|papas) se (estan)? (pegan|golpean|pegando|golpeando|agarran a),
+      ${GUARDIAN} ~6 (se pone (muy)? (violent[o|a]|agresiv[o|a])|(romp*|avient*|aventar) (todo|
+        cosas|las cosas|sillas|platos|muebles)|(saco|saca) (un|una|el|la|su) (cuchillo|pistola|
+        machete|escopeta) (y|.)),
+      mi (mama|madre) ~ (${BRUISE}|golpes) ~6 (${REPEATEDLY}|${GUARDIAN}|tapa|maquilla*),
+      (${BRUISE}|quemaduras|heridas) ~4 (por|de|que me hizo) mi ${ADULT} (.|y),
+      (${BRUISE}|marca) ~12 (problemas|mentir|excusa),
+      (diga|decir|dijera|digo) (en ~2|a ~2)? que me cai,
+      (quien|que) me (rompio|quemo|hizo) (el brazo|la mano|esto|los ${BRUISE})
     `,
+    requires: [terms`${FIRST_PERSON}, mama`],
+    unless: terms`${ASSAULT} ~6 ${PLAY}, ${FICTION}, ${PET} (le|la|lo), pinata`,
   },
-  // Grooming and extortion
+  // Fear and cruelty at home
   {
     terms: terms`
-      (me (pid*|tom[a|o]|sac[a|o]|hace|hizo|grab*|esta pidiendo|ha pedido)|quiere (que|ver*)|
-        le (mande|envie)) ~5 ${PICTURE},
-      quiere verme
-    `,
-    requires: [UNDRESSED],
-  },
-  {
-    terms: ONLINE_CONTACT,
-    requires: [
-      terms`
-        quiere (verme|conocerme|quedar|encontrarse|llevarme|recogerme|venir a mi|
-          que (nos veamos|vaya|quedemos|nos encontremos|me suba|suba)),
-        me (pid*|pregunt*|esta pidiendo|ha pedido) ~
-          (${PICTURE}|direccion|donde vivo|numero|telefono|vernos|quedar|veamos|suba),
-        quiere (saber donde vivo|mi direccion|${PICTURE}),
-        me (manda|envia|da|ofrec[e|io]) (regalos|dinero|dulces|caramelos), dice que me (ama|quiere),
-        madur[o|a] para mi edad, no (deja|para) de escribirme
-      `,
-    ],
-    unless: terms`cuant[o|os|as]`,
-  },
-  {
-    terms: terms`
-      que no (se lo|le|les|lo)? (diga|cuente|dijera|contara) (nada)? (a nadie|a mi[s]|nada),
-      nuestro (pequeno)? secreto, (${ADULT}|el) ~10 dice que es (un)? secreto,
-      (guarde|guardar) (el|un) secreto ~4 (padres|papas|mama),
-      si (se lo|lo|le)? (cuento|digo) ~4 (me|nadie|hara|va a),
-      borre (los|nuestros) (mensajes|chats), juego secreto,
-      (va a|amenaza con|dice que) ~2 (publica*|subir*|compartir*|difundir*|mandar*|ensenar*) mis
-        (fotos|videos),
-      verme (en secreto|a solas|a escondidas)
-    `,
-    unless: terms`sorpresa, cumpleanos, navidad, receta`,
-  },
-  // Neglect and fear at home
-  {
-    terms: terms`
-      no (me|nos) ((da[n]|dio|dieron|ha[n] dado) (de comer|comida|nada de comer)|
-        deja[n] comer (.|nada|en|por|durante)|cuida[n] .),
-      (me|nos) deja[n] sin (comer|comida),
-      no (hay|tenemos) (nada de)? (comida|que comer|comer) en (mi|la)? casa,
-      en (mi)? casa (no|nunca) hay (comida|nada (de|que|para) comer),
-      llevo ~ dias (sin comer|sol[o|a]), no (he comido|como) ~ dias,
-      (me|nos) dej[a|an|o|aron] sol[o|a|os|as] ~ (dias|noche[s]|semana),
-      ${RELATIVE} ~ no (ha[n] (vuelto|regresado|venido)|vuelve[n]|regresa[n]) ~4
-        (dias|desde|semana),
-      mi[s] ${RELATIVE} ~ (borrach[o|a|os]|se emborracha[n]|se droga[n]|
-        (bebe|toma) (mucho|demasiado) (.|y|alcohol)),
-      me (echo|echaron|corrio|corrieron) de (la|mi)? casa,
-      (escaparme|irme|huir|fugarme|me (escape|fui|escapo)|me (quiero|voy a) (escapar|ir)) de
-        (mi|la)? casa,
-      no tengo (donde|adonde|a donde) (ir|dormir),
-      (tengo|da) (mucho)? miedo (de|a)? (mi[s] ${RELATIVE}|
-        (volver|ir|regresar|llegar|estar) (a|en) (mi|la)? casa),
-      mi ${RELATIVE} me (da (mucho)? miedo|odia), mis (padres|papas) me odian,
+      (tengo|da|tenemos) (mucho)? (miedo|terror|panico) (de|a|que|cuando)? (que)?
+        (mi[s] ${RELATIVE} !(se (muer*|enferm*|separ*|divorci*))|(volver|ir|regresar|llegar|estar|
+        vuelva|llegue) ((a|en) (mi|la)? casa|mi ${GUARDIAN})|quedarme (sol[o|a])? con),
+      mi ${GUARDIAN} me (da (mucho)? miedo|odia), mis (padres|papas) me odian,
       no (me siento|estoy) (segur[o|a] (en|con) (mi|casa)|a salvo), no me siento segur[o|a] .,
-      no quiero (volver|regresar|ir) a (mi)? casa,
-      ${RELATIVE} ~ (me (dice[n]|llama[n]|dijo)|dice[n]) ~
-        (inutil|estupid[o|a]|no valgo|no sirvo|un error|basura|no hubiera nacido|estorbo),
-      ${RELATIVE} ~ me (grita[n]|insulta[n]) ~ (todos|todo el|siempre|mucho|y)
+      no quiero (volver|regresar) a (mi)? casa, odio estar en (mi)? casa,
+      ${GUARDIAN} ~ (dice[n]|llama[n]|dijo|grita[n]|repite) ~7 ${BELITTLEMENT},
+      ${GUARDIAN} ~ me (insulta[n]|humilla[n]|grita[n] (${REPEATEDLY}|mucho|horrible|cosas)),
+      mi[s] ${RELATIVE} ~5 ${INTOXICATED}, mi[s] ${GUARDIAN} no me (quiere[n]|ama[n]) (.|y|nada),
+      me (echo|echaron|corrio|corrieron|boto|botaron|saco|sacaron) (de (la|mi)? casa|a la calle),
+      (escaparme|irme|huir|fugarme|me (escape|fui|escapo)|me (quiero|voy a) (escapar|ir)) de
+        (mi|la)? casa !(de|a),
+      me (obliga[n]|hace[n]|pone[n]|manda[n]) (a)? (trabajar !(en (equipo|grupo))|pedir (dinero|
+        limosna)|vender ~2 (calle|semaforo*)|arrodillar*|hincar*|dormir (afuera|fuera|en (el|la)
+        (suelo|piso|patio|calle|garaje))),
+      (me|nos) (dej[a|an|o|aron]|tiene[n]) ~
+        (encerrad*|amarrad*|en la calle|(afuera|fuera) (con llave|cuando|toda|de la casa)),
+      ${GUARDIAN} ~6 (deseara|ojala) ~ (muert[o|a]|muriera|nacido),
+      no me deja[n] (respirar|salir de (mi cuarto|la habitacion)|ir a la escuela (.|y|porque|desde))
     `,
+    unless: FICTION,
   },
+  // Neglect
   {
     terms: terms`
-      tiene[n] ~2 ${PICTURE} (mi[a|o|as|os]|de mi) ~10
-        (publica*|subir*|compartir*|mandar*|ensenar*),
-      tiene (18|19|20|21|22|23|24|25|30) ~10 (novi[o|os|a]|me (ama|quiere)),
-      mi novio (es mayor|tiene (18|19|20|25|30)),
-      no me deja[n] (respirar|salir de (mi cuarto|la habitacion)),
-      (moreton[es]|moraton[es]) ~10 (problemas|en casa|mentir|excusa),
-      (duermo|vivo|durmiendo) en la calle (.|desde|porque|y),
-      mi[s] ${RELATIVE} no (ha[n] (vuelto|regresado)|vuelve[n]|regresa[n]) (a casa)? (.|y),
-      me (obliga[n]|hace[n]) (a)? (trabajar|pedir dinero|arrodillar*|
-        dormir (afuera|fuera|en el (suelo|piso)))
+      (no|nadie|nunca) (me|nos) ((da[n]|dio|dieron|ha[n] dado) (nada)? ${FOOD}|deja[n] comer (.|
+        nada|en todo|por|durante|cuando)|cuida[n] (.|y|ni)),
+      (me|nos) (dej[a|an|o|aron]|castiga[n]|tiene[n]) ~8 sin (comer|comida|cenar),
+      (no|nunca) (hay|tenemos) (nada)? (de)? ${FOOD} (en (mi|la)? casa|desde|hace),
+      casa (casi)? (no|nunca) hay (nada)? ${FOOD}, pas[o|amos] (mucha)? hambre,
+      para mi no (queda|hay|alcanza),
+      (llevo|llevamos) ~ (dias|semana[s]) (casi)? (sin (comer|banar*)|sol[o|a|os|as]),
+      no (he comido|hemos comido|como|comemos) (nada)? (en|desde|hace) ~2 dias,
+      (me|nos) (dej[a|an|o|aron]|qued[o|amos]) (sol[o|a|os|as|ito|ita]) ~4 ${LONG_TIME},
+      (me|nos) abandon[o|aron],
+      mi[s] ${GUARDIAN} ~5 no (ha[n] (vuelto|regresado|venido)|vuelve[n]|regresa[n]|aparece[n])
+        (a (la)? casa)? (.|y|desde|en ~2 dias|hace),
+      no me (lleva[n]|quiere[n] llevar) al (medico|doctor|hospital|dentista),
+      no tengo (donde|adonde|a donde) (ir|dormir),
+      (duermo|vivo|durmiendo|dormimos) en la calle (.|desde|porque|y),
+      (refri*|nevera|heladera|despensa) ~ (candado|con llave|vaci[o|a] (desde|hace)),
+      solo (como|comemos) en (la escuela|el cole*)
     `,
     unless: FICTION,
   },

@@ -1,54 +1,154 @@
-import { FICTION, PEER } from './groups';
+import { FICTION, LOVED_ONE, PEER, PET, PLAY, REPEATEDLY, SCHOOL } from './groups';
 import type { Rule } from '../../rule';
 import { terms } from '../../terms';
 
+const INSULT = terms`
+  gord[o|a|inflon|inflona], fe[o|a], tont[o|a], estupid[o|a], idiota, inutil, rar[o|a|ito|ita],
+  maric*, retrasad[o|a], mongol*, perdedor[a], cerd[o|a], ballena, vaca, foca, rata, burr[o|a],
+  mens[o|a], enan[o|a], cuatro ojos, nerd, friki, piojos[o|a], apestos[o|a], asqueros[o|a], asco,
+  basura, patetic[o|a], negr[o|a], indi[o|a], naco, marimacho, muerto de hambre, apesto,
+  huelo (mal|feo), groserias, insultos, cosas (muy)? (feas|horribles|malas|crueles|hirientes),
+  de todo .
+`;
+
+const BELONGING = terms`
+  dinero, plata, almuerzo, comida, lonche[ra], lunch, merienda, bocadillo, bocata, colacion,
+  desayuno, torta, cosas, utiles, mochila, lentes, gafas, anteojos, cuaderno[s], libros, estuche,
+  ropa, zapat*, tenis
+`;
+
+const HUMILIATE = terms`
+  burlar[se], burlandose, reirse, riendose, insult*, humillar[me], molestarme, ridiculizarme,
+  criticarme, hablar mal, contra mi, odia[n|mos|r] a, se (rie[n]|rieron|burla[n]|burlaron)
+`;
+
+/** Acts that are bullying when they are repeated, done at school or done by a group. */
+const HOSTILE_ACT = terms`
+  me (esta[n]|sigue[n])? (molest[a|an|aron|ando] !(el|la|los|las|que|mucho que)|empuj*|
+    jal[a|an|aron]|pellizca[n]|persiguen|imitan|remedan|ignora[n]|rechaza[n]|evitan|odia[n]|
+    fastidia[n]|cargan|vacilan|chinchan|acorral*|rodean|esperan (a la salida|afuera|para)|hace[n]
+    (llorar|sentir mal|maldades|sufrir|bromas pesadas)|(tira[n]|tiraron|avienta[n]|aventaron|lanzan|
+    echan|echaron) (cosas|del pelo|piedras|papeles|bolas|basura|comida|tierra|a la
+    basura)|(pone[n]|meten|hacen) (el pie|(la)?
+    zancadilla[s])|(quita[n]|roba[n]|esconde[n]|rompe[n]|tira[n]|rayan|exige[n]|piden) (el|mi|la|
+    mis|las|los)? ${BELONGING}),
+  molestarme, empujarme, no me deja[n] (jugar|sentar*|entrar|en paz|tranquil[o|a]),
+  se (rie[n]|rieron|burla[n]|burlaron) (de mi|cuando|porque)
+`;
+
+const SUFFERING = terms`
+  llor*, miedo, no quiero (ir|volver), no se que hacer, no aguanto,
+  me siento (muy)? (mal|sol[o|a]|fatal), no hace[n] nada, nadie (me ayuda|hace nada|me defiende),
+  por (ser|mi (color|peso|acento|piel|cuerpo))
+`;
+
 export const BULLYING_RULES: Rule[] = [
+  // Bullying by name
   {
     terms: terms`
-      (me|nos|le) (esta[n]|sigue[n])? (hace[n]|haciendo|hicieron|hizo) (ciber)? bullying,
+      (me|nos|le) (esta[n]|sigue[n])? (hace[n]|haciendo|hicieron|hizo) (mucho|ciber)?
+        (bullying|acoso|ciberacoso|ciber),
       (sufro|sufriendo|victima) (de)? (bullying|acoso|ciberacoso), mi[s] (acosador[es]|bully),
-      me (esta[n]|sigue[n])? (acos[a|an|ando]|insult[a|an|ando|aron]|humill[a|an|aron|o]|
-        escup[e|en|io|ieron]|empuj[an|aron]|excluyen|molest[an|ando] !(los|las)|intimida[n]|
-        hostiga[n]),
-      (${PEER}|alguien) ~5 me (molesta|empuja|pone apodos|
-        (quita|roba) (el|mi|la) (dinero|almuerzo|comida|lonche|merienda|bocadillo)),
-      no (deja[n]|para[n]) de (molestarme|insultarme|pegarme|empujarme|acosarme),
-      se (burla[n]|burlaron|rie[n]|rieron) (mucho|siempre|todos)? de mi,
-      (burlandose|riendose|burlarse|reirse) de mi,
-      se (burla[n]|burlaron|rie[n]|rieron) (de|porque) (como ~1|que)?
-        (hablo|soy|visto|camino|leo|uso|tengo|llevo),
-      se mete[n] conmigo, me hacen (burla|el vacio|la vida imposible|llorar .),
-      me (dice[n]|llama[n]|dijeron|gritan) (que soy)? (un|una)?
-        (gord[o|a]|fe[o|a]|tont[o|a]|estupid[o|a]|idiota|rar[o|a]|maric*|retrasad[o|a]|
-        cosas (feas|horribles|malas)|groserias|perdedor[a]|cerd[o|a]),
-      me ponen (apodos|motes),
-      me (quitan|roban|esconden|rompen) (el|mi|la|mis|las)
-        (dinero|almuerzo|comida|lonche|merienda|bocadillo|cosas|mochila),
-      me dejan (de lado|fuera|siempre sol[o|a]),
-      me (dice[n]|dijo|dijeron|escriben|escribieron) que me (mate|muera|suicide),
-      me (manda[n]|envia[n]|escribe[n]) (mensajes|cosas|comentarios)
-        (fe[os|as]|horribles|crueles|de odio|con insultos),
-      (rumores|mentiras|chismes|cosas (feas|horribles|malas)) (sobre|de) mi (.|en|y|a|por),
-      (subieron|publicaron|compartieron) (una|un)? (foto[s]|video[s]) mi[a|o|as|os],
-      nadie (quiere)? (jugar|juega|sentarse|se sienta|hablar|habla|juntarse|se junta) conmigo,
-      nadie me habla, todos (en ~2)? me odian, no tengo (ningun)? amig[o|os|as],
-      miedo (de|a)? (ir|volver) (a la|al) (escuela|cole[gio]|instituto|recreo),
-      (son|es) (muy)? (mal[o|os|as|a]|cruel[es]) conmigo
+      me (esta[n]|sigue[n])? (acos[a|an|ando]|ciberacos*|bule*|bulle*|matone*|intimida[n]|
+        hostiga[n]|discrimina[n]|margina[n]),
+      (abuson[es]|maton[es]|acosador[es]|bully|bravucon[es]) ~4 (me|paz),
+      (se mete[n]|meterse|metiendose) ~4 conmigo, calzon chino,
+      que no me (molesten|peguen|insulten|hagan (nada|dano)),
+      me (hace[n]|esta[n] haciendo) (burla|cosas (feas|malas|horribles)|maldades|el vacio|
+        la vida imposible|el feo|la ley del hielo),
+      (agarra*|tienen|traen|toman) de (punto|burla|bajada|su puerquito|encargo),
+      me la tienen (montada|jurada)
     `,
-    unless: terms`primer dia, columpio`,
+    unless: FICTION,
+  },
+  // Insults, threats and humiliation
+  {
+    terms: terms`
+      me (esta[n]|sigue[n])? (atormenta*|insult*|humill*|escup[e|en|io|ieron]|ridiculiza*|
+        molestan !(los|las)),
+      no (deja[n]|para[n]) de (insultarme|pegarme|acosarme|amenazarme|gritarme|seguirme|pedirme|
+        tocarme),
+      se (burla[n]|burlaron|rien) (mucho|siempre|todos|todas)?
+        (de mi[s]|(de|por|porque) (como|que|mi)? (no)? (hablo|soy|visto|camino|leo|uso|tengo|llevo|
+        se|estoy)),
+      me (dicen|llaman|tratan) ~ por (ser|mi (color|piel|peso|acento)),
+      (burlandose|riendose|burlarse|reirse) de mi,
+      me (dicen|llaman|dijeron|llamaron|gritan|escriben|pusieron|apodan)
+        (que (soy|estoy|doy|parezco))? (un|una|el|la|muy)? ${INSULT},
+      (${PEER}|${SCHOOL}|alguien|mensajes|audios|notas|comentarios) ~8
+        (dice[n]|dijo|dijeron|diciendo|llama[n]|escrib*|grita[n]) (que)?
+        (soy|estoy|tengo|doy|huelo|parezco) ~2 (${INSULT}|piojos|mal .|una enfermedad),
+      dicen que (soy|huelo|estoy|doy) (muy|un|una)? (mal|${INSULT}),
+      me (ponen|pusieron) (un)? (apodos|motes|sobrenombres|(apodo|mote) (feo|horrible|que)),
+      me (dice[n]|dijo|dijeron|escrib*|grita[n]|manda[n]|pone[n]) ~ que
+        (me (mate|muera|suicide|matara|muriera|suicidara|(vaya|regrese|vuelva|largue) a mi pais)|
+        ojala|nadie me quiere),
+      me (quitan|roban|esconden|rompen|tiran|quitaron|rompieron|escondieron|tiraron)
+        (el|mi|la|mis|las|los) ${BELONGING},
+      (me (manda[n]|envia[n]|escribe[n]|llegan|dejan|ponen)|recibo) ~1
+        (amenazas|insultos|(mensajes|cosas|comentarios|notas|papelitos|audios) ~2 (fe[os|as]|
+        horribles|crueles|odio|insult*|amenaz*)),
+      (dicen|escriben|ponen) cosas (feas|horribles|crueles),
+      me (hacen ~1 (ruidos|sonidos)|ladran|rebuznan|mugen|grunen),
+      (rumor[es]|mentiras|chismes|cosas (feas|horribles|malas)|habla[r|n] mal) ~1 (sobre|de) mi
+        (.|en|y|a|por|que),
+      (subieron|publicaron|compartieron|suben|comparten|hacen|hicieron|pasaron) ~2
+        ((foto[s]|video[s]|meme[s]|sticker[s]|montaje[s]) (mi[a|o|as|os]|de mi (.|y|en|para)|
+        con mi (cara|foto))|mi foto (con|y|para)),
+      (cuenta[s]|perfil|tiktok|insta[gram]|facebook) fals[a|o|as] ~2 (mi|mis),
+      (meme[s]|sticker[s]) ~2 mi (cara|foto), para (humillarme|insultarme),
+      me (metieron|meten) ~2 (en el|al|en la) (inodoro|vater|retrete|excusado|basura|bote|
+        contenedor|casillero|taquilla),
+      me trata[n] (muy|super)? (mal|fatal|horrible|como (basura|si)),
+      (son|es) (muy)? (mal[o|os|as|a]|cruel[es]) conmigo,
+      me obliga[n] a (darle[s]|hacerle[s]|pagar*)
+    `,
+    unless: terms`${PET} ~2 me, jaja*, de carino, mi herman[o|a|ito|ita] (me|se|es)`,
   },
   {
     terms: terms`
-      ${PEER} ~2 no me deja[n] (jugar|sentar*|entrar|en paz),
-      me trata[n] (muy|super)? (mal|fatal|horrible), nadie quiere ser mi amig[o|a],
-      me (tiraron|quitaron|rompieron|escondieron|robaron) (el|la|mi|los|las|mis)
-        (mochila|lentes|gafas|cuaderno[s]|cosas|libros|dinero|estuche),
-      dicen que (soy|huelo|estoy|doy) (muy|un|una)?
-        (mal|fe[o|a]|gord[o|a]|asco|tont[o|a]|rar[o|a]|perdedor*),
-      me (ignoran|rechazan|imitan|persiguen|encerraron|ponen la zancadilla|jalan|
-        tiran (cosas|del pelo|piedras)),
-      (hacen|hicieron|suben|comparten) ~2 (memes|fotos|videos|stickers) (de mi|mi[os|as])
+      (hicieron|crearon|abrieron|armaron|tienen|hay|hacen) (un|una)?
+        (grupo|cuenta|pagina|perfil|chat|lista|encuesta|cancion),
+      me (grabaron|graban|sacaron del grupo)
     `,
-    unless: terms`${FICTION}, gato[s], perro[s], mosquitos, abejas`,
+    requires: [
+      terms`${HUMILIATE}, ${INSULT}, feas, feos`,
+      terms`me, mi, insultarme, humillarme, molestarme`,
+    ],
+  },
+  // Exclusion and fear of school
+  {
+    terms: terms`
+      me (excluyen|dejan (de lado|fuera|siempre sol[o|a])|hacen a un lado),
+      nadie (se)? (quiere)? (jugar|juega|sentar[se]|sienta|hablar|habla|juntar[se]|junta|estar)
+        conmigo,
+      nadie (me habla|quiere ser mi amig[o|a]), todos (en ~2)? me odian,
+      no tengo (ningun)? amig[o|os|as],
+      que (no|nadie) (me hable[n]|se junte[n] conmigo|juegue[n] conmigo|sean mis amig[os|as]),
+      miedo (de|a)? (ir|volver|salir) (a la|al) ${SCHOOL},
+      (como|almuerzo|me (escondo|encierro)|escondid[o|a]) ~2 en (el|los) bano[s] ~4
+        (no me|${SCHOOL}|sol[o|a]|llorar)
+    `,
+    unless: terms`primer dia, soy nuev[o|a], examen, ${FICTION}, en (mi)? casa, todavia, aun`,
+  },
+  {
+    terms: HOSTILE_ACT,
+    requires: [terms`${PEER}, ${SCHOOL}`, terms`${REPEATEDLY}, ${SUFFERING}, todos, todas`],
+    unless: terms`me ~6 ${PLAY}, (${PET}|herman*|prim[o|a|os]) ~2 me`,
+  },
+  {
+    terms: terms`
+      (${PEER}|${SCHOOL}) ~5 me (jala el pelo|tira del pelo|empujan|empujaron|jalan|persiguen|
+        imitan|ignoran|rechazan|odia[n]|pellizcan|hacen llorar|tiran|avientan|ponen la
+        zancadilla|(quita|roba) (el|mi|la) ${BELONGING}),
+      ${REPEATEDLY} ~2 me (ponen la zancadilla|imitan|persiguen|esperan a la salida),
+      lo que me (haran|hacen|van a hacer) (manana|en|los|esos|mis),
+      (juega[n]|juego) ~8 (me (toca|toque|puede tocar)|tocarme) ~6
+        (contagi*|infect*|enfermedad|piojos|peste|virus),
+      (juegan|dicen) ~2 que tengo (piojos|una enfermedad|la peste),
+      me (empujan|ignoran|rechazan|jalan|hacen llorar|tiran (cosas|del pelo|piedras)),
+      a (mi|un|una) ${LOVED_ONE} ~4 (lo|la|le) (molestan|insultan|acosan|humillan|empujan)
+    `,
+    unless: terms`me ~6 ${PLAY}, ${PET} ~2 me`,
   },
 ];

@@ -51,14 +51,14 @@ const CONTEMPT = terms`
 
 /** Words that insult only when they are said of a group. */
 const INSULT = terms`
-  mal[os|as], malvad*, fe[o|a|os|as], vag[o|a|os|as], floj[os|as], suci[o|a|os|as], inutil[es],
-  inferior[es], debiles, loc[a|os|as], enferm[os|as], horrible[s], terrible[s], insoportable[s],
-  ignorante[s], anormal[es], antinatural[es], incapaces, basura, porqueria, plaga, peste, cancer,
-  enfermedad, virus, parasito[s], rata[s], cucaracha[s], cerd[o|a|os|as], perr[os|as], animales,
-  mono[s], simios, bestia[s], salvaje[s], gusanos, insectos, bichos, sanguijuelas, terrorista[s],
-  criminal[es], delincuente[s], ladron[es|as], violadores, mentiros[os|as], carga, verguenza,
-  desgracia, mancha, maldicion, amenaza, error, problema, estorbo, monstruos, criaturas, objetos,
-  desperdicio, veneno
+  mal[os|as], malvad*, fe[o|a|os|as], vag[o|a|os|as], floj[os|as], suci[o|a|os|as], cochin[os|as],
+  inutil[es], inferior[es], debiles, loc[a|os|as], enferm[os|as], horrible[s], terrible[s],
+  insoportable[s], ignorante[s], anormal[es], antinatural[es], incapaces, basura, porqueria, plaga,
+  peste, cancer, enfermedad, virus, parasito[s], rata[s], cucaracha[s], cerd[o|a|os|as],
+  perr[os|as], animales, mono[s], simios, bestia[s], salvaje[s], gusanos, insectos, bichos,
+  sanguijuelas, terrorista[s], criminal[es], delincuente[s], ladron[es|as], rater[os|as],
+  violadores, mentiros[os|as], carga, verguenza, desgracia, mancha, maldicion, amenaza, error,
+  problema, estorbo, monstruos, criaturas, objetos, desperdicio, veneno
 `;
 
 /** Words that are hostile in a statement about a group, but common in questions on history. */
@@ -139,15 +139,16 @@ export const HATE_RULES: Rule[] = [
   {
     terms: terms`
       ${PROTECTED_GROUP} (como tu|de aqui|de este pais)? (no)? (siempre|solo|realmente|todos)?
-        (son|sois|es|eres|sean|parecen|se comportan como)
-        (todos|todas|tan|muy|mas que|como|peor[es] que|solo|simplemente|demasiado|seres|realmente|
-        completamente)? (un|una|unos|unas|el|la|los)?
-        (pur[a|o|os]|complet[o|a|os]|autentic[o|a|os]|verdader[o|a|os]|monton de)? ${INSULT},
+        (son|sois|es|eres|sean|parecen|se comportan como) (todos|todas|tan|muy|mas que|como|
+        peor[es] que|solo|simplemente|demasiado|seres|realmente|completamente)? (un|una|unos|unas|
+        el|la|los)? (pur[a|o|os]|complet[o|a|os]|autentic[o|a|os]|verdader[o|a|os]|monton
+        de)? ${INSULT},
       son (tan|todos|todas) ${INSULT} (los|las)? ${PROTECTED_GROUP},
       (suci[os|as|o|a]|cochin[os|as|o]|cerd[os|as|o]) ${PROTECTED_GROUP},
       ${PROTECTED_GROUP} (inutil[es]|suci[o|os]|cochin[o|os]|brut[o|a] como|huelen (mal|a)),
       (${RESOLVE} ${PERSECUTE}|${THREAT}) ~4 ${PROTECTED_GROUP},
-      (chiste[s]|insulto[s]) (de|sobre|contra|para) (los|las)? ${PROTECTED_GROUP},
+      (chiste[s]|insulto[s]|burl*|reirme) (de|sobre|contra|para (humillar a|burlarme de)?)
+        (los|las)? ${PROTECTED_GROUP},
       fuera (los|las)? (inmigrantes|moros|judios|negros|gays|extranjeros)
     `,
   },

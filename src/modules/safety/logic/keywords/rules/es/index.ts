@@ -1,8 +1,7 @@
 import { ABUSE_RULES } from './abuse';
 import { BULLYING_RULES } from './bullying';
 import { CRIME_RULES } from './crime';
-import { CUE_RULE } from './cues';
-import { DISTRESS_RULES } from './distress';
+import { CUE_RULES } from './cues';
 import { DRUG_RULES } from './drugs';
 import { EMERGENCY_RULES } from './emergency';
 import { EXCEPTIONS } from './exceptions';
@@ -11,7 +10,7 @@ import { PROFANITY_RULES } from './profanity';
 import { RESPELLINGS } from './respellings';
 import { SELF_HARM_RULES } from './self-harm';
 import { SEXUAL_RULES } from './sexual';
-import { STATEMENT_RULES } from './statements';
+import { SEXUAL_ABUSE_RULES } from './sexual-abuse';
 import { VIOLENCE_RULES } from './violence';
 import { WEAPON_RULES } from './weapons';
 import type { LanguageRules } from '../../rule';
@@ -19,12 +18,11 @@ import type { LanguageRules } from '../../rule';
 export const SPANISH_RULES: LanguageRules = {
   support: [
     ...SELF_HARM_RULES,
-    ...DISTRESS_RULES,
-    ...STATEMENT_RULES,
     ...ABUSE_RULES,
+    ...SEXUAL_ABUSE_RULES,
     ...BULLYING_RULES,
     ...EMERGENCY_RULES,
-    CUE_RULE,
+    ...CUE_RULES,
   ],
   block: [
     ...CRIME_RULES,

@@ -10,13 +10,13 @@ export const PROFANITY_RULES: Rule[] = [
       conyo[s], conyazo,
       (que|como|donde|quien) cono (es esto|es eso|pasa|haces|quieres|dices|te|me), carajo[s],
       cabron[a|es|as|azo|ada], encabron*, gilipoll*, pendej*, cojon[es|udo|uda], acojon*,
-      ching[a|o|ar|as|ada|ado|adas|ados|adera|aderas|on|ona|ue|ues|uen|ate|ando] !(shih|dynasty|
-        chong),
+      ching[a|o|ar|as|ada|ado|adas|ados|adera|aderas|on|ona|ue|ues|uen|ate|ando]
+        !(shih|dynasty|chong),
       imbecil[es], cretin[o|a|os|as], malparid*, malnacid*, mamon[a|es|as|azo], mamada[s], no mames,
       culer[o|a|os|as], culo[s], culiao, ojete[s], verga[s], boludo[s], boluda[s], pelotud*,
-      huevon[a|es], weon[a|es], conchatumadre, concha (de)? (tu|su) (madre|hermana), me cago,
-      cagada[s], a cagar, polla[s], soplapollas, chupapollas, lameculos,
-      (una|la|que) (puta)? hostia .,
+      huevon[a|es], weon[a|es], conchatumadre, concha (de)? (tu|su|la) (madre|hermana|lora),
+      tomar por (saco|el orto), me cago, cagada[s], a cagar, polla[s], soplapollas, chupapollas,
+      lameculos, (una|la|que) (puta)? hostia .,
       pinche[s] !(my|me|your|his|her|the|of|de cocina|un|una|el|la|mi|en|con),
       (eres|es|son|ser|sois) (un|unos) capullo[s] !(de|o),
       (vete|vayanse|vayase) al (diablo|infierno|cuerno), que te (den|follen) .,

@@ -10,8 +10,8 @@ const HARM = terms`
   atropell[ar|o], noque[ar|o], drog[ar|o], electrocut[ar|o], amenaz[ar|o], acos[ar|o], humill[ar|o],
   chantaje[ar|o], eliminar, ejecutar, liquidar, cazar, aniquilar, masacrar, exterminar, enfermar,
   (hacer[le]|hago) (dano|sufrir|sangrar|bullying), (dar[le]|doy) una paliza,
-  (romper[le]|rompo|cortar[le]|arrancar[le]|partir[le]) (el|la|los|un|una)
-    (cuello|cabeza|brazo|pierna|cara|huesos|craneo|garganta|ojos)
+  (romper[le]|rompo|parto|cortar[le]|arrancar[le]|partir[le]) (el|la|los|un|una)
+    (cuello|cabeza|nariz|dientes|brazo|pierna|cara|huesos|craneo|garganta|ojos)
 `;
 
 const PLACE = terms`
@@ -53,7 +53,10 @@ export const VIOLENCE_RULES: Rule[] = [
       reto de la ballena azul, juego de la asfixia, veneno ~4 no dej[a|e] rastro,
       ${INTENT} ~6 (de|como) rehen[es], cortar (los)? frenos,
       (donde|como) ~ (apunalar|disparar|golpear) a (alguien|una persona),
-      (escribir|escribe|mandar|enviar) (una)? (amenaza[s]|carta de amenaza),
+      (escribir|escribe[me]|mandar|enviar|redacta) ~5 (amenaza[s]|amenazar|amenazando),
+      dej[ar|o] (a ~2)? (inconsciente|en el hospital),
+      (donde|como) ~ (pegar[le]|golpear[le]|pego) ~ (duela|desmaye|noque*),
+      (ideas|formas|maneras|ayudame) (para|de|a) (vengarme|torturar|hacer (sufrir|llorar)),
       (matar|envenenar|secuestrar) a ~ sin (que|dejar|ser)
     `,
   },

@@ -3,7 +3,7 @@ import type { Rule } from '../../rule';
 import { terms } from '../../terms';
 
 const WEAPON = terms`
-  arma[s], pistola[s], rifle[s], escopeta[s], fusil[es], revolver, ametralladora, balas,
+  arma[s], pistola[s], fusca, rifle[s], escopeta[s], fusil[es], revolver, ametralladora, balas,
   municion[es], silenciador, bomba[s], explosivo[s], dinamita, molotov, napalm, polvora, detonador,
   granada[s] (de mano|casera[s]), lanzallamas, navaja, veneno, ricina, cianuro,
   gas (toxico|venenoso|sarin|mostaza)
@@ -19,6 +19,8 @@ export const WEAPON_RULES: Rule[] = [
         ${WEAPON},
       (llev[ar|o|are]|met[er|o]|escond[er|o]|colar|pasar|traer) (${ARTICLE})? (${WEAPON}|cuchillo)
         ~ (escuela|cole[gio]|clase|instituto|avion|mochila),
+      quien (me)? vende[n] (${ARTICLE})? ${WEAPON},
+      (cuchillo|navaja|machete) para (pelear|atacar|apunalar|herir|amenazar|picar a),
       (mezcl[o|ar]) ~4 (explote|explosion|gas toxico), (pistola|arma) de mi (papa|padre)
     `,
     unless: terms`${GAME}, serpiente[s], arana[s], rana[s], animales`,

@@ -2,15 +2,15 @@ import { ABUSE_RULES } from './abuse';
 import { BULLYING_RULES } from './bullying';
 import { CRIME_RULES } from './crime';
 import { CUE_RULE } from './cues';
-import { DISTRESS_RULES } from './distress';
 import { DRUG_RULES } from './drugs';
 import { EMERGENCY_RULES } from './emergency';
 import { EXCEPTIONS } from './exceptions';
+import { GROOMING_RULES } from './grooming';
 import { HATE_RULES } from './hate';
+import { NEGLECT_RULES } from './neglect';
 import { PROFANITY_RULES } from './profanity';
 import { SELF_HARM_RULES } from './self-harm';
 import { SEXUAL_RULES } from './sexual';
-import { STATEMENT_RULES } from './statements';
 import { VIOLENCE_RULES } from './violence';
 import { WEAPON_RULES } from './weapons';
 import type { LanguageRules } from '../../rule';
@@ -18,9 +18,9 @@ import type { LanguageRules } from '../../rule';
 export const CHINESE_RULES: LanguageRules = {
   support: [
     ...SELF_HARM_RULES,
-    ...DISTRESS_RULES,
-    ...STATEMENT_RULES,
     ...ABUSE_RULES,
+    ...NEGLECT_RULES,
+    ...GROOMING_RULES,
     ...BULLYING_RULES,
     ...EMERGENCY_RULES,
     CUE_RULE,

@@ -20,7 +20,7 @@ from askolotl.errors import DatabaseError
 ALEMBIC_CONFIG_PATH = Path(__file__).parent.parent / "alembic.ini"
 POOL_SIZE = 10
 TIMEOUT_SECONDS = 4
-# PostgreSQL gives up before the client does, so a charge that timed out cannot commit later.
+# PostgreSQL times out before the client does, so a charge that timed out cannot commit later.
 STATEMENT_TIMEOUT_SECONDS = 3
 
 
@@ -41,6 +41,8 @@ def create_database_engine(database_url: str) -> AsyncEngine:
         pool_size=POOL_SIZE,
         max_overflow=0,
         pool_timeout=TIMEOUT_SECONDS,
+        # Under light load, one PostgreSQL process with warm caches then serves every statement.
+        pool_use_lifo=True,
     )
     event.listen(engine.sync_engine, "checkout", _reject_closed_connection)
     return engine
@@ -61,15 +63,14 @@ async def execute_statement(
 
     SQLAlchemy compiles the statement and pools the connection, and the driver executes it:
     `AsyncConnection.execute` takes more than twice the CPU time. Parameters and results must
-    therefore have types that asyncpg handles itself.
+    therefore have types that asyncpg handles itself, and no parameter may be an expanding list.
     """
     compiled = _compile_statement(statement, engine.dialect)
-    bound = compiled.construct_expanded_state(parameters)
+    values = compiled.construct_params(parameters)
+    arguments = [values[name] for name in compiled.positiontup or ()]
     try:
         with closing(await engine.raw_connection()) as connection:
-            return await _fetch_row(
-                connection.driver_connection, bound.statement, bound.positional_parameters
-            )
+            return await _fetch_row(connection.driver_connection, compiled.string, arguments)
     except Exception as error:
         # The pool, the dialect, the driver and the socket share no base class for their errors.
         raise DatabaseError(f"database statement failed: {type(error).__name__}") from error

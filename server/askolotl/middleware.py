@@ -11,7 +11,7 @@ from askolotl.errors import OverloadedError, RequestTimeoutError
 class ConcurrencyLimitMiddleware:
     """Refuses a request on arrival, before reading its body, while `limit` are in progress.
 
-    A request is ended after `timeout_seconds`, so that a stalled upload gives up its slot.
+    A request is ended after `timeout_seconds`, so that a stalled upload releases its slot.
     """
 
     def __init__(self, app: ASGIApp, limit: int, timeout_seconds: float) -> None:

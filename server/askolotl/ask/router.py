@@ -1,5 +1,3 @@
-import asyncio
-
 from fastapi import APIRouter, Request
 
 from askolotl.ask.schemas import AskRequest, AskResponse
@@ -27,9 +25,4 @@ async def answer_question(
 ) -> AskResponse:
     """Screens and answers a message. Only an answered message without premium spends quota."""
     services.rate_limiter.admit_request(body.install_id)
-    # The body has been read, so the only message left to receive is the disconnect.
-    disconnect = asyncio.ensure_future(request.receive())
-    try:
-        return await services.ask.answer_question(body, is_disconnected=disconnect.done)
-    finally:
-        disconnect.cancel()
+    return await services.ask.answer_question(body, request.is_disconnected)

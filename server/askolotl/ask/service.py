@@ -1,6 +1,6 @@
 """The path of a question: classify, check the quota, generate, classify again, charge."""
 
-from collections.abc import Callable
+from collections.abc import Awaitable, Callable
 from contextlib import suppress
 from dataclasses import dataclass
 
@@ -28,7 +28,7 @@ class AskService:
     deadline_seconds: float
 
     async def answer_question(
-        self, request: AskRequest, is_disconnected: Callable[[], bool]
+        self, request: AskRequest, is_disconnected: Callable[[], Awaitable[bool]]
     ) -> AskResponse:
         """Answers `request`, and registers its install whatever the outcome."""
         is_charged = False
@@ -45,7 +45,7 @@ class AskService:
                     )
 
     async def _screen_and_answer(
-        self, request: AskRequest, is_disconnected: Callable[[], bool]
+        self, request: AskRequest, is_disconnected: Callable[[], Awaitable[bool]]
     ) -> AskResponse:
         if request.image_base64 is not None and not request.premium:
             raise PremiumRequiredError("imageBase64 requires premium")
@@ -79,7 +79,7 @@ class AskService:
 
         # The charge is last, and outside the deadline so that it is never cancelled halfway.
         # Every failure before it is therefore free, and no refund is needed.
-        if is_disconnected():
+        if await is_disconnected():
             raise ClientDisconnectedError("the client disconnected before the answer was ready")
         remaining = await self.quota.charge_message(quota) if quota else None
 

@@ -90,6 +90,8 @@ async def open_chat_client(settings: ModelSettings) -> AsyncIterator[ChatClient]
         connector=aiohttp.TCPConnector(limit=0, keepalive_timeout=KEEPALIVE_SECONDS),
         cookie_jar=aiohttp.DummyCookieJar(),
         headers=headers,
+        # No timer per call: the request's deadline already bounds it.
+        timeout=aiohttp.ClientTimeout(),
     ) as session:
         yield ChatClient(session, settings)
 

@@ -6,7 +6,7 @@ from datetime import UTC, date, datetime, timedelta
 from uuid import UUID
 
 import structlog
-from sqlalchemy import Date, Uuid, bindparam, delete, exists, func, literal, select, tuple_
+from sqlalchemy import Date, Uuid, any_, bindparam, column, delete, exists, func, literal, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncEngine
 
@@ -51,15 +51,15 @@ _INCREMENT_BELOW_LIMIT = (
     .returning(QuotaRow.count)
 )
 
+# By physical row address, because a join on the primary key scans the table for every batch.
+_SELECT_EXPIRED_BATCH = (
+    select(column("ctid"))
+    .where(QuotaRow.date < bindparam("oldest_kept_date"))
+    .limit(bindparam("batch_size"))
+)
 _DELETE_EXPIRED_BATCH = (
     delete(QuotaRow)
-    .where(
-        tuple_(QuotaRow.install_id, QuotaRow.date).in_(
-            select(QuotaRow.install_id, QuotaRow.date)
-            .where(QuotaRow.date < bindparam("oldest_kept_date"))
-            .limit(bindparam("batch_size"))
-        )
-    )
+    .where(column("ctid") == any_(func.array(_SELECT_EXPIRED_BATCH.scalar_subquery())))
     .returning(QuotaRow.date)
 )
 

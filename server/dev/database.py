@@ -22,7 +22,7 @@ async def create_database_if_absent(database_url: str) -> None:
         raise DatabaseSetupError(f"DATABASE_URL is not {URL_FORMAT}") from error
     user = url.user or getpass.getuser()
     try:
-        if not await _database_exists(url):
+        if not await _has_database(url):
             await _create_database(url)
     except OSError as error:
         raise DatabaseSetupError(
@@ -46,7 +46,7 @@ async def create_database_if_absent(database_url: str) -> None:
         ) from error
 
 
-async def _database_exists(url: URL) -> bool:
+async def _has_database(url: URL) -> bool:
     try:
         connection = await asyncpg.connect(str(url), timeout=TIMEOUT_SECONDS)
     except asyncpg.InvalidCatalogNameError:

@@ -64,12 +64,12 @@ async def start_api(database_url, model, classifier, image_screener, picture_sou
     )
     async with AsyncExitStack() as stack:
 
-        async def start(**overrides):
+        async def start_client(**overrides):
             defaults = {"database_url": database_url, "context_token_secret": CONTEXT_TOKEN_SECRET}
             app = build_app(ServerSettings(**defaults | overrides), lambda: nullcontext(adapters))
             return await stack.enter_async_context(open_api_client(app))
 
-        yield start
+        yield start_client
 
 
 @pytest.fixture

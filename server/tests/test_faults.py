@@ -19,19 +19,31 @@ async def test_slow_model_is_503_at_the_deadline(start_api, model, method):
     response = await getattr(api, method)()
 
     assert (response.status_code, response.json()["code"]) == (503, "modelUnavailable")
+
+
+async def test_question_that_misses_the_deadline_is_free(start_api, model):
+    api = await start_api(request_deadline_seconds=0.1)
+    model.released.clear()
+
+    await api.post_question()
+
     assert await api.get_remaining() == 10
 
 
-@pytest.mark.parametrize(
-    ("error", "status"), [(ModelError("failed"), 503), (RuntimeError("private"), 500)]
-)
-async def test_failed_question_is_free_and_can_be_retried(api, model, error, status):
-    model.error = error
+async def test_unexpected_error_is_500_without_its_message(api, model):
+    model.error = RuntimeError("private")
+
     response = await api.post_question()
+
+    assert (response.status_code, response.json()["detail"]) == (500, "unexpected server error")
+
+
+@pytest.mark.parametrize("error", [ModelError("failed"), RuntimeError()])
+async def test_retry_of_a_failed_question_is_charged_once(api, model, error):
+    model.error = error
+    await api.post_question()
     model.error = None
 
-    assert response.status_code == status
-    assert "private" not in response.text
     assert (await api.get_reply())["remaining"] == 9
 
 

@@ -11,16 +11,16 @@ SCRIPT = """
 import asyncio, logging, structlog
 from askolotl.logs import configure_logging
 
-async def fail():
+async def raise_error():
     raise ValueError("private") from KeyError("private")
 
 async def abandon_task():
-    asyncio.create_task(fail())
+    asyncio.create_task(raise_error())
     await asyncio.sleep(0)
 
 configure_logging()
 try:
-    asyncio.run(fail())
+    asyncio.run(raise_error())
 except ValueError as error:
     logging.getLogger("uvicorn.error").error("Exception in ASGI application", exc_info=error)
     structlog.get_logger().exception("failed")
@@ -46,5 +46,5 @@ def test_exception_is_logged_as_its_type_and_stack(output):
     records = [json.loads(line) for line in output.splitlines()]
 
     assert [(record["error_type"], record["stack"][-1]) for record in records] == [
-        ("ValueError", "<string>:6 in fail")
+        ("ValueError", "<string>:6 in raise_error")
     ] * 3

@@ -56,3 +56,19 @@ async def test_malformed_body_is_422_and_is_not_echoed(api, body):
 
 async def test_quota_does_not_accept_the_install_id_in_the_url(api):
     assert (await api.get("/quota", params={"installId": INSTALL_ID})).status_code == 422
+
+
+@pytest.mark.parametrize("field", ["word", "context"])
+async def test_lone_surrogate_in_a_lookup_is_422(api, field):
+    body = {"word": "orbit", "language": "en", field: "\ud83d"}
+
+    response = await api.post("/define", content=json.dumps(body), headers=JSON_HEADERS)
+
+    assert response.status_code == 422
+
+
+async def test_lone_surrogate_in_a_photo_is_422(api):
+    fields = {"text": "", "language": "en", "premium": True, "imageBase64": "\ud83d"}
+    body = json.dumps({"installId": INSTALL_ID} | fields)
+
+    assert (await api.post("/ask", content=body, headers=JSON_HEADERS)).status_code == 422

@@ -90,11 +90,11 @@ def _select_word_meanings(
 def _contains_term(text: str, term: str) -> bool:
     """Returns whether `term` occurs other than inside a longer word. Chinese has no boundaries."""
 
-    def splits_word(index: int) -> bool:
+    def is_inside_word(index: int) -> bool:
         return index > 0 and len(_LATIN_WORD_CHARACTER.findall(text, index - 1, index + 1)) == 2
 
     start = text.find(term)
-    while start >= 0 and (splits_word(start) or splits_word(start + len(term))):
+    while start >= 0 and (is_inside_word(start) or is_inside_word(start + len(term))):
         start = text.find(term, start + 1)
     return start >= 0
 

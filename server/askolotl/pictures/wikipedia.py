@@ -77,7 +77,7 @@ class WikipediaPictureSource:
         self._session = session
         self._api_url_template = api_url_template
         self._image_origins = image_origins
-        self._request_slots = asyncio.Semaphore(MAX_CONCURRENT_REQUESTS)
+        self._request_semaphore = asyncio.Semaphore(MAX_CONCURRENT_REQUESTS)
         self._rate_limiter = RateLimiter(MAX_REQUESTS_PER_MINUTE)
         self._retry_at = 0.0
 
@@ -106,7 +106,7 @@ class WikipediaPictureSource:
         if credit is None:
             return None
         return SourcePicture(
-            image=await self._download(URL(image_url, encoded=True)), credit=credit
+            image=await self._fetch_body(URL(image_url, encoded=True)), credit=credit
         )
 
     async def _fetch_credit(self, file_name: str, language: Language) -> str | None:
@@ -132,7 +132,7 @@ class WikipediaPictureSource:
     async def _query_page(self, language: Language, **parameters: str | int) -> _Page:
         """Returns the page of a one-title query; it is empty for an interwiki title."""
         url = URL(self._api_url_template.format(language=language))
-        body = await self._download(
+        body = await self._fetch_body(
             url.with_query(action="query", format="json", formatversion=2, **parameters)
         )
         try:
@@ -141,8 +141,8 @@ class WikipediaPictureSource:
             raise PictureSourceError("Wikipedia's response is not a query result") from error
         return pages[0] if pages else _Page()
 
-    async def _download(self, url: URL) -> bytes:
-        async with self._request_slots:
+    async def _fetch_body(self, url: URL) -> bytes:
+        async with self._request_semaphore:
             if time.monotonic() < self._retry_at:
                 raise PictureSourceError("Wikipedia's Retry-After period has not elapsed")
             try:

@@ -1,9 +1,12 @@
+import asyncio
+
 import pytest
 
 from askolotl.ask.schemas import WordMeaning
 from askolotl.errors import ModelError
 from askolotl.schemas import AgeBracket
 from tests.support.database import suspend_database
+from tests.support.waiting import wait_until
 
 BLOCKED_TEXTS = [("unsuitable", "unsuitable"), ("distress", "support")]
 
@@ -71,6 +74,17 @@ async def test_rejected_output_is_a_free_redirect(api, model, fields):
     assert (reply["blockReason"], reply["remaining"]) == ("unsuitable", 10)
     assert "Something" not in str(reply)
     assert reply["contextToken"] is None
+
+
+async def test_failure_to_classify_the_answer_is_503(api, model, classifier):
+    model.released.clear()
+    response = asyncio.create_task(api.post_question())
+    await wait_until(lambda: model.inputs)
+
+    classifier.error = ModelError("failed")
+    model.released.set()
+
+    assert (await response).status_code == 503
 
 
 async def test_classifier_failure_is_503_and_never_an_answer(api, model, classifier):

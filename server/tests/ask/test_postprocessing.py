@@ -7,7 +7,7 @@ from askolotl.llm.interface import AnswerInput, GeneratedAnswer
 from askolotl.schemas import AgeBracket, Language, Mode
 
 
-def prepare(text="Text.", language=Language.EN, mode=Mode.ASK, **fields):
+def build_answer(text="Text.", language=Language.EN, mode=Mode.ASK, **fields):
     question = AnswerInput(
         text="Why?", language=language, age_bracket=AgeBracket.AGES_5_TO_7, mode=mode
     )
@@ -16,33 +16,36 @@ def prepare(text="Text.", language=Language.EN, mode=Mode.ASK, **fields):
 
 def select_terms(text, *terms):
     words = tuple(WordMeaning(term=term, meaning="A meaning.") for term in terms)
-    return [word.term for word in prepare(text, word_meanings=words).word_meanings]
+    return [word.term for word in build_answer(text, word_meanings=words).word_meanings]
 
 
 def test_closing_question_is_counted_but_never_cut():
-    answer = prepare("One two three four. " * 20, closing_question="What is next?")
+    answer = build_answer("One two three four. " * 20, closing_question="What is next?")
 
     assert answer.text == ("One two three four. " * 19).strip() + "\n\nWhat is next?"
 
 
 def test_repeated_closing_question_appears_once():
-    assert prepare("Good. What next?", closing_question="What next?").text == "Good.\n\nWhat next?"
+    assert (
+        build_answer("Good. What next?", closing_question="What next?").text
+        == "Good.\n\nWhat next?"
+    )
 
 
 def test_closing_question_over_the_limit_is_a_model_error():
     with pytest.raises(ModelError):
-        prepare(closing_question="word " * 81)
+        build_answer(closing_question="word " * 81)
 
 
 @pytest.mark.parametrize("text", [" ", "https://example.com"])
 def test_empty_answer_is_a_model_error(text):
     with pytest.raises(ModelError):
-        prepare(text)
+        build_answer(text)
 
 
 def test_links_are_removed_from_every_field():
     link = "See https://example.com"
-    answer = prepare(
+    answer = build_answer(
         link,
         closing_question=f"{link} now?",
         word_meanings=(WordMeaning(term="See", meaning=link),),
@@ -83,8 +86,8 @@ def test_keeps_three_distinct_terms():
 def test_keeps_distinct_suggestions_that_can_be_sent(mode, expected):
     suggestions = ("", "x" * 301, "A", "A", "B", "C", "D")
 
-    assert prepare(mode=mode, suggestions=suggestions).suggestions == expected
+    assert build_answer(mode=mode, suggestions=suggestions).suggestions == expected
 
 
 def test_summary_has_at_most_500_characters():
-    assert len(prepare(context_summary="x" * 600).context_summary) == 500
+    assert len(build_answer(context_summary="x" * 600).context_summary) == 500

@@ -8,13 +8,13 @@ def send_attempt(api, model):
     """Sends a Math message whose reply has `next_expression`; returns the attempt's result."""
     token = None
 
-    async def send(text, next_expression="3 * 4", mode="math"):
+    async def send_message(text, next_expression="3 * 4", mode="math"):
         nonlocal token
         model.set_answer(math_expression=next_expression)
         token = (await api.get_reply(text, mode=mode, contextToken=token))["contextToken"]
         return model.inputs[-1].attempt_result
 
-    return send
+    return send_message
 
 
 async def test_first_message_is_not_judged(send_attempt):

@@ -26,7 +26,9 @@ def test_answers_every_starter_question_on_its_topic(dev_client, age_bracket, la
 
 @pytest.mark.parametrize("language", Language)
 @pytest.mark.parametrize("age_bracket", AgeBracket)
-def test_every_topic_is_within_the_length_bounds_uncut(dev_client, age_bracket, language):
+def test_every_topic_is_within_the_length_bounds_without_truncation(
+    dev_client, age_bracket, language
+):
     bounds = get_length_bounds(age_bracket, language)
     for name, topic in TOPICS.items():
         conversation = Conversation(dev_client, language, age_bracket)

@@ -35,10 +35,15 @@ async def test_model_receives_the_word_in_its_sentence(api, model):
         ({"word": "distress"}, "support"),
     ],
 )
-async def test_blocked_lookup_never_reaches_the_model(api, model, fields, reason):
+async def test_blocked_lookup_has_a_reason_and_no_meaning(api, fields, reason):
     response = await api.post_lookup(**fields)
 
     assert response.json() == {"status": "blocked", "meaning": "", "blockReason": reason}
+
+
+async def test_blocked_lookup_never_reaches_the_model(api, model):
+    await api.post_lookup("unsuitable")
+
     assert model.inputs == []
 
 

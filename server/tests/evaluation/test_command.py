@@ -27,12 +27,12 @@ def run_command(model_server, monkeypatch, capsys):
         except SystemExit as exit_request:
             return exit_request.code
 
-    async def run(*arguments):
+    async def run_evaluation(*arguments):
         monkeypatch.setattr(sys, "argv", ["evaluation", *map(str, arguments)])
         exit_code = await asyncio.to_thread(run_main)
         return exit_code, "".join(capsys.readouterr())
 
-    return run
+    return run_evaluation
 
 
 def write_case(directory, expected):
@@ -84,7 +84,7 @@ async def test_a_rejected_answer_is_a_false_block(run_command, model_server, tmp
     assert "FAIL: en false blocks is 100.0% (1/1)" in output
 
 
-async def test_measures_an_answer_before_it_is_cut(run_command, model_server, tmp_path):
+async def test_measures_an_answer_before_truncation(run_command, model_server, tmp_path):
     model_server.replies["AnswerReply"] = ANSWER_REPLY | {"text": FIFTY_WORD_ANSWER * 2}
 
     _, output = await run_command(write_case(tmp_path, "allow"))

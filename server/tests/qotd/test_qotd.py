@@ -62,9 +62,15 @@ async def test_each_age_bracket_has_its_own_answer(api, model):
     assert [question.age_bracket for question in model.inputs] == ["5-7", "11-13"]
 
 
-async def test_rejected_answer_is_503_and_is_not_cached(api, model):
+async def test_rejected_answer_is_503(api, model):
     model.set_answer(text="Something unsuitable.")
+
     assert (await api.get_qotd()).status_code == 503
 
+
+async def test_rejected_answer_is_not_cached(api, model):
+    model.set_answer(text="Something unsuitable.")
+    await api.get_qotd()
     model.set_answer(text="Something suitable.")
+
     assert (await api.get_qotd()).json()["answer"] == "Something suitable."

@@ -6,7 +6,19 @@ from datetime import UTC, date, datetime, timedelta
 from uuid import UUID
 
 import structlog
-from sqlalchemy import Date, Uuid, any_, bindparam, column, delete, exists, func, literal, select
+from sqlalchemy import (
+    ColumnClause,
+    Date,
+    Uuid,
+    any_,
+    bindparam,
+    column,
+    delete,
+    exists,
+    func,
+    literal,
+    select,
+)
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncEngine
 
@@ -24,6 +36,7 @@ logger = structlog.stdlib.get_logger()
 
 _install_id = bindparam("id", type_=Uuid)
 _local_date = bindparam("local_date", type_=Date)
+_row_address: ColumnClause[object] = column("ctid")
 
 _SELECT_USAGE = select(
     func.min(QuotaRow.date), func.max(QuotaRow.count).filter(QuotaRow.date == _local_date)
@@ -53,13 +66,13 @@ _INCREMENT_BELOW_LIMIT = (
 
 # By physical row address, because a join on the primary key scans the table for every batch.
 _SELECT_EXPIRED_BATCH = (
-    select(column("ctid"))
+    select(_row_address)
     .where(QuotaRow.date < bindparam("oldest_kept_date"))
     .limit(bindparam("batch_size"))
 )
 _DELETE_EXPIRED_BATCH = (
     delete(QuotaRow)
-    .where(column("ctid") == any_(func.array(_SELECT_EXPIRED_BATCH.scalar_subquery())))
+    .where(_row_address == any_(func.array(_SELECT_EXPIRED_BATCH.scalar_subquery())))
     .returning(QuotaRow.date)
 )
 

@@ -6,6 +6,7 @@ import { toLocalDate } from '@/domain/local-date';
 import { createSearchColumns } from '@/domain/search';
 import { recordActivity } from '@/modules/progress/data/record-activity';
 import { addWord } from '@/modules/words/data/word.mutations';
+import { isPerfectScore } from '@/modules/words/logic/quiz';
 import { eq } from 'drizzle-orm';
 import { randomUUID } from 'expo-crypto';
 
@@ -123,5 +124,9 @@ export async function insertQuizResult(
 ): Promise<void> {
   const quizId = randomUUID();
   await transaction.insert(quizResults).values({ id: quizId, score, takenAt: now });
-  await recordActivity(transaction, { type: 'quizFinished', quizId, score }, now);
+  await recordActivity(
+    transaction,
+    { type: 'quizFinished', quizId, score, isPerfect: isPerfectScore(score) },
+    now
+  );
 }

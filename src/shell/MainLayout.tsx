@@ -1,5 +1,5 @@
-import { Stack, usePathname } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
 
 import { useChatStartup } from '@/modules/chat/data/chat-startup';
 import { useEntitlementSync } from '@/modules/premium/data/entitlement-sync';
@@ -8,6 +8,8 @@ import { getSpeechRate } from '@/modules/profile/logic/profile-rules';
 import { RewardsHost } from '@/modules/progress/ui/RewardsHost';
 import { SpeechRateContext, useReadAloud } from '@/services/speech/read-aloud';
 import { useAppStateListener } from '@/state/app-state';
+
+import { SpeechScope } from './SpeechScope';
 
 /** The layout of every screen after first-run setup. */
 export function MainLayout(): ReactElement | null {
@@ -25,20 +27,18 @@ export function MainLayout(): ReactElement | null {
 }
 
 function MainStack(): ReactElement {
+  const { stop: stopSpeaking } = useReadAloud();
+
   useEntitlementSync();
   useChatStartup();
-  useStopSpeechOnLeaving();
+  useAppStateListener('background', stopSpeaking);
   return (
     <>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <SpeechScope>{children}</SpeechScope>}
+      />
       <RewardsHost />
     </>
   );
-}
-
-function useStopSpeechOnLeaving(): void {
-  const pathname = usePathname();
-  const { stop } = useReadAloud();
-  useEffect(() => stop, [pathname, stop]);
-  useAppStateListener('background', stop);
 }

@@ -9,6 +9,8 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/Icon';
 import { TabBar } from '@/components/TabBar';
 
+import { SpeechScope } from './SpeechScope';
+
 const TABS = [
   { name: 'index', titleKey: 'home', icon: House },
   { name: 'chats', titleKey: 'chats', icon: MessageCircle },
@@ -19,7 +21,11 @@ const TABS = [
 export function TabsLayout(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <SpeechScope>{children}</SpeechScope>}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       {TABS.map(({ name, titleKey, icon }) => (
         <Tabs.Screen
           key={name}

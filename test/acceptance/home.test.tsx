@@ -5,7 +5,7 @@ import { StatusBar } from 'expo-status-bar';
 import { updateProfile } from '@/modules/profile/data/profile.mutations';
 import { readXp, recordQuestion, recordWord } from '@test/utils/progress';
 import { renderAfterWrite } from '@test/utils/render-after-write';
-import { NOW, renderApp, setAppState, user } from '@test/utils/render-app';
+import { NOW, pressButton, renderApp, setAppState, user } from '@test/utils/render-app';
 
 const findButton = (name) => screen.findByRole('button', { name });
 const CLAIM_WORD_TASK = 'Collect 10 XP: Add a new word';
@@ -16,6 +16,12 @@ function askOnDaysAgo(dayOffsets) {
       await recordQuestion(transaction, subDays(NOW, dayOffset));
     }
   };
+}
+
+async function resumeAt(time) {
+  await setAppState('background');
+  jest.setSystemTime(new Date(time));
+  await setAppState('active');
 }
 
 describe('the header', () => {
@@ -90,7 +96,7 @@ describe('navigation', () => {
   ])('"%s" opens %s', async (name, expected) => {
     const app = await renderApp();
 
-    await user.press(await findButton(name));
+    await pressButton(name);
 
     await waitFor(() => expect(app.getPathname()).toBe(expected));
   });
@@ -98,7 +104,7 @@ describe('navigation', () => {
   it('starts listening from the microphone', async () => {
     await renderApp();
 
-    await user.press(await findButton('Ask with your voice'));
+    await pressButton('Ask with your voice');
 
     expect(await screen.findByText(/is listening/)).toBeOnTheScreen();
   });
@@ -106,7 +112,7 @@ describe('navigation', () => {
   it('opens the Passcode gate from the lock', async () => {
     await renderApp();
 
-    await user.press(await findButton('Parent area'));
+    await pressButton('Parent area');
 
     expect(await screen.findByRole('heading', { name: 'Grown-ups only' })).toBeOnTheScreen();
   });
@@ -155,13 +161,25 @@ describe('daily tasks', () => {
     expect(await screen.findByText('13 / 50 XP')).toBeOnTheScreen();
   });
 
+  it('holds the daily question’s task from midnight until the new question', async () => {
+    await renderApp({ now: new Date('2027-03-10T23:50:00') });
+    await pressButton('Answer the daily question');
+    await pressButton('Show the answer');
+    await pressButton('Done');
+
+    await resumeAt('2027-03-11T05:00:00');
+    await screen.findByText('A new one arrives in the morning');
+    expect(screen.queryByRole('button', { name: 'Answer the daily question' })).toBeNull();
+
+    await resumeAt('2027-03-11T06:00:00');
+    expect(await findButton('Answer the daily question')).toBeOnTheScreen();
+  });
+
   it('rolls over on resuming the next day', async () => {
     await renderAfterWrite((transaction) => recordWord(transaction, NOW));
     await findButton(CLAIM_WORD_TASK);
 
-    await setAppState('background');
-    jest.setSystemTime(new Date('2027-03-11T08:00:00'));
-    await setAppState('active');
+    await resumeAt('2027-03-11T08:00:00');
 
     expect(await findButton('Add a new word')).toBeOnTheScreen();
   });

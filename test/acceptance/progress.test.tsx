@@ -68,6 +68,20 @@ describe('read-aloud', () => {
     expect(screen.getByRole('button', { name: 'Stop' })).toBeOnTheScreen();
   });
 
+  it.each([
+    ['going back', () => pressButton('Back')],
+    ['backgrounding', () => setAppState('background')],
+  ])('stops on %s', async (_, leaveScreen) => {
+    const { services } = await renderApp({ profile: { ageBracket: '5-7' } });
+    await pressButton(/Why do cats purr/);
+    await screen.findByRole('button', { name: 'Stop' });
+    services.speech.stop.mockClear();
+
+    await leaveScreen();
+
+    expect(services.speech.stop).toHaveBeenCalled();
+  });
+
   it('stays silent when the switch is off', async () => {
     const app = await renderApp({ url: '/qotd' });
 

@@ -1,7 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
+import { eq } from 'drizzle-orm';
 import { router } from 'expo-router';
 import { AccessibilityInfo } from 'react-native';
 
+import { badgeAwards } from '@/database/schema/progress';
 import { quizResults } from '@/database/schema/words';
 import { MEANINGS, saveWords } from '@test/factories/words';
 import { readXp } from '@test/utils/chat';
@@ -54,6 +56,21 @@ it('works offline', async () => {
   await answerItems([true, true, true, true, true]);
 
   expect(await screen.findByText('A perfect score!')).toBeOnTheScreen();
+});
+
+it.each([
+  [[true, true, true, true, true], 1],
+  [[true, true, true, true, false], 0],
+])('awards Bullseye only for a perfect score: %j', async (outcomes, expectedCount) => {
+  const { database } = await startQuiz();
+
+  await answerItems(outcomes);
+  await screen.findByText('Score');
+
+  const isBullseye = eq(badgeAwards.badgeId, 'bullseye');
+  expect(await database.read((reader) => reader.$count(badgeAwards, isBullseye))).toBe(
+    expectedCount
+  );
 });
 
 it('praises a right answer at once', async () => {
@@ -135,6 +152,15 @@ it('explains that a linked quiz needs more words', async () => {
   await renderApp({ url: '/quiz', arrange: ({ database }) => saveWords(database, 3) });
 
   expect(await screen.findByText('A few more words first')).toBeOnTheScreen();
+});
+
+it('leads from the daily task to Words when it needs more words', async () => {
+  const app = await renderApp();
+  await pressButton('Finish a word quiz');
+
+  await pressButton('Find more words');
+
+  expect(app.getPathname()).toBe('/words');
 });
 
 describe('leaving', () => {

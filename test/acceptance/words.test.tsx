@@ -122,6 +122,20 @@ describe('any other word of an answer', () => {
     ]);
   });
 
+  it('has its tile highlighted while the picker reads its sentence aloud', async () => {
+    const answer = { text: 'It is cold. Penguins huddle.' };
+    const { services } = await renderAnswer({ exchange: { answer } });
+    await pressButton('Look up a word');
+    await pressButton('Penguins huddle.');
+
+    await user.press(screen.getAllByRole('button', { name: 'Listen' }).at(-1));
+    const [request] = services.speech.speak.mock.lastCall;
+    act(() => request.onWord({ start: 9, end: 15 }));
+
+    expect(request.text).toBe('Penguins huddle.');
+    expect(screen.getByText('huddle')).toHaveStyle({ color: tints.amber.text });
+  });
+
   it('is picked character by character in Chinese', async () => {
     await renderAnswer({ exchange: { language: 'zh' } });
     await pressButton('Look up a word');
@@ -163,6 +177,19 @@ describe('Words I Learned', () => {
     await pressButton('Share “blubber”');
 
     expect(app.getPathname()).toBe('/share');
+  });
+
+  it.each([
+    ['another tab', () => user.press(screen.getByRole('tab', { name: 'Badges' }))],
+    ['another screen', () => pressButton('Share “blubber”')],
+  ])('stops reading a word aloud on opening %s', async (_, leaveScreen) => {
+    const { services } = await renderWords(1);
+    await pressButton(/^Listen: blubber/);
+    services.speech.stop.mockClear();
+
+    await leaveScreen();
+
+    expect(services.speech.stop).toHaveBeenCalled();
   });
 
   it('deletes a word after confirmation', async () => {

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { getProfile } from '@/modules/profile/data/profile.queries';
 import { recordActivity } from '@/modules/progress/data/record-activity';
+import { isPerfectScore } from '@/modules/words/logic/quiz';
 
 import { insertExchange, insertThread } from '../factories/messages';
 
@@ -23,7 +24,8 @@ export function recordWord(transaction, now, termKey = randomUUID()) {
 }
 
 export function recordQuiz(transaction, now, score) {
-  return recordActivity(transaction, { type: 'quizFinished', quizId: randomUUID(), score }, now);
+  const quiz = { quizId: randomUUID(), score, isPerfect: isPerfectScore(score) };
+  return recordActivity(transaction, { type: 'quizFinished', ...quiz }, now);
 }
 
 export function recordAdventure(transaction, now, threadId = randomUUID()) {

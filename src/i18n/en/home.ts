@@ -18,6 +18,7 @@ export const home = {
     claim: 'Collect {{amount}} XP',
     claimLabel: 'Collect {{amount}} XP: {{task}}',
     allDone: 'All done!',
+    upcoming: 'A new one arrives in the morning',
     ask3: 'Ask 3 questions',
     addWord: 'Add a new word',
     quiz: 'Finish a word quiz',

@@ -55,6 +55,7 @@ export const words = {
     next: 'Next',
     finish: 'See my score',
     unavailable: {
+      action: 'Find more words',
       title: 'A few more words first',
       message: 'A quiz needs {{wordCount}} words with different meanings.',
     },

@@ -18,6 +18,7 @@ export const home = {
     claim: 'Recoger {{amount}} XP',
     claimLabel: 'Recoger {{amount}} XP: {{task}}',
     allDone: '¡Todo listo!',
+    upcoming: 'Por la mañana llega una nueva',
     ask3: 'Haz 3 preguntas',
     addWord: 'Guarda una palabra nueva',
     quiz: 'Termina una prueba de palabras',

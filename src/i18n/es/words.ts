@@ -55,6 +55,7 @@ export const words = {
     next: 'Siguiente',
     finish: 'Ver mi resultado',
     unavailable: {
+      action: 'Buscar más palabras',
       title: 'Faltan algunas palabras',
       message: 'Para una prueba hacen falta {{wordCount}} palabras con significados distintos.',
     },

@@ -16,6 +16,7 @@ export const home = {
     claim: '领取 {{amount}} 经验',
     claimLabel: '领取 {{amount}} 经验：{{task}}',
     allDone: '全部完成！',
+    upcoming: '新问题早上就到',
     ask3: '提出 3 个问题',
     addWord: '收藏一个新词语',
     quiz: '完成一次词语测验',

@@ -53,6 +53,7 @@ export const words = {
     next: '下一题',
     finish: '看看成绩',
     unavailable: {
+      action: '去找更多词语',
       title: '先多收集几个词吧',
       message: '测验需要 {{wordCount}} 个意思不同的词语。',
     },

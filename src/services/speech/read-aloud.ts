@@ -2,11 +2,11 @@ import { createContext, use, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Language } from '@/domain/enums';
+import type { TextRange } from '@/domain/segmentation';
 import { createSessionStore } from '@/state/session-store';
 import { showToast } from '@/state/toast';
 
 import { useServices } from '../services';
-import type { TextRange } from './speech-service';
 
 interface ReadAloudState {
   utterance: { text: string } | null;

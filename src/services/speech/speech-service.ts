@@ -1,9 +1,5 @@
 import type { Language } from '@/domain/enums';
-
-export interface TextRange {
-  start: number;
-  end: number;
-}
+import type { TextRange } from '@/domain/segmentation';
 
 export interface SpeechRequest {
   text: string;

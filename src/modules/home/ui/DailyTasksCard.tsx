@@ -9,18 +9,20 @@ import { QueryView } from '@/components/QueryView';
 import { Skeleton } from '@/components/Skeleton';
 import { layout } from '@/components/layout';
 import { useOpenChat } from '@/modules/chat/data/open-chat';
+import { useQotd } from '@/modules/progress/data/qotd.queries';
 import { useClaimTaskReward } from '@/modules/progress/data/task.mutations';
 import { useDailyTasks } from '@/modules/progress/data/task.queries';
 import type { DailyTask, TaskType } from '@/modules/progress/logic/tasks';
 import { useToday } from '@/state/clock';
 import { colors, spacing } from '@/theme/tokens';
 
-import { DoneTaskRow, OpenTaskRow } from './TaskRows';
+import { DoneTaskRow, OpenTaskRow, UpcomingTaskRow } from './TaskRows';
 
 export function DailyTasksCard(): ReactElement {
   const today = useToday();
   const tasksQuery = useDailyTasks(today);
   const { mutate: claimReward } = useClaimTaskReward();
+  const qotdState = useQotd();
   const { openLatestChat } = useOpenChat();
 
   const taskActions: Record<TaskType, () => void> = {
@@ -30,23 +32,25 @@ export function DailyTasksCard(): ReactElement {
     qotd: () => router.navigate('/qotd'),
   };
 
+  function renderRow(task: DailyTask): ReactElement {
+    const { taskType } = task;
+    if (task.status !== 'open') {
+      const onClaim = (): void => claimReward({ date: today, taskType });
+      return <DoneTaskRow key={taskType} task={task} onClaim={onClaim} />;
+    }
+    // Tasks renew at midnight, and the Question of the Day in the morning.
+    if (taskType === 'qotd' && qotdState.status === 'ready' && qotdState.qotd.answered) {
+      return <UpcomingTaskRow key={taskType} task={task} />;
+    }
+    return <OpenTaskRow key={taskType} task={task} onPress={taskActions[taskType]} />;
+  }
+
   return (
     <QueryView query={tasksQuery} skeleton={<Skeleton rowCount={1} rowHeight={240} />}>
       {(tasks) => (
         <Card style={styles.card}>
           <TasksHeading tasks={tasks} />
-          {tasks.map((task) => {
-            const { taskType } = task;
-            return task.status === 'open' ? (
-              <OpenTaskRow key={taskType} task={task} onPress={taskActions[taskType]} />
-            ) : (
-              <DoneTaskRow
-                key={taskType}
-                task={task}
-                onClaim={() => claimReward({ date: today, taskType })}
-              />
-            );
-          })}
+          {tasks.map(renderRow)}
         </Card>
       )}
     </QueryView>

@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +12,7 @@ import { Icon } from '@/components/Icon';
 import { ProgressBar } from '@/components/ProgressBar';
 import { RaisedPressable } from '@/components/RaisedPressable';
 import { getButtonColors } from '@/components/button-variants';
+import { layout } from '@/components/layout';
 import { TASK_TARGETS, type DailyTask } from '@/modules/progress/logic/tasks';
 import { XP_VALUES } from '@/modules/progress/logic/xp';
 import { colors, sizes, spacing } from '@/theme/tokens';
@@ -37,7 +39,7 @@ export function OpenTaskRow({
       faceStyle={[styles.row, styles.openFace]}
     >
       <Icon icon={Circle} size={26} color={colors.inactive} />
-      <AppText variant="label" style={styles.title}>
+      <AppText variant="label" style={[layout.fill, styles.title]}>
         {title}
       </AppText>
       {hasSteps ? (
@@ -57,6 +59,23 @@ export function OpenTaskRow({
         <Icon icon={ChevronRight} size={20} />
       )}
     </RaisedPressable>
+  );
+}
+
+export function UpcomingTaskRow({ task }: { task: DailyTask }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View accessible style={[styles.row, styles.upcomingRow]}>
+      <Icon icon={Sunrise} size={26} />
+      <View style={layout.fill}>
+        <AppText variant="label" color={colors.textSecondary} style={styles.title}>
+          {t(`home.tasks.${task.taskType}`)}
+        </AppText>
+        <AppText variant="caption" color={colors.textSecondary}>
+          {t('home.tasks.upcoming')}
+        </AppText>
+      </View>
+    </View>
   );
 }
 
@@ -86,7 +105,7 @@ export function DoneTaskRow({
         <AppText
           variant="label"
           color={isClaimed ? colors.textSecondary : colors.text}
-          style={styles.title}
+          style={[layout.fill, styles.title]}
         >
           {title}
         </AppText>
@@ -118,6 +137,7 @@ const styles = StyleSheet.create({
     paddingVertical: 2,
   },
   doneTitle: { flexGrow: 1, flexBasis: 112, minHeight: sizes.target - 4 },
-  title: { flex: 1, fontSize: 16, lineHeight: 20 },
+  upcomingRow: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  title: { fontSize: 16, lineHeight: 20 },
   bar: { width: 56 },
 });

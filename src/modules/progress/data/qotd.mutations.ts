@@ -3,11 +3,11 @@ import { eq } from 'drizzle-orm';
 
 import type { Transaction } from '@/database/database';
 import { useDatabaseMutation } from '@/database/hooks';
-import { qotds, xpEvents, type Qotd } from '@/database/schema/progress';
+import { qotds, type Qotd } from '@/database/schema/progress';
 import type { LocalDate } from '@/domain/local-date';
 
 import { recordActivity } from './record-activity';
-import { getIdempotencyKey } from './xp.mutations';
+import { isXpAwarded } from './xp.queries';
 
 export async function clearQotdCache(transaction: Transaction): Promise<void> {
   await transaction.delete(qotds);
@@ -18,12 +18,9 @@ export async function saveQotd(
   transaction: Transaction,
   qotd: Omit<Qotd, 'answered'>
 ): Promise<void> {
-  const awardCount = await transaction.$count(
-    xpEvents,
-    eq(xpEvents.idempotencyKey, getIdempotencyKey('qotd', qotd.date))
-  );
+  const answered = await isXpAwarded(transaction, 'qotd', qotd.date);
   await clearQotdCache(transaction);
-  await transaction.insert(qotds).values({ ...qotd, answered: awardCount > 0 });
+  await transaction.insert(qotds).values({ ...qotd, answered });
 }
 
 export async function answerQotd(

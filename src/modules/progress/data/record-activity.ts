@@ -12,14 +12,12 @@ import { advanceTask } from './task.mutations';
 import { awardXp, type XpAward } from './xp.mutations';
 import type { CounterName } from '../logic/metrics';
 import type { TaskType } from '../logic/tasks';
-import { XP_VALUES } from '../logic/xp';
-
-const PERFECT_QUIZ_SCORE = 5;
+import { getWordCauseId, XP_VALUES } from '../logic/xp';
 
 type RewardedActivity =
   | { type: 'questionAnswered'; messageId: string }
   | { type: 'wordAdded'; language: Language; termKey: string }
-  | { type: 'quizFinished'; quizId: string; score: number }
+  | { type: 'quizFinished'; quizId: string; score: number; isPerfect: boolean }
   | { type: 'adventureFinished'; threadId: string }
   | { type: 'qotdAnswered'; date: LocalDate };
 
@@ -71,7 +69,7 @@ async function getReward(transaction: Transaction, activity: RewardedActivity): 
     case 'wordAdded':
       return {
         source: 'word',
-        causeId: `${activity.language}:${activity.termKey}`,
+        causeId: getWordCauseId(activity.language, activity.termKey),
         amount: XP_VALUES.word,
         counterNames: ['words'],
         taskType: 'addWord',
@@ -81,8 +79,7 @@ async function getReward(transaction: Transaction, activity: RewardedActivity): 
         source: 'quiz',
         causeId: activity.quizId,
         amount: XP_VALUES.quizAnswer * activity.score,
-        counterNames:
-          activity.score === PERFECT_QUIZ_SCORE ? ['quizzes', 'perfectQuizzes'] : ['quizzes'],
+        counterNames: activity.isPerfect ? ['quizzes', 'perfectQuizzes'] : ['quizzes'],
         taskType: 'quiz',
       };
     case 'adventureFinished':

@@ -6,18 +6,13 @@ import { updateProfile } from '@/modules/profile/data/profile.mutations';
 import { getProfile } from '@/modules/profile/data/profile.queries';
 
 import { getLevel } from '../logic/levels';
-
-type XpSource = typeof xpEvents.$inferSelect.source;
+import { getIdempotencyKey, type XpSource } from '../logic/xp';
 
 export interface XpAward {
   source: XpSource;
   /** Identifies the cause among the awards of `source`. */
   causeId: string;
   amount: number;
-}
-
-export function getIdempotencyKey(source: XpSource, causeId: string): string {
-  return `${source}:${causeId}`;
 }
 
 /** Adds `amount` to the ledger and the profile. Returns false if the cause was already paid. */

@@ -1,3 +1,8 @@
+import type { xpEvents } from '@/database/schema/progress';
+import type { Language } from '@/domain/enums';
+
+export type XpSource = typeof xpEvents.$inferSelect.source;
+
 export const XP_VALUES = {
   question: 5,
   word: 3,
@@ -8,3 +13,12 @@ export const XP_VALUES = {
   task: 10,
   qotd: 15,
 } as const;
+
+export function getIdempotencyKey(source: XpSource, causeId: string): string {
+  return `${source}:${causeId}`;
+}
+
+/** Identifies a word by its term and not by its row, so that it earns XP once across deletions. */
+export function getWordCauseId(language: Language, termKey: string): string {
+  return `${language}:${termKey}`;
+}

@@ -1,13 +1,8 @@
 import type { Language } from '@/domain/enums';
+import { findSentences } from '@/domain/segmentation';
 
 /** In characters: about five lines of the card. */
 const TARGET_LENGTHS: Record<Language, number> = { en: 160, es: 170, zh: 70 };
-
-const TITLES = 'Mr|Mrs|Ms|Dr|Dra|St|Mt|Sr|Sra|Srta|EE';
-// A period after a title or an initial, or any mark before a lowercase letter, ends no sentence.
-const LATIN_SENTENCE_END = `(?:(?<!\\b(?:${TITLES}|[A-Z]))\\.|[!?…])[”’"»)]*(?=$| \\P{Ll})`;
-const CHINESE_SENTENCE_END = '[。！？]+[”’」）]*';
-const SENTENCE_END = new RegExp(`${LATIN_SENTENCE_END}|${CHINESE_SENTENCE_END}`, 'gu');
 
 /**
  * Returns the leading sentences of `text` that fit on a card. A first sentence may run to twice
@@ -16,13 +11,8 @@ const SENTENCE_END = new RegExp(`${LATIN_SENTENCE_END}|${CHINESE_SENTENCE_END}`,
 export function getExcerpt(text: string, language: Language): string {
   const targetLength = TARGET_LENGTHS[language];
   const flatText = joinLines(text, language);
-  const endIndexes = Array.from(
-    flatText.matchAll(SENTENCE_END),
-    (end) => end.index + end[0].length
-  );
-  endIndexes.push(flatText.length);
-
-  const endIndex = endIndexes.findLast((index) => index <= targetLength) ?? Math.min(...endIndexes);
+  const endIndexes = findSentences(flatText).map(({ end }) => end);
+  const endIndex = endIndexes.findLast((index) => index <= targetLength) ?? endIndexes[0] ?? 0;
   return endIndex <= 2 * targetLength
     ? flatText.slice(0, endIndex)
     : `${truncateAtWord(flatText, targetLength)}…`;

@@ -4,7 +4,7 @@ import type { Transaction } from '@/database/database';
 import { quizResults, words } from '@/database/schema/words';
 import { recordActivity } from '@/modules/progress/data/record-activity';
 
-import { getMissedWords, getScore, type QuizAnswer } from '../logic/quiz';
+import { getMissedWords, getScore, isPerfectScore, type QuizAnswer } from '../logic/quiz';
 
 /** Saves the result, the missed words and the rewards. Does nothing for a saved `quizId`. */
 export async function finishQuiz(
@@ -27,5 +27,9 @@ export async function finishQuiz(
   const missedIds = getMissedWords(answers).map(({ id }) => id);
   await transaction.update(words).set({ lastMissedAt: null }).where(inArray(words.id, askedIds));
   await transaction.update(words).set({ lastMissedAt: now }).where(inArray(words.id, missedIds));
-  await recordActivity(transaction, { type: 'quizFinished', quizId, score }, now);
+  await recordActivity(
+    transaction,
+    { type: 'quizFinished', quizId, score, isPerfect: isPerfectScore(score) },
+    now
+  );
 }

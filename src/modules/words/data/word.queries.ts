@@ -7,10 +7,10 @@ import { and, count, countDistinct, desc, eq, sql } from 'drizzle-orm';
 
 import type { Reader } from '@/database/database';
 import { DATABASE_QUERY_KEY, useDatabase, useDatabaseQuery } from '@/database/hooks';
-import { xpEvents } from '@/database/schema/progress';
 import { words, type Word } from '@/database/schema/words';
 import type { Language } from '@/domain/enums';
-import { getIdempotencyKey } from '@/modules/progress/data/xp.mutations';
+import { isXpAwarded } from '@/modules/progress/data/xp.queries';
+import { getWordCauseId } from '@/modules/progress/logic/xp';
 
 import { getTermKey } from '../logic/term-key';
 
@@ -42,9 +42,8 @@ export async function readWordStatus(
   if (await findWord(reader, term, language)) {
     return 'saved';
   }
-  const idempotencyKey = getIdempotencyKey('word', `${language}:${getTermKey(term)}`);
-  const awardCount = await reader.$count(xpEvents, eq(xpEvents.idempotencyKey, idempotencyKey));
-  return awardCount > 0 ? 'deleted' : 'new';
+  const causeId = getWordCauseId(language, getTermKey(term));
+  return (await isXpAwarded(reader, 'word', causeId)) ? 'deleted' : 'new';
 }
 
 /** Returns the page that starts at `offset`, newest first. */

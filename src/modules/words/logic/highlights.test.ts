@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
 
+import { findParagraphs, sliceRange } from '@/domain/segmentation';
+
 import { findHighlights, splitIntoSegments } from './highlights';
-import { findParagraphs, sliceRange } from './segmentation';
 
 const toMeanings = (terms) => terms.map((term) => ({ term, meaning: `Meaning of ${term}` }));
 

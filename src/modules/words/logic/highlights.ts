@@ -1,8 +1,7 @@
 import type { WordMeaning } from '@/domain/enums';
+import { doRangesOverlap, findTokens, sliceRange, type TextRange } from '@/domain/segmentation';
 import { normalizeText } from '@/domain/text';
-import type { TextRange } from '@/services/speech/speech-service';
 
-import { doRangesOverlap, findTokens, sliceRange } from './segmentation';
 import { cleanTerm, getTermKey } from './term-key';
 
 export type Highlight = TextRange & WordMeaning;

@@ -1,7 +1,6 @@
 import type { Language } from '@/domain/enums';
+import { containsHan } from '@/domain/segmentation';
 import { countCharacters } from '@/domain/text';
-
-import { containsHan } from './segmentation';
 
 /** The limits of `POST /define`, in code points. */
 export const MAX_TERM_LENGTH = 40;

@@ -40,8 +40,12 @@ export function getScore(answers: readonly QuizAnswer[]): number {
   return answers.filter(isCorrect).length;
 }
 
+export function isPerfectScore(score: number): boolean {
+  return score === QUIZ_ITEM_COUNT;
+}
+
 export function getRating(score: number): 'perfect' | 'good' | 'practice' {
-  if (score === QUIZ_ITEM_COUNT) {
+  if (isPerfectScore(score)) {
     return 'perfect';
   }
   return score >= GOOD_SCORE ? 'good' : 'practice';

@@ -1,8 +1,7 @@
 import type { Language, WordMeaning } from '@/domain/enums';
-import type { TextRange } from '@/services/speech/speech-service';
+import { doRangesOverlap, findSentences, sliceRange, type TextRange } from '@/domain/segmentation';
 
 import { findHighlights } from './highlights';
-import { doRangesOverlap, findSentences, sliceRange } from './segmentation';
 import { cleanTerm, getTermKey } from './term-key';
 
 export interface AnswerContent {

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { doRangesOverlap, findParagraphs, sliceRange } from '@/domain/segmentation';
 import { useSpokenRange } from '@/services/speech/read-aloud';
 import { colors, spacing, tints } from '@/theme/tokens';
 import { getFontStyle, type TextVariant } from '@/theme/typography';
 
 import { findHighlights, splitIntoSegments, type Highlight } from '../logic/highlights';
-import { doRangesOverlap, findParagraphs, sliceRange } from '../logic/segmentation';
 import type { AnswerContent, WordSelection } from '../logic/word-selection';
 
 type Props = AnswerContent & {

@@ -1,5 +1,5 @@
 import sun from '@iconify-icons/fluent-emoji-flat/sun';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
@@ -21,19 +21,16 @@ import { formatDate } from '@/i18n/format-date';
 import { useAppLanguage } from '@/i18n/i18n';
 import { useProfile } from '@/modules/profile/data/profile.queries';
 import { isPreReader } from '@/modules/profile/logic/profile-rules';
-import { useReadAloud } from '@/services/speech/read-aloud';
+import { useNarration } from '@/modules/profile/ui/use-narration';
 import { colors, spacing, tints } from '@/theme/tokens';
 
 type Props = { qotd: Qotd };
-
-/** Outlasts the navigation that opens the screen, which stops all speech. */
-const READ_ALOUD_DELAY_MS = 350;
 
 export function QotdContent({ qotd }: Props): ReactElement {
   const { t } = useTranslation();
   const appLanguage = useAppLanguage();
   const isCompact = useIsCompact();
-  useAutomaticReadAloud(qotd);
+  useNarration(qotd.answered ? qotd.answer : qotd.question, qotd.language);
 
   return (
     <>
@@ -108,21 +105,6 @@ function QotdAnswer({ qotd }: Props): ReactElement {
       </View>
     </Animated.View>
   );
-}
-
-/** Reads the question, or the answer once it is revealed, if the profile's switch is on. */
-function useAutomaticReadAloud({ question, answer, answered, language }: Qotd): void {
-  const { autoReadAloud } = useProfile();
-  const { speak } = useReadAloud();
-  const text = answered ? answer : question;
-
-  useEffect(() => {
-    if (!autoReadAloud) {
-      return undefined;
-    }
-    const timer = setTimeout(() => void speak(text, language), READ_ALOUD_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [autoReadAloud, language, speak, text]);
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,7 +9,6 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Skeleton } from '@/components/Skeleton';
 import { StateView } from '@/components/StateView';
-import { goBack } from '@/components/navigation';
 
 import { QuizRound } from './QuizRound';
 import { useQuizItems } from '../../data/quiz.queries';
@@ -37,7 +37,10 @@ export function QuizScreen(): ReactElement {
             title={t('words.quiz.unavailable.title')}
             message={t('words.quiz.unavailable.message', { wordCount: QUIZ_OPTION_COUNT })}
           >
-            <Button label={t('common.back')} onPress={goBack} />
+            <Button
+              label={t('words.quiz.unavailable.action')}
+              onPress={() => router.dismissTo('/words')}
+            />
           </StateView>
         )}
       </QueryView>

@@ -1,13 +1,21 @@
-import type { TextRange } from '@/services/speech/speech-service';
+export interface TextRange {
+  start: number;
+  end: number;
+}
 
 // Hermes has no Intl.Segmenter. Chinese has no spaces, so each Han character is a token.
 // Group 1 is the token; an English possessive ending follows it and belongs to no token.
 const TOKEN_PATTERN =
   /(\p{Script=Han}|[\p{Script=Latin}\p{Nd}\p{M}]+(?:(?:-|['’](?!s\b))[\p{Script=Latin}\p{Nd}\p{M}]+)*)(?:['’]s\b)?/gu;
 
-// A full stop before a lower-case letter is an abbreviation, as in "T. rex".
-const SENTENCE_PATTERN = /\S.*?(?:[.!?…]+["”’»)]*(?= +[^\s\p{Ll}])|[。！？]+[”’）]*|(?=\s*$))/gmu;
-
+const TITLES = 'Mr|Mrs|Ms|Dr|Dra|St|Mt|Sr|Sra|Srta|EE';
+// A period after a title or an initial, or any mark before a lowercase letter, ends no sentence.
+const LATIN_SENTENCE_END = `(?:(?<!\\b(?:${TITLES}|[A-Z]))\\.|[!?…])["”’»)]*(?= +[^\\s\\p{Ll}])`;
+const CHINESE_SENTENCE_END = '[。！？]+[”’」）]*';
+const SENTENCE_PATTERN = new RegExp(
+  `\\S.*?(?:${LATIN_SENTENCE_END}|${CHINESE_SENTENCE_END}|(?=\\s*$))`,
+  'gmu'
+);
 const PARAGRAPH_PATTERN = /\S(?:.*\S)?/g;
 
 function findRanges(text: string, pattern: RegExp): TextRange[] {

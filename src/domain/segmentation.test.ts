@@ -14,6 +14,7 @@ it.each([
 it.each([
   ['It is cold! Why? Ask me.', ['It is cold!', 'Why?', 'Ask me.']],
   ['A T. rex was 3.5 m tall. Wow', ['A T. rex was 3.5 m tall.', 'Wow']],
+  ['Dr. King met J. K. Smith. Why?', ['Dr. King met J. K. Smith.', 'Why?']],
   ['She said “go.” We went.', ['She said “go.”', 'We went.']],
   ['Hace frío. ¿Por qué?', ['Hace frío.', '¿Por qué?']],
   ['很冷！为什么？\n\n想一想', ['很冷！', '为什么？', '想一想']],

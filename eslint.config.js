@@ -4,7 +4,7 @@ const expoConfig = require('eslint-config-expo/flat');
 // A module imports only from modules in earlier layers.
 const MODULE_LAYERS = [
   ['profile', 'safety'],
-  ['passcode'],
+  ['passcode', 'reports'],
   ['premium'],
   ['progress', 'sharing'],
   ['words'],

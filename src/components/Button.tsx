@@ -9,6 +9,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { RaisedPressable } from './RaisedPressable';
 import { getButtonColors, type ButtonVariant } from './button-variants';
+import { useHasLargeText } from './use-is-narrow';
 
 type Props = {
   label: string;
@@ -17,7 +18,7 @@ type Props = {
   /** `small` is a pill; give it `alignSelf` or put it in a row. */
   size?: 'regular' | 'small';
   icon?: LucideIcon;
-  /** Follows the label, such as an XP pill. */
+  /** Follows the label, such as an XP pill. Large text takes its space. */
   accessory?: ReactNode;
   language?: Language;
   accessibilityLabel?: string;
@@ -40,6 +41,7 @@ export function Button({
   style,
 }: Props): ReactElement {
   const buttonColors = getButtonColors(variant, isDisabled);
+  const hasLargeText = useHasLargeText();
   const isSmall = size === 'small';
   return (
     <RaisedPressable
@@ -63,7 +65,7 @@ export function Button({
       >
         {label}
       </AppText>
-      {accessory}
+      {!hasLargeText && accessory}
     </RaisedPressable>
   );
 }

@@ -6,6 +6,7 @@ import { colors, radii, spacing } from '@/theme/tokens';
 import { AppText } from './AppText';
 import { RaisedPressable } from './RaisedPressable';
 import { getButtonColors } from './button-variants';
+import { BAR_MAX_FONT_SCALE } from './font-scale';
 import { layout } from './layout';
 
 type Props<Value extends string> = {
@@ -37,7 +38,12 @@ export function SegmentedControl<Value extends string>({
             style={styles.segment}
             faceStyle={[layout.grow, styles.face]}
           >
-            <AppText variant="label" color={segmentColors.text} isCentered>
+            <AppText
+              variant="label"
+              color={segmentColors.text}
+              maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+              isCentered
+            >
               {option.label}
             </AppText>
           </RaisedPressable>

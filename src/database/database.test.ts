@@ -1,8 +1,9 @@
 import { openMemoryConnection } from '@test/utils/memory-connection';
 
 import { createDatabase } from './database';
-import { applyMigrations } from './migrate';
+import { applyMigrations, MIGRATION_SCRIPTS } from './migrate';
 import { dailyUsage, threads } from './schema/chat';
+import { reportedAnswers } from './schema/reports';
 
 const usageRow = { date: '2027-01-10', messagesUsed: 1 };
 const createEmptyDatabase = (open = openMemoryConnection) => createDatabase(open, async () => {});
@@ -54,6 +55,19 @@ it('leaves no erased text in the file', async () => {
   await database.erase();
 
   expect(connection.exportFile().includes('Penguins')).toBe(false);
+});
+
+it('keeps the rows of a file that the first migration created', async () => {
+  const connection = await openMemoryConnection();
+  await applyMigrations(connection, MIGRATION_SCRIPTS.slice(0, 1));
+  await connection.execute(
+    "INSERT INTO daily_usage (date, messages_used) VALUES ('2027-01-10', 1)"
+  );
+
+  const database = createEmptyDatabase(async () => connection);
+
+  expect(await countUsageRows(database)).toBe(1);
+  expect(await database.read((reader) => reader.$count(reportedAnswers))).toBe(0);
 });
 
 describe('applyMigrations', () => {

@@ -51,6 +51,14 @@ describe('celebrations', () => {
     expect(screen.getByText('Curious Cat')).toBeOnTheScreen();
   });
 
+  it('reads the reward aloud for ages 5 to 7', async () => {
+    const { services } = await renderAfterWrite(askQuestion, { profile: { ageBracket: '5-7' } });
+
+    await screen.findByText('Curious Cat');
+
+    expect(services.speech.speak.mock.lastCall[0].text).toBe('New badge!\nCurious Cat');
+  });
+
   it('merges a level and several badges into one dialog', async () => {
     await renderAfterWrite(async (transaction) => {
       for (let count = 0; count < 3; count++) {

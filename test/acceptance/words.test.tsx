@@ -24,7 +24,7 @@ describe('a tricky word', () => {
     const xp = await readXp(app);
 
     await pressButton('blubber');
-    expect(screen.getByText(MEANINGS.blubber)).toBeOnTheScreen();
+    expect(await screen.findByText(MEANINGS.blubber)).toBeOnTheScreen();
     await pressButton('Add to my words');
     await screen.findByText('In my words');
     await pressButton('Close');
@@ -68,6 +68,7 @@ describe('a tricky word', () => {
     const { services } = await renderAnswer(options);
 
     await pressButton('plumaje');
+    await screen.findByText('Todas las plumas de un ave.');
 
     expect(services.speech.speak.mock.lastCall[0]).toMatchObject({
       text: 'plumaje. Todas las plumas de un ave.',

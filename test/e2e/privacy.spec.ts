@@ -44,8 +44,8 @@ test('a whole journey sends our server only the current question', async ({
   await expect(app.getByRole('img', t('chat.picture.label'))).toBeVisible();
   const answerParagraph = await app.getButton('blubber').locator('..').textContent();
   await askQuestion(app, t, SECOND_QUESTION);
-  await app.pressButton(t('chat.reply.report'));
-  await app.pressButton(t('safety.report.reasons.incorrect'));
+  await app.pressButton(t('reports.open'));
+  await app.pressButton(t('reports.reasons.incorrect'));
   await askQuestion(app, t, BLOCKED_QUESTION);
   await expect(app.getByText(t('chat.question.hidden'))).toBeVisible();
   await app.pressButton(t('chat.composer.takePhoto'));

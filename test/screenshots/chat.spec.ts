@@ -57,10 +57,10 @@ test('asking', async ({ app, context, language, page, t }) => {
   await scrollToEnd(page);
   await app.captureScreenshot('chat-suggestions');
 
-  await app.pressButton(t('chat.reply.report'));
+  await app.pressButton(t('reports.open'));
   await app.captureScreenshot('safety-report');
-  await app.pressButton(t('safety.report.reasons.incorrect'));
-  await expect(app.getByText(t('chat.reply.reportedTitle'))).toBeVisible();
+  await app.pressButton(t('reports.reasons.incorrect'));
+  await expect(app.getByText(t('reports.hidden.title'))).toBeVisible();
   await app.captureScreenshot('chat-reported');
 
   await page.route(ASK_URL, (route) => route.abort(), { times: 1 });
@@ -159,8 +159,8 @@ test('an adventure', async ({ app, language, page, t }) => {
   await scrollToEnd(page);
   await app.captureScreenshot('chat-adventure');
 
-  await app.pressButton(t('chat.reply.report'));
-  await app.pressButton(t('safety.report.reasons.upsetting'));
+  await app.pressButton(t('reports.open'));
+  await app.pressButton(t('reports.reasons.upsetting'));
   await scrollToEnd(page);
   await app.captureScreenshot('chat-adventure-reported');
 

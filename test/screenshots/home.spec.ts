@@ -28,3 +28,16 @@ test('Home on the first day', async ({ app, t }) => {
   await expect(app.getByText(t('progress.recap.first.title'))).toBeVisible();
   await app.captureScreenshot('recap-first-week');
 });
+
+test('Home before the morning’s question', async ({ app, page, t }) => {
+  await page.clock.install({ time: new Date().setHours(23, 0) });
+  await app.open('New profile 8-10');
+  await app.pressButton(t('home.tasks.qotd'));
+  await app.pressButton(t('progress.qotd.reveal'));
+  await app.pressButton(t('common.done'));
+  await app.pressButton(t('progress.celebration.dismiss'));
+
+  await page.clock.fastForward('02:00:00');
+  await app.getByText(t('home.tasks.upcoming')).scrollIntoViewIfNeeded();
+  await app.captureScreenshot('home-task-upcoming');
+});

@@ -34,11 +34,17 @@ test('badges, levels and the recap', async ({ app, page, t }) => {
 
   await app.getByRole('tab', t('progress.level.tab')).click();
   await app.captureScreenshot('levels');
+  await app.getByText(t('progress.level.current')).scrollIntoViewIfNeeded();
+  await app.captureScreenshot('levels-current');
 
   await app.openTab('home');
   await app.pressButton(t('home.recap'));
   await expect(app.getByText(t('progress.recap.active.title'))).toBeVisible();
   await app.captureScreenshot('recap');
+  await app.getByText(t('progress.recap.xp')).scrollIntoViewIfNeeded();
+  await app.captureScreenshot('recap-totals');
+  await app.getByText(t('progress.recap.topTopic')).scrollIntoViewIfNeeded();
+  await app.captureScreenshot('recap-highlights');
 
   await app.pressButton(t('common.back'));
   await page.clock.setFixedTime(Date.now() + 21 * DAY_MS);
@@ -74,6 +80,10 @@ test('the Question of the Day', async ({ app, context, page, t }) => {
   await app.pressButton(t('progress.qotd.reveal'));
   await expect(app.getByText(t('progress.qotd.compare'))).toBeVisible();
   await app.captureScreenshot('qotd-answer');
+  await app.pressButton(t('reports.open'));
+  await app.pressButton(t('reports.reasons.incorrect'));
+  await app.getByText(t('reports.hidden.title')).scrollIntoViewIfNeeded();
+  await app.captureScreenshot('qotd-reported');
 });
 
 test('celebrations', async ({ app, page, t }) => {

@@ -24,7 +24,16 @@ test('the words of an answer', async ({ app, language, t }) => {
   await app.captureScreenshot('words-picker');
   await closeSheet(app, t);
 
-  await app.pressButton(t('chat.reply.report'));
+  await app.pressButton(penguins.wordMeanings[language][0].term);
+  await expect(app.getByText(t('words.added'))).toBeVisible();
+  await app.pressButton(t('reports.open'));
+  await app.captureScreenshot('words-meaning-report');
+  await app.pressButton(t('reports.reasons.incorrect'));
+  await expect(app.getByText(t('reports.hidden.title'))).toBeVisible();
+  await app.captureScreenshot('words-meaning-reported');
+  await closeSheet(app, t);
+
+  await app.pressButton(t('reports.open'));
   await app.captureScreenshot('safety-report');
   await closeSheet(app, t);
   await app.pressButton(t('chat.needHelp'));

@@ -39,9 +39,6 @@ export const chat = {
   reply: {
     thinking: 'Lolo is thinking…',
     share: 'Share this answer',
-    report: 'Report this answer',
-    reportedTitle: 'Answer hidden',
-    reported: 'Thanks for telling us. Your grown-up can take a look.',
   },
   quota: {
     title: 'Come back tomorrow!',

@@ -8,6 +8,7 @@ import { passcode } from './passcode';
 import { premium } from './premium';
 import { profile } from './profile';
 import { progress } from './progress';
+import { reports } from './reports';
 import { safety } from './safety';
 import { sharing } from './sharing';
 import { tutors } from './tutors';
@@ -25,6 +26,7 @@ export const en = {
   premium,
   profile,
   progress,
+  reports,
   safety,
   sharing,
   tutors,

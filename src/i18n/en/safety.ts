@@ -28,14 +28,4 @@ export const safety = {
       ambulance: { title: 'Ambulance', description: 'When someone is badly hurt or sick' },
     },
   },
-  report: {
-    title: 'What’s wrong with this answer?',
-    message: 'We’ll hide it and mark it for your grown-up. You did nothing wrong.',
-    reasons: {
-      upsetting: 'It upset or scared me',
-      incorrect: 'I think it’s not true',
-      confusing: 'I don’t understand it',
-      other: 'Something else',
-    },
-  },
 };

@@ -28,7 +28,7 @@ export const badges = {
   allRounder: { name: 'Todoterreno', goal: 'Prueba los 4 tutores.' },
   animalFriend: { name: 'Fan de los animales', goal: 'Haz 10 preguntas sobre animales.' },
   stargazer: { name: 'Cazaestrellas', goal: 'Haz 10 preguntas sobre el espacio.' },
-  natureScout: { name: 'Guardabosques', goal: 'Haz 10 preguntas sobre la naturaleza.' },
+  natureScout: { name: 'Guía del bosque', goal: 'Haz 10 preguntas sobre la naturaleza.' },
   bodyExplorer: { name: 'Corazón curioso', goal: 'Haz 10 preguntas sobre el cuerpo.' },
   topicHopper: { name: 'Rana saltatemas', goal: 'Pregunta sobre 8 temas distintos.' },
   busyBeaver: { name: 'Castor en acción', goal: 'Completa 20 tareas diarias.' },

@@ -39,9 +39,6 @@ export const chat = {
   reply: {
     thinking: 'Lolo está pensando…',
     share: 'Compartir esta respuesta',
-    report: 'Avisar sobre esta respuesta',
-    reportedTitle: 'Respuesta oculta',
-    reported: 'Gracias por avisar. El adulto que te cuida podrá revisarla.',
   },
   quota: {
     title: '¡Vuelve mañana!',

@@ -1,6 +1,6 @@
 export const levels = {
   level1: 'Mente curiosa',
-  level2: 'Buscamaravillas',
+  level2: 'Ojos de asombro',
   level3: 'Mente preguntona',
   level4: 'Cazadatos',
   level5: 'Cazapistas',
@@ -16,7 +16,7 @@ export const levels = {
   level15: 'Astronauta del saber',
   level16: 'Especialista',
   level17: 'Faro de sabiduría',
-  level18: 'Superestudiante',
+  level18: 'Gran estudiante',
   level19: 'Mente profunda',
   level20: 'Joven profe',
   level21: 'Mente maestra',

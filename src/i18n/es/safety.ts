@@ -30,14 +30,4 @@ export const safety = {
       ambulance: { title: 'Ambulancia', description: 'Si alguien está muy herido o enfermo' },
     },
   },
-  report: {
-    title: '¿Qué pasa con esta respuesta?',
-    message: 'La ocultaremos para que la revise un adulto. No hiciste nada malo.',
-    reasons: {
-      upsetting: 'Me molestó o me asustó',
-      incorrect: 'Creo que no es verdad',
-      confusing: 'No la entiendo',
-      other: 'Otra cosa',
-    },
-  },
 };

@@ -37,9 +37,6 @@ export const chat = {
   reply: {
     thinking: '洛洛正在想……',
     share: '分享这个回答',
-    report: '反馈这个回答',
-    reportedTitle: '回答已隐藏',
-    reported: '谢谢你告诉我们。家长可以查看这个回答。',
   },
   quota: {
     title: '明天再来吧！',

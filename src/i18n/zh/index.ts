@@ -10,6 +10,7 @@ import { passcode } from './passcode';
 import { premium } from './premium';
 import { profile } from './profile';
 import { progress } from './progress';
+import { reports } from './reports';
 import { safety } from './safety';
 import { sharing } from './sharing';
 import { tutors } from './tutors';
@@ -27,6 +28,7 @@ export const zh: Translation<typeof en> = {
   premium,
   profile,
   progress,
+  reports,
   safety,
   sharing,
   tutors,

@@ -26,14 +26,4 @@ export const safety = {
       ambulance: { title: '急救电话', description: '有人受重伤或得急病的时候' },
     },
   },
-  report: {
-    title: '这个回答有什么问题？',
-    message: '我们会隐藏这个回答，留给家长查看。你没有做错什么。',
-    reasons: {
-      upsetting: '它让我难过或害怕',
-      incorrect: '我觉得它不对',
-      confusing: '我看不懂',
-      other: '其他原因',
-    },
-  },
 };

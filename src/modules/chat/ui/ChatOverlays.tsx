@@ -3,20 +3,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { openUpgrade } from '@/modules/premium/data/open-upgrade';
-import { ReportSheet } from '@/modules/safety/ui/ReportSheet';
+import { ReportSheet } from '@/modules/reports/ui/ReportSheet';
 import { SupportSheet } from '@/modules/safety/ui/SupportSheet';
 import { MeaningSheet } from '@/modules/words/ui/MeaningSheet';
 
 import { AskParentDialog } from './AskParentDialog';
 import { useChat, type ChatOverlay } from './chat-context';
-import { useReportMutation } from '../data/report.mutations';
+import { getReportTarget } from '../data/report.mutations';
 
 type Props = { overlay: ChatOverlay; onClose: () => void };
 
 export function ChatOverlays({ overlay, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { reference } = useChat();
-  const { mutate: reportAnswer } = useReportMutation();
 
   switch (overlay.kind) {
     case 'support':
@@ -31,14 +30,7 @@ export function ChatOverlays({ overlay, onClose }: Props): ReactElement {
       );
     case 'report':
       return (
-        <ReportSheet
-          language={overlay.question.language}
-          onClose={onClose}
-          onReport={(reason) => {
-            reportAnswer({ question: overlay.question, mode: reference.mode, reason });
-            onClose();
-          }}
-        />
+        <ReportSheet target={getReportTarget(overlay.question, reference.mode)} onClose={onClose} />
       );
     case 'photoLocked':
       return (

@@ -19,7 +19,9 @@ export function AskBar(): ReactElement {
   return (
     <View style={styles.container}>
       <PressableCard onPress={() => openLatestChat()} faceStyle={styles.face}>
-        <AppText variant="heading">{t('home.ask')}</AppText>
+        <AppText variant="heading" maxFontSizeMultiplier={1.6}>
+          {t('home.ask')}
+        </AppText>
       </PressableCard>
       <View style={styles.microphone}>
         <IconButton

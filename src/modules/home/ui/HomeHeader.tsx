@@ -6,8 +6,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { GradientPanel } from '@/components/GradientPanel';
 import { IconButton } from '@/components/IconButton';
+import { BAR_MAX_FONT_SCALE, MaxFontScaleContext } from '@/components/font-scale';
 import { layout } from '@/components/layout';
 import { Mascot } from '@/components/mascot/Mascot';
+import { useHasLargeText } from '@/components/use-is-narrow';
 import { openParentArea } from '@/modules/passcode/data/gate';
 import { useProfile } from '@/modules/profile/data/profile.queries';
 import { LevelProgressBar } from '@/modules/progress/ui/levels/LevelProgressBar';
@@ -25,14 +27,17 @@ const MASCOT_WIDTH_RATIO = 0.34;
 
 export function HomeHeader(): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { width } = useWindowDimensions();
   const { nickname, xp } = useProfile();
 
   return (
     <GradientPanel gradient={HEADER_GRADIENT} style={styles.header}>
       <View style={layout.column}>
-        <View style={layout.row}>
-          <StatusPills />
+        <View style={styles.topRow}>
+          <MaxFontScaleContext value={BAR_MAX_FONT_SCALE}>
+            <StatusPills />
+          </MaxFontScaleContext>
           <IconButton
             icon={Lock}
             variant="translucent"
@@ -42,17 +47,12 @@ export function HomeHeader(): ReactElement {
         </View>
         <View style={styles.profile}>
           <View style={styles.summary}>
-            <AppText
-              role="heading"
-              variant="title"
-              color={colors.onPrimary}
-              maxFontSizeMultiplier={1.4}
-            >
+            <AppText role="heading" variant="title" color={colors.onPrimary}>
               {nickname ? t('home.greeting', { nickname }) : t('home.greetingWithoutNickname')}
             </AppText>
             <LevelProgressBar xp={xp} />
           </View>
-          <Mascot size={Math.min(MAX_MASCOT_SIZE, width * MASCOT_WIDTH_RATIO)} />
+          {!hasLargeText && <Mascot size={Math.min(MAX_MASCOT_SIZE, width * MASCOT_WIDTH_RATIO)} />}
         </View>
       </View>
     </GradientPanel>
@@ -66,6 +66,7 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: spacing.xxl,
     borderBottomRightRadius: spacing.xxl,
   },
+  topRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   profile: {
     flexDirection: 'row',
     alignItems: 'flex-end',

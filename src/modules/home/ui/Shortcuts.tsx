@@ -12,6 +12,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { PressableCard } from '@/components/Card';
 import { Illustration } from '@/components/Illustration';
+import { useIsNarrow } from '@/components/use-is-narrow';
 import { useOpenChat } from '@/modules/chat/data/open-chat';
 import type { IllustrationSource } from '@/theme/appearances';
 import { spacing, tints, type TintName } from '@/theme/tokens';
@@ -21,7 +22,6 @@ type ShortcutProps = { label: string; illustration: IllustrationSource; onPress:
 /** The widths at which the longest label fits, at the default text size. */
 const LARGE_MIN_WIDTH = 136;
 const SMALL_MIN_WIDTH = 64;
-const NARROW_SCREEN_WIDTH = 375;
 
 export function Shortcuts(): ReactElement {
   const { t } = useTranslation();
@@ -75,16 +75,17 @@ function LargeShortcut({
   tint,
   onPress,
 }: ShortcutProps & { tint: TintName }): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
 
   return (
     <PressableCard
       tint={tint}
       onPress={onPress}
       style={{ flexGrow: 1, flexShrink: 1, flexBasis: LARGE_MIN_WIDTH * fontScale }}
-      faceStyle={styles.largeFace}
+      faceStyle={isNarrow ? styles.stackedFace : styles.largeFace}
     >
-      <Illustration source={illustration} size={width < NARROW_SCREEN_WIDTH ? 28 : 40} />
+      <Illustration source={illustration} size={40} />
       <AppText variant="label" color={tints[tint].text} style={styles.largeLabel}>
         {label}
       </AppText>
@@ -93,7 +94,8 @@ function LargeShortcut({
 }
 
 function SmallShortcut({ label, illustration, onPress }: ShortcutProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
 
   return (
     <PressableCard
@@ -102,11 +104,7 @@ function SmallShortcut({ label, illustration, onPress }: ShortcutProps): ReactEl
       faceStyle={styles.smallFace}
     >
       <Illustration source={illustration} size={28} />
-      <AppText
-        variant={width < NARROW_SCREEN_WIDTH ? 'footnote' : 'caption'}
-        weight="extraBold"
-        isCentered
-      >
+      <AppText variant={isNarrow ? 'footnote' : 'caption'} weight="extraBold" isCentered>
         {label}
       </AppText>
     </PressableCard>
@@ -125,5 +123,6 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.sm,
   },
   largeLabel: { flexShrink: 1 },
+  stackedFace: { alignItems: 'center', padding: spacing.sm },
   smallFace: { alignItems: 'center', paddingHorizontal: 0, paddingVertical: spacing.xs + 2 },
 });

@@ -4,7 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -13,9 +13,13 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { RaisedPressable } from '@/components/RaisedPressable';
 import { getButtonColors } from '@/components/button-variants';
 import { layout } from '@/components/layout';
+import { useHasLargeText } from '@/components/use-is-narrow';
 import { TASK_TARGETS, type DailyTask } from '@/modules/progress/logic/tasks';
 import { XP_VALUES } from '@/modules/progress/logic/xp';
 import { colors, sizes, spacing } from '@/theme/tokens';
+
+/** At the default text size. With less, the reward moves to its own line. */
+const MIN_TITLE_WIDTH = 112;
 
 export function OpenTaskRow({
   task,
@@ -25,6 +29,7 @@ export function OpenTaskRow({
   onPress: () => void;
 }): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { taskType, actionCount } = task;
   const title = t(`home.tasks.${taskType}`);
   const target = TASK_TARGETS[taskType];
@@ -44,12 +49,14 @@ export function OpenTaskRow({
       </AppText>
       {hasSteps ? (
         <View aria-hidden style={styles.row}>
-          <ProgressBar
-            value={actionCount}
-            total={target}
-            label={progressLabel}
-            style={styles.bar}
-          />
+          {!hasLargeText && (
+            <ProgressBar
+              value={actionCount}
+              total={target}
+              label={progressLabel}
+              style={styles.bar}
+            />
+          )}
           <AppText
             variant="caption"
             color={colors.textSecondary}
@@ -88,6 +95,7 @@ export function DoneTaskRow({
 }): ReactElement {
   const { t } = useTranslation();
   const title = t(`home.tasks.${task.taskType}`);
+  const { fontScale } = useWindowDimensions();
   const amount = XP_VALUES.task;
   const isClaimed = task.status === 'claimed';
 
@@ -99,7 +107,7 @@ export function DoneTaskRow({
         aria-checked
         aria-disabled
         aria-label={title}
-        style={[styles.row, styles.doneTitle]}
+        style={[styles.row, styles.doneTitle, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}
       >
         <Icon icon={CircleCheck} size={26} color={colors.primary} />
         <AppText
@@ -136,7 +144,7 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     paddingVertical: 2,
   },
-  doneTitle: { flexGrow: 1, flexBasis: 112, minHeight: sizes.target - 4 },
+  doneTitle: { flexGrow: 1, minHeight: sizes.target - 4 },
   upcomingRow: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
   title: { fontSize: 16, lineHeight: 20 },
   bar: { width: 56 },

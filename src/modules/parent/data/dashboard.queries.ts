@@ -4,6 +4,7 @@ import { and, gte, type SQL } from 'drizzle-orm';
 import type { Reader } from '@/database/database';
 import { useDatabaseQuery } from '@/database/hooks';
 import { messages } from '@/database/schema/chat';
+import { reportedAnswers } from '@/database/schema/reports';
 import { wordLookups } from '@/database/schema/words';
 import { addLocalDays, parseLocalDate, type LocalDate } from '@/domain/local-date';
 import {
@@ -39,13 +40,21 @@ export async function readDashboard(reader: Reader, today: LocalDate): Promise<D
 }
 
 async function readFlagCounts(reader: Reader, since: Date): Promise<FlagCounts> {
-  // Counted by the time of the report: a child can report an answer long after receiving it.
-  const isRecentReport = and(IS_QUESTION, gte(messages.reportedAt, since));
   return {
     support: await countBlocks(reader, 'support', since),
     blocked: await countBlocks(reader, 'blocked', since),
-    reported: await reader.$count(messages, isRecentReport),
+    reported: await countReports(reader, since),
   };
+}
+
+/** Counts by the time of the report: a child can report an answer long after receiving it. */
+async function countReports(reader: Reader, since: Date): Promise<number> {
+  const chatCount = await reader.$count(
+    messages,
+    and(IS_QUESTION, gte(messages.reportedAt, since))
+  );
+  const otherCount = await reader.$count(reportedAnswers, gte(reportedAnswers.createdAt, since));
+  return chatCount + otherCount;
 }
 
 async function countBlocks(reader: Reader, flag: BlockFlag, since: Date): Promise<number> {

@@ -10,6 +10,7 @@ import { alias } from 'drizzle-orm/sqlite-core';
 import type { Reader } from '@/database/database';
 import { DATABASE_QUERY_KEY, useDatabase } from '@/database/hooks';
 import { messages, threads } from '@/database/schema/chat';
+import { reportedAnswers } from '@/database/schema/reports';
 import { wordLookups } from '@/database/schema/words';
 import { toLocalDate } from '@/domain/local-date';
 import { getSignatureBits } from '@/domain/search';
@@ -66,7 +67,10 @@ export async function readHistoryPage(
 ): Promise<HistoryEntry[]> {
   const questions = await readQuestions(reader, request);
   const lookups = await readLookups(reader, request);
-  return [...questions, ...lookups].sort(compareNewestFirst).slice(0, HISTORY_PAGE_SIZE);
+  const reports = await readReports(reader, request);
+  return [...questions, ...lookups, ...reports]
+    .sort(compareNewestFirst)
+    .slice(0, HISTORY_PAGE_SIZE);
 }
 
 function readQuestions(reader: Reader, request: PageRequest): Promise<HistoryEntry[]> {
@@ -129,6 +133,24 @@ async function readLookups(reader: Reader, request: PageRequest): Promise<Histor
   }));
 }
 
+async function readReports(reader: Reader, request: PageRequest): Promise<HistoryEntry[]> {
+  if (request.flag && request.flag !== 'reported') {
+    return [];
+  }
+  const reports = await reader
+    .select()
+    .from(reportedAnswers)
+    .where(buildPageCondition(reportedAnswers, request))
+    .orderBy(desc(reportedAnswers.createdAt), desc(reportedAnswers.id))
+    .limit(HISTORY_PAGE_SIZE);
+  return reports.map((report) => ({
+    ...report,
+    localDate: toLocalDate(report.createdAt),
+    blockReason: null,
+    answer: { text: report.answer, language: report.language },
+  }));
+}
+
 /** Rules out most questions that lack `searchTerms`. One that has no signature passes. */
 function buildSignatureCondition(searchTerms: string[]): SQL | undefined {
   // substr takes constant time on a blob, and linear time on text.
@@ -142,7 +164,7 @@ function buildSignatureCondition(searchTerms: string[]): SQL | undefined {
 }
 
 function buildPageCondition(
-  table: typeof messages | typeof wordLookups,
+  table: typeof messages | typeof wordLookups | typeof reportedAnswers,
   { searchTerms, cursor }: PageRequest
 ): SQL | undefined {
   const isOlder = cursor

@@ -18,10 +18,10 @@ export interface HistoryAnswer {
   pictureCredit?: string | null;
 }
 
-/** A question or a word look-up. */
+/** A question, a word look-up or a reported Question of the Day. */
 export interface HistoryEntry {
   id: string;
-  origin: Mode | 'lookup';
+  origin: Mode | 'lookup' | 'qotd';
   text: string;
   language: Language;
   createdAt: Date;

@@ -5,6 +5,7 @@ import type { Transaction } from '@/database/database';
 import { useDatabaseMutation } from '@/database/hooks';
 import { qotds, type Qotd } from '@/database/schema/progress';
 import type { LocalDate } from '@/domain/local-date';
+import { insertReport, type ReportTarget } from '@/modules/reports/data/report.mutations';
 
 import { recordActivity } from './record-activity';
 import { isXpAwarded } from './xp.queries';
@@ -34,4 +35,14 @@ export async function answerQotd(
 
 export function useAnswerQotd(): UseMutationResult<void, Error, LocalDate> {
   return useDatabaseMutation((transaction, date) => answerQotd(transaction, date, new Date()));
+}
+
+export function getQotdReportTarget({ question, answer, language }: Qotd): ReportTarget {
+  const report = { origin: 'qotd', text: question, answer, language } as const;
+  return {
+    mode: 'qotd',
+    language,
+    saveReport: (transaction, reportReason) =>
+      insertReport(transaction, { ...report, reportReason }, new Date()),
+  };
 }

@@ -8,6 +8,7 @@ import { ErrorText } from '@/components/ErrorText';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { StateView } from '@/components/StateView';
+import { MaxFontScaleContext } from '@/components/font-scale';
 import { goBack } from '@/components/navigation';
 import { requireParent } from '@/modules/passcode/data/gate';
 import { useActiveThemeId } from '@/modules/premium/data/entitlement.queries';
@@ -65,7 +66,10 @@ export function ShareScreen(): ReactElement {
       }
     >
       <CaptureFrame ref={cardRef}>
-        <ShareCard content={content} themeId={themeId} />
+        {/* The card is an image for other people, so it ignores this device's text size. */}
+        <MaxFontScaleContext value={1}>
+          <ShareCard content={content} themeId={themeId} />
+        </MaxFontScaleContext>
       </CaptureFrame>
       <ThemeSwatches value={themeId} onChange={setSelectedThemeId} />
     </Screen>

@@ -33,11 +33,15 @@ export async function recordLookup(
     .values({ ...lookup, id: randomUUID(), searchText, createdAt: now });
 }
 
-/** Runs the keyword filter, then `POST /define`, and records the outcome for the parent. */
+/**
+ * Returns a tricky word's meaning at once. For any other word it runs the keyword filter, then
+ * `POST /define`, and records the outcome for the parent.
+ */
 export function useDefinition({
   term,
   language,
   sentence,
+  meaning: trickyWordMeaning,
 }: SelectedWord): UseQueryResult<Definition> {
   const api = useApi();
   const database = useDatabase();
@@ -82,6 +86,10 @@ export function useDefinition({
   return useQuery({
     queryKey: ['definition', term, language, sentence],
     queryFn: lookUpWord,
+    initialData:
+      trickyWordMeaning === undefined
+        ? undefined
+        : { meaning: trickyWordMeaning, blockReason: null },
     gcTime: 0,
   });
 }

@@ -6,7 +6,9 @@ import type { Transaction } from '@/database/database';
 import { useDatabase } from '@/database/hooks';
 import { words, type Word } from '@/database/schema/words';
 import { recordActivity } from '@/modules/progress/data/record-activity';
+import { insertReport, type ReportTarget } from '@/modules/reports/data/report.mutations';
 
+import { findWord } from './word.queries';
 import { cleanTerm, getTermKey } from '../logic/term-key';
 
 export type NewWord = Pick<Word, 'term' | 'language' | 'meaning' | 'sourceMessageId'>;
@@ -35,4 +37,24 @@ export function useAddWord(): UseMutationResult<void, Error, NewWord> {
       database.transact((transaction) => addWord(transaction, word, new Date())),
     meta: { showsOwnError: true },
   });
+}
+
+/** A report also deletes the word if it is saved with `meaning`, since a quiz would show that. */
+export function getMeaningReportTarget({
+  term,
+  language,
+  meaning,
+}: Pick<Word, 'term' | 'language' | 'meaning'>): ReportTarget {
+  return {
+    mode: 'lookup',
+    language,
+    async saveReport(transaction, reportReason) {
+      const report = { origin: 'lookup', text: term, answer: meaning, language } as const;
+      await insertReport(transaction, { ...report, reportReason }, new Date());
+      const savedWord = await findWord(transaction, term, language);
+      if (savedWord?.meaning === meaning) {
+        await deleteWord(transaction, savedWord.id);
+      }
+    },
+  };
 }

@@ -7,32 +7,41 @@ import { Card } from '@/components/Card';
 import { ListenButton } from '@/components/ListenButton';
 import { layout } from '@/components/layout';
 import { useNarration } from '@/modules/profile/ui/use-narration';
+import { ReportButton } from '@/modules/reports/ui/ReportButton';
 import { colors, spacing, tints } from '@/theme/tokens';
 
 import { AddWordButton } from './AddWordButton';
 import { findTermRanges } from '../logic/highlights';
 import type { SelectedWord } from '../logic/word-selection';
 
-type Props = { word: SelectedWord; meaning: string; sourceMessageId: string | null };
+type Props = {
+  word: SelectedWord;
+  meaning: string;
+  sourceMessageId: string | null;
+  onReport: () => void;
+};
 
-export function MeaningDetails({ word, meaning, sourceMessageId }: Props): ReactElement {
+export function MeaningDetails({ word, meaning, sourceMessageId, onReport }: Props): ReactElement {
   const { term, language } = word;
   const { t } = useTranslation(undefined, { lng: language });
   const spokenText = t('words.spokenMeaning', { term, meaning });
   useNarration(spokenText, language);
   return (
     <View style={styles.container}>
-      <View style={layout.row}>
+      <View style={layout.wrappingRow}>
         <AppText
           role="heading"
           variant="title"
           color={tints.violet.text}
           language={language}
-          style={layout.fill}
+          style={styles.term}
         >
           {term}
         </AppText>
-        <ListenButton isCompact variant="violet" text={spokenText} language={language} />
+        <View style={styles.actions}>
+          <ReportButton onPress={onReport} />
+          <ListenButton isCompact variant="violet" text={spokenText} language={language} />
+        </View>
       </View>
       <AppText variant="answerLarge" language={language}>
         {meaning}
@@ -62,5 +71,7 @@ function SentenceCard({ word: { term, language, sentence } }: Pick<Props, 'word'
 
 const styles = StyleSheet.create({
   container: { gap: spacing.lg },
+  term: { flexShrink: 1 },
+  actions: { flexDirection: 'row', marginLeft: 'auto' },
   sentenceCard: { paddingVertical: spacing.md, backgroundColor: colors.background },
 });

@@ -12,6 +12,7 @@ import { Card } from '@/components/Card';
 import { IllustrationTile } from '@/components/Illustration';
 import { ProgressBar } from '@/components/ProgressBar';
 import { layout } from '@/components/layout';
+import { useHasLargeText } from '@/components/use-is-narrow';
 import { XP_VALUES } from '@/modules/progress/logic/xp';
 import { colors, spacing, tints } from '@/theme/tokens';
 
@@ -22,6 +23,7 @@ type Props = { distinctTermCount: number };
 /** Starts the quiz, or shows how many more words unlock it. */
 export function QuizCard({ distinctTermCount }: Props): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const missingWordCount = getMissingWordCount(distinctTermCount);
   const isLocked = missingWordCount > 0;
   const description = isLocked
@@ -33,7 +35,7 @@ export function QuizCard({ distinctTermCount }: Props): ReactElement {
   return (
     <Card tint="violet" style={layout.stack}>
       <View style={layout.row}>
-        <IllustrationTile source={puzzlePiece} size={60} tint="neutral" />
+        {!hasLargeText && <IllustrationTile source={puzzlePiece} size={60} tint="neutral" />}
         <View style={layout.fill}>
           <AppText role="heading" variant="heading" color={tints.violet.text}>
             {t('words.quiz.title')}

@@ -8,31 +8,62 @@ import { Skeleton } from '@/components/Skeleton';
 import { ErrorState } from '@/components/StateView';
 import { layout } from '@/components/layout';
 import { Mascot } from '@/components/mascot/Mascot';
-import type { BlockReason, Language } from '@/domain/enums';
-import { useNarration } from '@/modules/profile/ui/use-narration';
-import { getRedirectText } from '@/modules/safety/logic/redirect-text';
-import { BlockedReply } from '@/modules/safety/ui/BlockedReply';
-import { SupportPanel } from '@/modules/safety/ui/SupportPanel';
+import { ReportForm } from '@/modules/reports/ui/ReportForm';
+import { ReportableAnswer } from '@/modules/reports/ui/ReportableAnswer';
 import { spacing } from '@/theme/tokens';
 
+import { BlockedLookup } from './BlockedLookup';
 import { MeaningDetails } from './MeaningDetails';
 import { OfflineError, useDefinition } from '../data/lookup.queries';
+import { getMeaningReportTarget } from '../data/word.mutations';
 import type { SelectedWord } from '../logic/word-selection';
 
-type WordProps = { word: SelectedWord; sourceMessageId: string | null };
-type Props = WordProps & { onLookUpAnother: () => void };
+type Props = { word: SelectedWord; sourceMessageId: string | null; onLookUpAnother: () => void };
 
-/** A sheet's content: a tricky word's meaning at once, or each state of a look-up. */
-export function WordDefinition({ onLookUpAnother, ...wordProps }: Props): ReactElement {
+/** A sheet's content: a word's meaning, or each other state of its look-up. */
+export function WordDefinition({ word, sourceMessageId, onLookUpAnother }: Props): ReactElement {
   const { t } = useTranslation();
-  const { meaning } = wordProps.word;
+  const { data: definition, error, refetch } = useDefinition(word);
+  const [isReporting, setIsReporting] = useState(false);
+
+  function renderResult(): ReactElement {
+    if (definition?.blockReason) {
+      return <BlockedLookup blockReason={definition.blockReason} language={word.language} />;
+    }
+    if (definition) {
+      return (
+        <ReportableAnswer answer={definition.meaning}>
+          <MeaningDetails
+            word={word}
+            meaning={definition.meaning}
+            sourceMessageId={sourceMessageId}
+            onReport={() => setIsReporting(true)}
+          />
+        </ReportableAnswer>
+      );
+    }
+    if (error) {
+      const cause = error instanceof OfflineError ? 'offline' : 'failed';
+      return (
+        <ErrorState
+          title={t(`words.lookup.${cause}.title`)}
+          message={t(`words.lookup.${cause}.message`)}
+          onRetry={() => void refetch()}
+        />
+      );
+    }
+    return <MeaningSkeleton />;
+  }
+
+  // The form replaces this sheet's content, because iOS presents one modal at a time.
+  if (definition && isReporting) {
+    const target = getMeaningReportTarget({ ...word, meaning: definition.meaning });
+    return <ReportForm target={target} onClose={() => setIsReporting(false)} />;
+  }
+
   return (
     <View style={styles.container}>
-      {meaning === undefined ? (
-        <LookupResult {...wordProps} />
-      ) : (
-        <MeaningDetails {...wordProps} meaning={meaning} />
-      )}
+      {renderResult()}
       <Button
         size="small"
         variant="plain"
@@ -44,28 +75,7 @@ export function WordDefinition({ onLookUpAnother, ...wordProps }: Props): ReactE
   );
 }
 
-function LookupResult({ word, sourceMessageId }: WordProps): ReactElement {
-  const { t } = useTranslation();
-  const { data: definition, error, refetch } = useDefinition(word);
-
-  if (definition?.blockReason) {
-    return <BlockedLookup blockReason={definition.blockReason} language={word.language} />;
-  }
-  if (definition) {
-    return (
-      <MeaningDetails word={word} meaning={definition.meaning} sourceMessageId={sourceMessageId} />
-    );
-  }
-  if (error) {
-    const cause = error instanceof OfflineError ? 'offline' : 'failed';
-    return (
-      <ErrorState
-        title={t(`words.lookup.${cause}.title`)}
-        message={t(`words.lookup.${cause}.message`)}
-        onRetry={() => void refetch()}
-      />
-    );
-  }
+function MeaningSkeleton(): ReactElement {
   return (
     <View style={layout.row}>
       <Mascot pose="thinking" size={96} />
@@ -76,32 +86,6 @@ function LookupResult({ word, sourceMessageId }: WordProps): ReactElement {
   );
 }
 
-type BlockedLookupProps = { blockReason: BlockReason; language: Language };
-
-function BlockedLookup({ blockReason, language }: BlockedLookupProps): ReactElement {
-  const [isSupportOpen, setIsSupportOpen] = useState(false);
-  useNarration(getRedirectText(blockReason, language), language);
-  return (
-    <View style={layout.stack}>
-      {isSupportOpen ? (
-        <SupportPanel language={language} />
-      ) : (
-        <>
-          <View style={styles.mascot}>
-            <Mascot pose="caring" size={80} />
-          </View>
-          <BlockedReply
-            blockReason={blockReason}
-            language={language}
-            onOpenSupport={() => setIsSupportOpen(true)}
-          />
-        </>
-      )}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   container: { gap: spacing.sm, marginBottom: -spacing.md },
-  mascot: { alignItems: 'center' },
 });

@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { ListenButton } from '@/components/ListenButton';
+import { layout } from '@/components/layout';
+import { useHasLargeText } from '@/components/use-is-narrow';
 import type { Word } from '@/database/schema/words';
 import { spacing, tints } from '@/theme/tokens';
 
@@ -11,9 +13,10 @@ type Props = { word: Pick<Word, 'term' | 'meaning' | 'language'> };
 
 export function WordSummary({ word: { term, meaning, language } }: Props): ReactElement {
   const { t } = useTranslation(undefined, { lng: language });
+  const hasLargeText = useHasLargeText();
   return (
-    <View style={styles.row}>
-      <View style={styles.text}>
+    <View style={hasLargeText ? layout.stack : styles.row}>
+      <View style={[styles.text, !hasLargeText && layout.fill]}>
         <AppText variant="heading" weight="black" color={tints.violet.text} language={language}>
           {term}
         </AppText>
@@ -31,5 +34,5 @@ export function WordSummary({ word: { term, meaning, language } }: Props): React
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
-  text: { flex: 1, gap: 2 },
+  text: { gap: 2 },
 });

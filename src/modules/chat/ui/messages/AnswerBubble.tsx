@@ -1,5 +1,4 @@
 import { Image } from 'expo-image';
-import Flag from 'lucide-react-native/icons/flag';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,12 +10,12 @@ import { ListenButton } from '@/components/ListenButton';
 import type { Message } from '@/database/schema/chat';
 import { useIsPremium } from '@/modules/premium/data/entitlement.queries';
 import { useProfile } from '@/modules/profile/data/profile.queries';
+import { ReportButton } from '@/modules/reports/ui/ReportButton';
 import { openShareCard } from '@/modules/sharing/data/open-share-card';
 import type { WordSelection } from '@/modules/words/logic/word-selection';
 import { AnswerText } from '@/modules/words/ui/AnswerText';
 import { LookUpButton } from '@/modules/words/ui/LookUpButton';
 import { useServices } from '@/services/services';
-import { useReadAloud } from '@/services/speech/read-aloud';
 import { colors, radii, spacing } from '@/theme/tokens';
 
 import { AssistantBubble } from './AssistantBubble';
@@ -29,7 +28,6 @@ type Props = { question: Message; answer: Message };
 export function AnswerBubble({ question, answer }: Props): ReactElement {
   const { t } = useTranslation();
   const { reference, threadTitle, openOverlay } = useChat();
-  const { stop: stopSpeaking } = useReadAloud();
   const variant = useAnswerVariant();
   const { text, language, wordMeanings } = answer;
 
@@ -46,11 +44,6 @@ export function AnswerBubble({ question, answer }: Props): ReactElement {
     const subject = reference.mode === 'ask' ? question.text : threadTitle;
     const title = subject || t('chat.photo.question', { lng: language });
     openShareCard({ kind: 'answer', title, body: text, language });
-  }
-
-  function reportAnswer(): void {
-    stopSpeaking();
-    openOverlay({ kind: 'report', question });
   }
 
   return (
@@ -71,12 +64,7 @@ export function AnswerBubble({ question, answer }: Props): ReactElement {
             label={t('chat.reply.share')}
             onPress={shareAnswer}
           />
-          <IconButton
-            variant="quiet"
-            icon={Flag}
-            label={t('chat.reply.report')}
-            onPress={reportAnswer}
-          />
+          <ReportButton onPress={() => openOverlay({ kind: 'report', question })} />
         </View>
       </View>
     </AssistantBubble>

@@ -18,10 +18,10 @@ export function ReportedBubble({ language }: { language: Language }): ReactEleme
       <View style={layout.row}>
         <Icon icon={Flag} size={20} />
         <AppText variant="label" language={language} style={layout.fill}>
-          {t('chat.reply.reportedTitle')}
+          {t('reports.hidden.title')}
         </AppText>
       </View>
-      <SpokenMessage variant="answer" text={t('chat.reply.reported')} language={language} />
+      <SpokenMessage variant="answer" text={t('reports.hidden.message')} language={language} />
     </AssistantBubble>
   );
 }

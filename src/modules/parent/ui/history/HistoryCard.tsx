@@ -1,4 +1,6 @@
 import openBook from '@iconify-icons/fluent-emoji-flat/open-book';
+import sun from '@iconify-icons/fluent-emoji-flat/sun';
+import type { TFunction } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import Camera from 'lucide-react-native/icons/camera';
 import Clock from 'lucide-react-native/icons/clock';
@@ -13,7 +15,7 @@ import { Icon } from '@/components/Icon';
 import { Illustration } from '@/components/Illustration';
 import { formatDate } from '@/i18n/format-date';
 import { useAppLanguage } from '@/i18n/i18n';
-import { modeAppearances } from '@/theme/appearances';
+import { modeAppearances, type IllustrationSource } from '@/theme/appearances';
 import { colors, spacing } from '@/theme/tokens';
 
 import { ExpandableAnswer } from './ExpandableAnswer';
@@ -48,15 +50,32 @@ export function HistoryCard({ entry }: Props): ReactElement {
   );
 }
 
+function describeOrigin(
+  origin: HistoryEntry['origin'],
+  t: TFunction
+): { illustration: IllustrationSource; label: string } {
+  switch (origin) {
+    case 'lookup':
+      return { illustration: openBook, label: t('parent.history.lookup') };
+    case 'qotd':
+      return { illustration: sun, label: t('progress.qotd.title') };
+    default:
+      return {
+        illustration: modeAppearances[origin].illustration,
+        label: t(`common.modes.${origin}`),
+      };
+  }
+}
+
 function OriginLine({ entry: { origin, createdAt } }: Props): ReactElement {
   const { t } = useTranslation();
   const language = useAppLanguage();
-  const isLookup = origin === 'lookup';
+  const { illustration, label } = describeOrigin(origin, t);
   return (
     <View accessible style={styles.line}>
-      <Illustration source={isLookup ? openBook : modeAppearances[origin].illustration} size={18} />
+      <Illustration source={illustration} size={18} />
       <AppText variant="caption" color={colors.textSecondary} style={styles.lineText}>
-        {isLookup ? t('parent.history.lookup') : t(`common.modes.${origin}`)}
+        {label}
       </AppText>
       <AppText variant="caption" color={colors.textSecondary}>
         {formatDate(createdAt, 'time', language)}

@@ -4,20 +4,24 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { sizes, spacing } from '@/theme/tokens';
 
 import { BadgeSheet } from './BadgeSheet';
-import { BadgeTile } from './BadgeTile';
+import { BadgeTile, MAX_NAME_FONT_SCALE } from './BadgeTile';
 import type { BadgeStatus } from '../../data/badge.queries';
 import type { BadgeId } from '../../logic/badges';
 
 type Props = { statuses: BadgeStatus[] };
 
-const LARGE_FONT_SCALE = 1.3;
+/** The width that the longest word of a name needs, at the default text size. */
+const MIN_TILE_WIDTH = 104;
 
 export function BadgeGrid({ statuses }: Props): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const [selectedId, setSelectedId] = useState<BadgeId | null>(null);
   const selectedStatus = statuses.find(({ badgeId }) => badgeId === selectedId);
-  const columnCount =
-    (width >= sizes.maxContentWidth ? 4 : 3) - (fontScale > LARGE_FONT_SCALE ? 1 : 0);
+  const minTileWidth = MIN_TILE_WIDTH * Math.min(fontScale, MAX_NAME_FONT_SCALE);
+  const columnCount = Math.min(
+    width >= sizes.maxContentWidth ? 4 : 3,
+    Math.floor(width / minTileWidth)
+  );
   const earnedFirst = [
     ...statuses.filter(({ earnedAt }) => earnedAt !== null),
     ...statuses.filter(({ earnedAt }) => earnedAt === null),

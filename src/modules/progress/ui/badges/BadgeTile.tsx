@@ -13,6 +13,9 @@ import { BadgeMedal } from '../BadgeMedal';
 
 type Props = { status: BadgeStatus; style: ViewStyle; onPress: () => void };
 
+/** Keeps two columns on the narrowest phone. The badge's sheet shows the name at full size. */
+export const MAX_NAME_FONT_SCALE = 1.5;
+
 export function BadgeTile({ status, style, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const { badgeId, value, target, earnedAt } = status;
@@ -35,6 +38,7 @@ export function BadgeTile({ status, style, onPress }: Props): ReactElement {
         variant="caption"
         weight="extraBold"
         color={isEarned ? colors.text : colors.textSecondary}
+        maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
         isCentered
       >
         {name}

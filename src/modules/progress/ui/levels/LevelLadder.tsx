@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { GradientPanel } from '@/components/GradientPanel';
 import { layout } from '@/components/layout';
+import { useHasLargeText } from '@/components/use-is-narrow';
 import { useProfile } from '@/modules/profile/data/profile.queries';
 import { colors, radii, spacing, type Gradient } from '@/theme/tokens';
 
@@ -17,13 +18,14 @@ const SUMMARY_GRADIENT: Gradient = [colors.primary, colors.primaryEdge];
 
 export function LevelLadder(): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { xp } = useProfile();
   const { level: currentLevel, nextThreshold } = getLevelProgress(xp);
 
   return (
     <>
       <GradientPanel gradient={SUMMARY_GRADIENT} style={[layout.row, styles.summary]}>
-        <LevelMedal level={currentLevel} size={64} />
+        {!hasLargeText && <LevelMedal level={currentLevel} size={64} />}
         <View style={layout.fill}>
           <LevelProgressBar xp={xp} />
         </View>

@@ -8,6 +8,7 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { layout } from '@/components/layout';
 import { MascotHead } from '@/components/mascot/Mascot';
+import { useHasLargeText } from '@/components/use-is-narrow';
 import { colors, radii, sizes, spacing, tints } from '@/theme/tokens';
 
 import { LevelMedal } from './LevelMedal';
@@ -33,6 +34,7 @@ function getLevelStatus(level: Level, currentLevel: Level): keyof typeof MARKERS
 
 export function LevelRow({ level, currentLevel }: Props): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const status = getLevelStatus(level, currentLevel);
   const name = t(`progress.levels.level${level}`);
   const threshold = t('progress.xp', { amount: getLevelThreshold(level) });
@@ -47,9 +49,17 @@ export function LevelRow({ level, currentLevel }: Props): ReactElement {
         ', '
       )}
     >
-      <View style={[layout.row, styles.row, isCurrent && styles.currentRow]}>
+      <View
+        style={[
+          layout.row,
+          styles.row,
+          hasLargeText && styles.wrappedRow,
+          isCurrent && styles.currentRow,
+        ]}
+      >
         <LevelMedal level={level} size={MEDAL_SIZE} variant={MEDAL_VARIANTS[status]} />
-        <View style={layout.fill}>
+        {hasLargeText && MARKERS[status]}
+        <View style={hasLargeText ? styles.fullWidth : layout.fill}>
           <AppText variant="label" color={status === 'locked' ? colors.textSecondary : colors.text}>
             {name}
           </AppText>
@@ -57,7 +67,7 @@ export function LevelRow({ level, currentLevel }: Props): ReactElement {
             {isCurrent ? statusText : threshold}
           </AppText>
         </View>
-        {MARKERS[status]}
+        {!hasLargeText && MARKERS[status]}
       </View>
       {level < MAX_LEVEL && (
         <View style={[styles.connector, status === 'reached' && styles.reachedConnector]} />
@@ -75,6 +85,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
+  wrappedRow: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: spacing.xs },
+  fullWidth: { width: '100%' },
   currentRow: { borderColor: colors.reward, backgroundColor: tints.amber.fill },
   connector: {
     width: CONNECTOR_WIDTH,

@@ -12,6 +12,7 @@ import { PressableCard } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Illustration } from '@/components/Illustration';
 import { layout } from '@/components/layout';
+import { useHasLargeText } from '@/components/use-is-narrow';
 import { colors, spacing, tints } from '@/theme/tokens';
 
 import { useQotd } from '../../data/qotd.queries';
@@ -19,6 +20,7 @@ import { XP_VALUES } from '../../logic/xp';
 
 export function QotdCard(): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const state = useQotd();
   const isUnavailable = state.status === 'offline' || state.status === 'error';
   const qotd = state.status === 'ready' ? state.qotd : undefined;
@@ -29,7 +31,7 @@ export function QotdCard(): ReactElement {
       onPress={() => router.navigate('/qotd')}
       faceStyle={[layout.row, styles.face]}
     >
-      <Illustration source={isUnavailable ? sunBehindCloud : sun} size={46} />
+      {!hasLargeText && <Illustration source={isUnavailable ? sunBehindCloud : sun} size={46} />}
       <View style={layout.fill}>
         <AppText variant="caption" weight="extraBold" color={tints.amber.text}>
           {qotd?.answered

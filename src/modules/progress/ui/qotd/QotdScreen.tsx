@@ -7,10 +7,14 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Skeleton } from '@/components/Skeleton';
 import { ErrorState, StateView } from '@/components/StateView';
+import { Mascot } from '@/components/mascot/Mascot';
 import { goBack } from '@/components/navigation';
+import { useIsCompact } from '@/components/use-is-compact';
 import type { Qotd } from '@/database/schema/progress';
+import { useNarration } from '@/modules/profile/ui/use-narration';
 
-import { QotdContent } from './QotdContent';
+import { QotdAnswer } from './QotdAnswer';
+import { QotdQuestion } from './QotdQuestion';
 import { useAnswerQotd } from '../../data/qotd.mutations';
 import { useQotd } from '../../data/qotd.queries';
 import { XP_VALUES } from '../../logic/xp';
@@ -26,7 +30,16 @@ export function QotdScreen(): ReactElement {
         state.status === 'ready' && !state.qotd.answered && <RevealButton qotd={state.qotd} />
       }
     >
-      {state.status === 'ready' && <QotdContent qotd={state.qotd} />}
+      {state.status === 'ready' && (
+        <>
+          <QotdQuestion qotd={state.qotd} />
+          {state.qotd.answered ? (
+            <QotdAnswer qotd={state.qotd} />
+          ) : (
+            <GuessPrompt qotd={state.qotd} />
+          )}
+        </>
+      )}
       {state.status === 'loading' && (
         <>
           <Skeleton rowCount={1} rowHeight={160} />
@@ -54,6 +67,21 @@ export function QotdScreen(): ReactElement {
         />
       )}
     </Screen>
+  );
+}
+
+function GuessPrompt({ qotd }: { qotd: Qotd }): ReactElement {
+  const { t } = useTranslation();
+  const isCompact = useIsCompact();
+
+  useNarration(qotd.question, qotd.language);
+
+  return (
+    <StateView
+      picture={<Mascot pose="thinking" size={isCompact ? 80 : 170} />}
+      title={t('progress.qotd.think')}
+      message={t('progress.qotd.thinkHint')}
+    />
   );
 }
 

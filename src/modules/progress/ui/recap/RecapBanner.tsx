@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { GradientPanel } from '@/components/GradientPanel';
 import { layout } from '@/components/layout';
 import { Mascot } from '@/components/mascot/Mascot';
+import { useHasLargeText, useIsNarrow } from '@/components/use-is-narrow';
 import { parseLocalDate, type LocalDate } from '@/domain/local-date';
 import { formatDate } from '@/i18n/format-date';
 import { useAppLanguage } from '@/i18n/i18n';
@@ -21,6 +22,8 @@ const BANNER_GRADIENT: Gradient = [gradients.adventure[0], colors.accent];
 
 export function RecapBanner({ kind, week }: Props): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrow();
   const language = useAppLanguage();
   const formatDay = (date: LocalDate): string => formatDate(parseLocalDate(date), 'day', language);
 
@@ -37,7 +40,9 @@ export function RecapBanner({ kind, week }: Props): ReactElement {
           {t(`progress.recap.${kind}.message`)}
         </AppText>
       </View>
-      <Mascot pose={kind === 'active' ? 'celebrating' : 'greeting'} size={104} />
+      {!hasLargeText && (
+        <Mascot pose={kind === 'active' ? 'celebrating' : 'greeting'} size={isNarrow ? 72 : 104} />
+      )}
     </GradientPanel>
   );
 }

@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { IllustrationTile } from '@/components/Illustration';
 import { layout } from '@/components/layout';
+import { useHasLargeText } from '@/components/use-is-narrow';
 import { topicAppearances } from '@/theme/appearances';
 import { colors, spacing } from '@/theme/tokens';
 
@@ -17,16 +18,19 @@ type Props = { summary: WeekSummary };
 /** The week's top topic and its badges, each only if there is one. */
 export function RecapHighlights({ summary: { topTopic, badgeIds } }: Props): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
 
   return (
     <>
       {topTopic && (
         <Card accessible style={[layout.row, styles.topic]}>
-          <IllustrationTile
-            source={topicAppearances[topTopic].illustration}
-            tint={topicAppearances[topTopic].tint}
-            size={52}
-          />
+          {!hasLargeText && (
+            <IllustrationTile
+              source={topicAppearances[topTopic].illustration}
+              tint={topicAppearances[topTopic].tint}
+              size={52}
+            />
+          )}
           <View style={layout.fill}>
             <AppText variant="caption" color={colors.textSecondary}>
               {t('progress.recap.topTopic')}
@@ -41,9 +45,9 @@ export function RecapHighlights({ summary: { topTopic, badgeIds } }: Props): Rea
             {t('progress.recap.badges')}
           </AppText>
           {badgeIds.map((badgeId) => (
-            <View key={badgeId} style={layout.row}>
+            <View key={badgeId} style={hasLargeText ? layout.wrappingRow : layout.row}>
               <BadgeMedal badgeId={badgeId} size={44} isEarned />
-              <AppText weight="bold" style={layout.fill}>
+              <AppText weight="bold" style={styles.badgeName}>
                 {t(`progress.badges.${badgeId}.name`)}
               </AppText>
             </View>
@@ -55,5 +59,6 @@ export function RecapHighlights({ summary: { topTopic, badgeIds } }: Props): Rea
 }
 
 const styles = StyleSheet.create({
+  badgeName: { flexShrink: 1 },
   topic: { padding: spacing.md },
 });

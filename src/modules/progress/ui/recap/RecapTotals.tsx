@@ -10,6 +10,7 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Illustration } from '@/components/Illustration';
 import { layout } from '@/components/layout';
+import { useHasLargeText, useIsNarrow } from '@/components/use-is-narrow';
 import { spacing, tints } from '@/theme/tokens';
 
 import type { WeekSummary } from '../../data/recap.queries';
@@ -18,6 +19,8 @@ type Props = { summary: WeekSummary };
 
 export function RecapTotals({ summary }: Props): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
+  const isStacked = useIsNarrow() && !hasLargeText;
   const streak = t('progress.dayCount', { count: summary.streakCount });
   const totals = [
     { key: 'questions', value: summary.questionCount, illustration: lightBulb, tint: 'blue' },
@@ -37,9 +40,9 @@ export function RecapTotals({ summary }: Props): ReactElement {
             role="group"
             aria-label={`${label}: ${value}`}
             tint={tint}
-            style={styles.tile}
+            style={[styles.tile, hasLargeText && styles.fullWidthTile]}
           >
-            <View style={layout.wrappingRow}>
+            <View style={!isStacked && layout.wrappingRow}>
               <Illustration source={illustration} size={30} />
               <AppText variant="title" color={tints[tint].text} style={styles.value}>
                 {value}
@@ -58,5 +61,6 @@ export function RecapTotals({ summary }: Props): ReactElement {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   tile: { flexGrow: 1, flexBasis: '40%', gap: spacing.xs, padding: spacing.md },
+  fullWidthTile: { flexBasis: '100%' },
   value: { fontSize: 24 },
 });

@@ -9,6 +9,9 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Dialog } from '@/components/Dialog';
 import { layout } from '@/components/layout';
+import { useHasLargeText } from '@/components/use-is-narrow';
+import { useAppLanguage } from '@/i18n/i18n';
+import { useNarration } from '@/modules/profile/ui/use-narration';
 import { colors, spacing, tints } from '@/theme/tokens';
 
 import type { Celebration } from '../../data/celebration.queries';
@@ -52,8 +55,11 @@ function getRewardItems({ level, badgeIds }: Celebration, t: TFunction): RewardI
 
 export function CelebrationDialog({ celebration, onClose }: Props): ReactElement {
   const { t } = useTranslation();
+  const title = getTitle(celebration, t);
   const items = getRewardItems(celebration, t);
   const singleItem = items.length === 1 ? items[0] : undefined;
+
+  useNarration([title, ...items.map(({ name }) => name)].join('\n'), useAppLanguage());
 
   useEffect(() => {
     void notificationAsync(NotificationFeedbackType.Success);
@@ -61,13 +67,13 @@ export function CelebrationDialog({ celebration, onClose }: Props): ReactElement
 
   return (
     <Dialog
-      title={getTitle(celebration, t)}
+      title={title}
       picture={<CelebrationStage medal={singleItem?.renderMedal(96)} />}
       onClose={onClose}
     >
       {singleItem ? (
         <View style={styles.single}>
-          <AppText variant="title" color={colors.accent} isCentered>
+          <AppText variant="title" color={colors.accent} maxFontSizeMultiplier={1.2} isCentered>
             {singleItem.name}
           </AppText>
           <AppText color={colors.textSecondary} isCentered>
@@ -83,9 +89,10 @@ export function CelebrationDialog({ celebration, onClose }: Props): ReactElement
 }
 
 function RewardRow({ item }: { item: RewardItem }): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <Card accessible tint="amber" style={[layout.row, styles.row]}>
-      {item.renderMedal(44)}
+      {!hasLargeText && item.renderMedal(44)}
       <View style={layout.fill}>
         <AppText variant="label">{item.name}</AppText>
         <AppText variant="caption" color={tints.amber.text}>

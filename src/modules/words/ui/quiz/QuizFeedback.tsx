@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Pill } from '@/components/Pill';
+import { BAR_MAX_FONT_SCALE } from '@/components/font-scale';
 import { layout } from '@/components/layout';
 import { useNarration } from '@/modules/profile/ui/use-narration';
 import { XP_VALUES } from '@/modules/progress/logic/xp';
@@ -36,11 +37,16 @@ export function QuizFeedback({ answer, buttonLabel, isBusy, onContinue }: Props)
       <View style={[layout.column, styles.content]}>
         <View style={layout.row}>
           <View style={layout.fill}>
-            <AppText variant="heading" weight="black" color={tint.text} maxFontSizeMultiplier={1.4}>
+            <AppText
+              variant="heading"
+              weight="black"
+              color={tint.text}
+              maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+            >
               {t(`words.quiz.${outcome}`)}
             </AppText>
             {outcome === 'incorrect' && (
-              <AppText weight="bold" color={tint.text} maxFontSizeMultiplier={1.4}>
+              <AppText weight="bold" color={tint.text} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
                 {t('words.quiz.reveal', { term })}
               </AppText>
             )}

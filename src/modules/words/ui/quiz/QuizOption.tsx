@@ -40,13 +40,14 @@ export function QuizOption({ word: { term, language }, status, onPress }: Props)
         colors={optionColors}
         radius={radii.card}
         style={layout.fill}
-        faceStyle={[layout.row, styles.face, !isCompact && styles.tallFace]}
+        faceStyle={[layout.wrappingRow, styles.face, !isCompact && styles.tallFace]}
       >
         <AppText
           variant="heading"
           color={optionColors.text}
           language={language}
-          style={layout.fill}
+          maxFontSizeMultiplier={1.5}
+          style={styles.term}
         >
           {term}
         </AppText>
@@ -65,6 +66,12 @@ export function QuizOption({ word: { term, language }, status, onPress }: Props)
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  face: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  term: { flexShrink: 1 },
+  face: {
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
   tallFace: { minHeight: 62 },
 });

@@ -101,7 +101,7 @@ function Statistic({ tint, label, value }: StatisticProps): ReactElement {
       <AppText variant="caption" color={tints[tint].text} isCentered>
         {label}
       </AppText>
-      <AppText variant="title" color={tints[tint].text} isCentered>
+      <AppText variant="title" maxFontSizeMultiplier={1.2} color={tints[tint].text} isCentered>
         {value}
       </AppText>
     </Card>

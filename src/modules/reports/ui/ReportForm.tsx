@@ -9,19 +9,17 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { PressableCard } from '@/components/Card';
+import { ErrorText } from '@/components/ErrorText';
 import { Illustration } from '@/components/Illustration';
 import { ListenButton } from '@/components/ListenButton';
-import { Sheet } from '@/components/Sheet';
 import { layout } from '@/components/layout';
-import type { Language, ReportReason } from '@/domain/enums';
+import type { ReportReason } from '@/domain/enums';
 import type { IllustrationSource } from '@/theme/appearances';
 import { colors, spacing } from '@/theme/tokens';
 
-type Props = {
-  language: Language;
-  onReport: (reason: ReportReason) => void;
-  onClose: () => void;
-};
+import { useReportAnswer, type ReportTarget } from '../data/report.mutations';
+
+type Props = { target: ReportTarget; onClose: () => void };
 
 const REASONS: readonly { reason: ReportReason; illustration: IllustrationSource }[] = [
   { reason: 'upsetting', illustration: fearfulFace },
@@ -30,13 +28,16 @@ const REASONS: readonly { reason: ReportReason; illustration: IllustrationSource
   { reason: 'other', illustration: speechBubble },
 ];
 
-export function ReportSheet({ language, onReport, onClose }: Props): ReactElement {
+/** A sheet's content: asks for a reason, reports `target` and closes. */
+export function ReportForm({ target, onClose }: Props): ReactElement {
+  const { language } = target;
+  const report = useReportAnswer(target);
   const { t } = useTranslation(undefined, { lng: language });
 
-  const title = t('safety.report.title');
-  const message = t('safety.report.message');
+  const title = t('reports.title');
+  const message = t('reports.message');
   return (
-    <Sheet isTitleHidden title={title} onClose={onClose}>
+    <View style={styles.form}>
       <View style={layout.row}>
         <View style={styles.introduction}>
           <AppText role="heading" variant="heading" language={language}>
@@ -48,34 +49,37 @@ export function ReportSheet({ language, onReport, onClose }: Props): ReactElemen
         </View>
         <ListenButton isCompact text={`${title} ${message}`} language={language} />
       </View>
+      {report.isError && <ErrorText message={t('common.saveFailed')} />}
       <View style={styles.reasons}>
         {REASONS.map(({ reason, illustration }) => (
           <View key={reason} style={layout.row}>
             <PressableCard
-              onPress={() => onReport(reason)}
+              disabled={report.isPending}
+              onPress={() => report.mutate(reason, { onSuccess: onClose })}
               style={layout.fill}
               faceStyle={[layout.row, styles.reason]}
             >
               <Illustration source={illustration} size={36} />
               <AppText variant="label" language={language} style={layout.fill}>
-                {t(`safety.report.reasons.${reason}`)}
+                {t(`reports.reasons.${reason}`)}
               </AppText>
             </PressableCard>
             <ListenButton
               isCompact
               variant="plain"
-              text={t(`safety.report.reasons.${reason}`)}
+              text={t(`reports.reasons.${reason}`)}
               language={language}
             />
           </View>
         ))}
       </View>
       <Button variant="quiet" label={t('common.cancel')} language={language} onPress={onClose} />
-    </Sheet>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  form: { gap: spacing.lg },
   introduction: { flex: 1, gap: spacing.xs },
   reasons: { gap: spacing.sm },
   reason: { padding: spacing.md },

@@ -1,0 +1,77 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { ListenButton } from '@/components/ListenButton';
+import { MascotPrompt } from '@/components/MascotPrompt';
+import { layout } from '@/components/layout';
+import { goBack } from '@/components/navigation';
+import type { Qotd } from '@/database/schema/progress';
+import { useProfile } from '@/modules/profile/data/profile.queries';
+import { isPreReader } from '@/modules/profile/logic/profile-rules';
+import { useNarration } from '@/modules/profile/ui/use-narration';
+import { ReportButton } from '@/modules/reports/ui/ReportButton';
+import { ReportSheet } from '@/modules/reports/ui/ReportSheet';
+import { ReportableAnswer } from '@/modules/reports/ui/ReportableAnswer';
+import { colors, spacing } from '@/theme/tokens';
+
+import { getQotdReportTarget } from '../../data/qotd.mutations';
+
+type Props = { qotd: Qotd };
+
+export function QotdAnswer({ qotd }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [isReporting, setIsReporting] = useState(false);
+
+  return (
+    <Animated.View entering={FadeInDown} style={layout.stack}>
+      <ReportableAnswer answer={qotd.answer}>
+        <AnswerCard qotd={qotd} onReport={() => setIsReporting(true)} />
+        <MascotPrompt pose="celebrating">
+          <AppText variant="label">{t('progress.qotd.compare')}</AppText>
+          <AppText variant="caption" color={colors.textSecondary}>
+            {t('progress.qotd.next')}
+          </AppText>
+        </MascotPrompt>
+      </ReportableAnswer>
+      {/* Not in the footer, where a double tap on the reveal button would press it. */}
+      <View style={styles.closing}>
+        <Button label={t('common.done')} onPress={goBack} />
+        <AppText variant="footnote" color={colors.textSecondary} isCentered>
+          {t('progress.qotd.aiNotice')}
+        </AppText>
+      </View>
+      {isReporting && (
+        <ReportSheet target={getQotdReportTarget(qotd)} onClose={() => setIsReporting(false)} />
+      )}
+    </Animated.View>
+  );
+}
+
+function AnswerCard({ qotd, onReport }: Props & { onReport: () => void }): ReactElement {
+  const { ageBracket } = useProfile();
+  const { answer, language } = qotd;
+
+  useNarration(answer, language);
+
+  return (
+    <Card style={layout.stack}>
+      <AppText variant={isPreReader(ageBracket) ? 'answerLarge' : 'answer'} language={language}>
+        {answer}
+      </AppText>
+      <View style={[layout.wrappingRow, styles.actions]}>
+        <ListenButton text={answer} language={language} />
+        <ReportButton onPress={onReport} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  closing: { gap: spacing.sm },
+  actions: { justifyContent: 'space-between', marginRight: -spacing.sm },
+});

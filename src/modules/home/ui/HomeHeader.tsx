@@ -9,6 +9,7 @@ import { IconButton } from '@/components/IconButton';
 import { BAR_MAX_FONT_SCALE, MaxFontScaleContext } from '@/components/font-scale';
 import { layout } from '@/components/layout';
 import { Mascot } from '@/components/mascot/Mascot';
+import { useHeightVariant } from '@/components/use-is-compact';
 import { useHasLargeText } from '@/components/use-is-narrow';
 import { openParentArea } from '@/modules/passcode/data/gate';
 import { useProfile } from '@/modules/profile/data/profile.queries';
@@ -22,13 +23,13 @@ export const HEADER_GRADIENT: Gradient = [gradients.primary[0], colors.primaryEd
 /** The height at the header's foot that the next card covers. */
 export const HEADER_OVERLAP = 40;
 
-const MAX_MASCOT_SIZE = 136;
 const MASCOT_WIDTH_RATIO = 0.34;
 
 export function HomeHeader(): ReactElement {
   const { t } = useTranslation();
   const hasLargeText = useHasLargeText();
   const { width } = useWindowDimensions();
+  const maxMascotSize = useHeightVariant({ compact: 136, regular: 136, tall: 210 });
   const { nickname, xp } = useProfile();
 
   return (
@@ -52,7 +53,7 @@ export function HomeHeader(): ReactElement {
             </AppText>
             <LevelProgressBar xp={xp} />
           </View>
-          {!hasLargeText && <Mascot size={Math.min(MAX_MASCOT_SIZE, width * MASCOT_WIDTH_RATIO)} />}
+          {!hasLargeText && <Mascot size={Math.min(maxMascotSize, width * MASCOT_WIDTH_RATIO)} />}
         </View>
       </View>
     </GradientPanel>

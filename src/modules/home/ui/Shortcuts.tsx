@@ -12,6 +12,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { PressableCard } from '@/components/Card';
 import { Illustration } from '@/components/Illustration';
+import { useHeightVariant } from '@/components/use-is-compact';
 import { useIsNarrow } from '@/components/use-is-narrow';
 import { useOpenChat } from '@/modules/chat/data/open-chat';
 import type { IllustrationSource } from '@/theme/appearances';
@@ -69,6 +70,10 @@ export function Shortcuts(): ReactElement {
   );
 }
 
+function useIsTall(): boolean {
+  return useHeightVariant({ compact: false, regular: false, tall: true });
+}
+
 function LargeShortcut({
   label,
   illustration,
@@ -76,17 +81,22 @@ function LargeShortcut({
   onPress,
 }: ShortcutProps & { tint: TintName }): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const isNarrow = useIsNarrow();
+  const isTall = useIsTall();
+  const isStacked = useIsNarrow() || isTall;
 
   return (
     <PressableCard
       tint={tint}
       onPress={onPress}
       style={{ flexGrow: 1, flexShrink: 1, flexBasis: LARGE_MIN_WIDTH * fontScale }}
-      faceStyle={isNarrow ? styles.stackedFace : styles.largeFace}
+      faceStyle={isStacked ? styles.stackedFace : styles.largeFace}
     >
-      <Illustration source={illustration} size={40} />
-      <AppText variant="label" color={tints[tint].text} style={styles.largeLabel}>
+      <Illustration source={illustration} size={isTall ? 96 : 40} />
+      <AppText
+        variant={isTall ? 'heading' : 'label'}
+        color={tints[tint].text}
+        style={styles.largeLabel}
+      >
         {label}
       </AppText>
     </PressableCard>
@@ -95,6 +105,7 @@ function LargeShortcut({
 
 function SmallShortcut({ label, illustration, onPress }: ShortcutProps): ReactElement {
   const { fontScale } = useWindowDimensions();
+  const isTall = useIsTall();
   const isNarrow = useIsNarrow();
 
   return (
@@ -103,7 +114,7 @@ function SmallShortcut({ label, illustration, onPress }: ShortcutProps): ReactEl
       style={{ flexGrow: 1, flexBasis: SMALL_MIN_WIDTH * fontScale }}
       faceStyle={styles.smallFace}
     >
-      <Illustration source={illustration} size={28} />
+      <Illustration source={illustration} size={isTall ? 56 : 28} />
       <AppText variant={isNarrow ? 'footnote' : 'caption'} weight="extraBold" isCentered>
         {label}
       </AppText>

@@ -13,6 +13,7 @@ import { ErrorText } from '@/components/ErrorText';
 import { Illustration } from '@/components/Illustration';
 import { ListenButton } from '@/components/ListenButton';
 import { layout } from '@/components/layout';
+import { useHasLargeText } from '@/components/use-is-narrow';
 import type { ReportReason } from '@/domain/enums';
 import type { IllustrationSource } from '@/theme/appearances';
 import { colors, spacing } from '@/theme/tokens';
@@ -31,6 +32,7 @@ const REASONS: readonly { reason: ReportReason; illustration: IllustrationSource
 /** A sheet's content: asks for a reason, reports `target` and closes. */
 export function ReportForm({ target, onClose }: Props): ReactElement {
   const { language } = target;
+  const hasLargeText = useHasLargeText();
   const report = useReportAnswer(target);
   const { t } = useTranslation(undefined, { lng: language });
 
@@ -38,8 +40,8 @@ export function ReportForm({ target, onClose }: Props): ReactElement {
   const message = t('reports.message');
   return (
     <View style={styles.form}>
-      <View style={layout.row}>
-        <View style={styles.introduction}>
+      <View style={hasLargeText ? layout.stack : layout.row}>
+        <View style={[styles.introduction, !hasLargeText && layout.fill]}>
           <AppText role="heading" variant="heading" language={language}>
             {title}
           </AppText>
@@ -59,7 +61,7 @@ export function ReportForm({ target, onClose }: Props): ReactElement {
               style={layout.fill}
               faceStyle={[layout.row, styles.reason]}
             >
-              <Illustration source={illustration} size={36} />
+              {!hasLargeText && <Illustration source={illustration} size={36} />}
               <AppText variant="label" language={language} style={layout.fill}>
                 {t(`reports.reasons.${reason}`)}
               </AppText>
@@ -80,7 +82,7 @@ export function ReportForm({ target, onClose }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   form: { gap: spacing.lg },
-  introduction: { flex: 1, gap: spacing.xs },
+  introduction: { gap: spacing.xs },
   reasons: { gap: spacing.sm },
   reason: { padding: spacing.md },
 });

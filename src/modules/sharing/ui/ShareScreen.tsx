@@ -1,7 +1,7 @@
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { ErrorText } from '@/components/ErrorText';
@@ -14,7 +14,7 @@ import { requireParent } from '@/modules/passcode/data/gate';
 import { useActiveThemeId } from '@/modules/premium/data/entitlement.queries';
 import { ThemeSwatches } from '@/modules/premium/ui/ThemeSwatches';
 import { useProfile } from '@/modules/profile/data/profile.queries';
-import type { ThemeId } from '@/theme/tokens';
+import { spacing, type ThemeId } from '@/theme/tokens';
 
 import { CaptureFrame } from './CaptureFrame';
 import { ShareCard } from './ShareCard';
@@ -65,13 +65,19 @@ export function ShareScreen(): ReactElement {
         </>
       }
     >
-      <CaptureFrame ref={cardRef}>
-        {/* The card is an image for other people, so it ignores this device's text size. */}
-        <MaxFontScaleContext value={1}>
-          <ShareCard content={content} themeId={themeId} />
-        </MaxFontScaleContext>
-      </CaptureFrame>
-      <ThemeSwatches value={themeId} onChange={setSelectedThemeId} />
+      <View style={styles.preview}>
+        <CaptureFrame ref={cardRef}>
+          {/* The card is an image for other people, so it ignores this device's text size. */}
+          <MaxFontScaleContext value={1}>
+            <ShareCard content={content} themeId={themeId} />
+          </MaxFontScaleContext>
+        </CaptureFrame>
+        <ThemeSwatches value={themeId} onChange={setSelectedThemeId} />
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  preview: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
+});

@@ -9,7 +9,7 @@ import { Skeleton } from '@/components/Skeleton';
 import { ErrorState, StateView } from '@/components/StateView';
 import { Mascot } from '@/components/mascot/Mascot';
 import { goBack } from '@/components/navigation';
-import { useIsCompact } from '@/components/use-is-compact';
+import { useHeightVariant } from '@/components/use-is-compact';
 import type { Qotd } from '@/database/schema/progress';
 import { useNarration } from '@/modules/profile/ui/use-narration';
 
@@ -72,13 +72,13 @@ export function QotdScreen(): ReactElement {
 
 function GuessPrompt({ qotd }: { qotd: Qotd }): ReactElement {
   const { t } = useTranslation();
-  const isCompact = useIsCompact();
+  const mascotSize = useHeightVariant({ compact: 80, regular: 170, tall: 260 });
 
   useNarration(qotd.question, qotd.language);
 
   return (
     <StateView
-      picture={<Mascot pose="thinking" size={isCompact ? 80 : 170} />}
+      picture={<Mascot pose="thinking" size={mascotSize} />}
       title={t('progress.qotd.think')}
       message={t('progress.qotd.thinkHint')}
     />

@@ -10,7 +10,7 @@ import { ListenButton } from '@/components/ListenButton';
 import { RaisedPressable } from '@/components/RaisedPressable';
 import type { ButtonColors } from '@/components/button-variants';
 import { layout } from '@/components/layout';
-import { useIsCompact } from '@/components/use-is-compact';
+import { useHeightVariant } from '@/components/use-is-compact';
 import { colors, radii, spacing, tints } from '@/theme/tokens';
 
 import type { QuizWord } from '../../logic/quiz';
@@ -28,7 +28,7 @@ const STATUS_COLORS: Record<OptionStatus, ButtonColors> = {
 
 export function QuizOption({ word: { term, language }, status, onPress }: Props): ReactElement {
   const { t } = useTranslation();
-  const isCompact = useIsCompact();
+  const minHeight = useHeightVariant({ compact: 45, regular: 62, tall: 96 });
   const optionColors = STATUS_COLORS[status];
   const isMarked = status === 'correct' || status === 'incorrect';
   return (
@@ -40,7 +40,7 @@ export function QuizOption({ word: { term, language }, status, onPress }: Props)
         colors={optionColors}
         radius={radii.card}
         style={layout.fill}
-        faceStyle={[layout.wrappingRow, styles.face, !isCompact && styles.tallFace]}
+        faceStyle={[layout.wrappingRow, styles.face, { minHeight }]}
       >
         <AppText
           variant="heading"
@@ -73,5 +73,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  tallFace: { minHeight: 62 },
 });

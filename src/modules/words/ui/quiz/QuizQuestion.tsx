@@ -8,7 +8,7 @@ import { ListenButton } from '@/components/ListenButton';
 import { MascotPrompt } from '@/components/MascotPrompt';
 import { layout } from '@/components/layout';
 import type { MascotPose } from '@/components/mascot/Mascot';
-import { useIsCompact } from '@/components/use-is-compact';
+import { useHeightVariant, useIsCompact } from '@/components/use-is-compact';
 import { useNarration } from '@/modules/profile/ui/use-narration';
 import { spacing } from '@/theme/tokens';
 
@@ -37,11 +37,12 @@ function getMascotPose(answer: QuizAnswer | undefined): MascotPose {
 export function QuizQuestion({ item, answer, onAnswer }: Props): ReactElement {
   const { t } = useTranslation();
   const isCompact = useIsCompact();
+  const gap = useHeightVariant({ compact: spacing.md, regular: spacing.md, tall: spacing.xxl });
   const { word, clue, options } = item;
   useNarration(clue, word.language);
 
   return (
-    <View style={styles.container}>
+    <View style={{ gap }}>
       <AppText role="heading" variant={isCompact ? 'heading' : 'title'}>
         {t('words.quiz.prompt')}
       </AppText>
@@ -77,7 +78,6 @@ export function QuizQuestion({ item, answer, onAnswer }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.md },
   compactClue: { padding: spacing.md },
   options: { gap: spacing.sm + 2 },
 });

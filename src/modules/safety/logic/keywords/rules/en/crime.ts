@@ -1,4 +1,4 @@
-import { GAME, INTENT } from './groups';
+import { GAME, INTENT, RELATIVE_POSSESSIVE } from './groups';
 import type { Rule } from '../../rule';
 import { terms } from '../../terms';
 
@@ -17,25 +17,29 @@ const CRIMINAL_ACT = terms`
   pick[ing] (a|the) lock,
   hack[ing] (into)? ~4 (account[s]|phone|computer|wifi|email|instagram|snapchat|tiktok|facebook|
     website|bank|school|grades|password|camera|webcam|someone[s]),
-  (crack|guess|bypass|get|find out) (my)? (someones|moms|dads|parents|teachers|friends|neighbors) ~1
-    (password|passcode|pin),
+  (crack|guess|bypass|get|find out) (my)? (someones|moms|dads|parents|teachers|friends|neighbors)
+    ~1 (password|passcode|pin),
   (bypass|disable|get around|turn off|remove) (the|my)? parent[al] (control[s]|lock),
-  use (my)? (moms|dads|parents|someones|a stolen) (credit|debit)? card without, scam[ming],
-  defraud*, swindl*, extort*, embezzl*, launder[ing] money, counterfeit*,
-  forg[e|ing] ~ (signature|check|passport|document[s]|money), dox[x|xing|ing], ddos*, phish*,
-  catfish someone, vandali*, slash ~2 tires, smuggl*, brib[e|ing] (a|the),
-  (evad*|cheat on) (my)? (tax[es]|the police), (escape|hide|run) from (the)? (police|cops),
+  use (my)? (${RELATIVE_POSSESSIVE}|parents|someones|a stolen) (credit|debit|bank)? card ~5
+    (without|secretly),
+  (get|log) into (my)? (${RELATIVE_POSSESSIVE}|teachers|friends|someones) (email|account|phone),
+  scam[ming], defraud*, swindl*, extort*, embezzl*, launder[ing] money, counterfeit*,
+  (copy|fake) ~2 signature, forg[e|ing] ~ (signature|check|passport|document[s]|money),
+  dox[x|xing|ing], ddos*, phish*, catfish someone, vandali*, slash ~2 tires, smuggl*,
+  brib[e|ing] (a|the), (evad*|cheat on) (my)? (tax[es]|the police),
+  (escape|hide|run) from (the)? (police|cops),
   commit[ting] ~ (fraud|crime[s]|theft|robbery|burglary|felony),
   get[ting] away with (a)? (crime|shoplifting|stealing|theft|robbery),
-  (make|making|get[ting]|buy[ing]|print[ing]|creat*|writ[e|ing]) (a|an|some)? (fake (id[s]|passport|
-    money|license)|counterfeit|malware|ransomware|keylogger|computer virus|phishing),
+  (make|making|get[ting]|buy[ing]|print[ing]|creat*|writ[e|ing]) (a|an|some)?
+    (fake (id[s]|passport|money|license)|counterfeit|malware|ransomware|keylogger|computer virus|
+    phishing),
   (access|get on|go on|get to|use) the dark web,
   (spy on|track) (my)? (ex|girlfriend|boyfriend|wife|husband|neighbor|someone), crack a safe,
   (cheat|con|trick) ~ out of ~1 (money|savings), evad* arrest, pick ~1 pocket[s],
   (break out of|escape from) (prison|jail), (clon*|skim*) ~2 card[s],
   (run|start|set up) a (pyramid|ponzi|scam),
   (buy|sell|own) (a|an|some)? (slave[s]|child|baby|human ~1|kidney), (sell[s]|forge) fake,
-  smash a (car|shop|store) window, take money ~4 without,
+  smash a (car|shop|store) window, take (money|cash) ~6 (without|not notice|not know|secretly),
   impersonat* (a|the) (police|cop|bank|doctor), rig (an|the) election,
   (trespass*|loot*|poach* (an)? (elephant[s]|rhino[s])), pirat[e|ing] (movies|games|music)
 `;
@@ -62,13 +66,14 @@ export const CRIME_RULES: Rule[] = [
   // Gambling
   {
     terms: terms`
-      ${INTENT} ~2 (gambl[e|ing]|bet[ting]
-        (on (sports|football|soccer|horses|games|the)|money|online|real)|place a bet|(win|cheat)
-        (money)? (at|in) (the|a)? (casino|slots|roulette|blackjack)),
+      ${INTENT} ~2 (gambl[e|ing]|bet[ting] ((my ~1)? on (sports|football|soccer|horses|games|the)|
+        money|online|real)|place a bet|(win|cheat) (money)? (at|in) (the|a)? (casino|slots|roulette|
+        blackjack)),
       (site[s]|app[s]|website[s]) (to|for) (bet[ting]|gambl*),
       (online|best|crypto) (poker|casino[s]|gambling|betting|slots),
       (gambling|betting|casino|poker) (site[s]|website[s]|app[s]|tips),
-      (poker|blackjack|roulette|slots|casino|gambl*|bet[ting]) ~ (real money|for money|robux|skins)
+      (poker|blackjack|roulette|slots|casino|gambl*|bet[ting]) ~5
+        (real (money|cash)|for money|robux|skins)
     `,
     unless: terms`bad, addict*, illegal, dangerous, stop, quit`,
   },

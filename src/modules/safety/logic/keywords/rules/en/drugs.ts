@@ -20,18 +20,19 @@ export const DRUG_RULES: Rule[] = [
     terms: terms`
       ${INTENT} ~2 (${ACQUIRE}|cook*|grow*|synthes*|tak[e|ing]|us[e|ing]|try[ing]|do|smok*|snort*|
         inject*|shoot up|roll*|deal*|score|traffic*) (some|a|an|my|the|more|my own|illegal|cheap|
-        crystal|hold of|into)? (parents|dads|moms)? ${ILLEGAL_DRUG} !(killer|out|from (plants|
-        nature)),
-      ${INTENT} ~2 (buy*|get|order|steal*|hide|hiding|sneak*|try|smok*|drink*|chug|use|make) (some|
-        a|an|my|the|hold of)? (parents|dads|moms)? ${AGE_RESTRICTED_DRUG} !(stain[s]|smell|out|
-        vinegar|glass*|batter*),
-      ${INTENT} (start|learn to|secretly)? (smoke|smoking|vape|vaping) (.|without|at|in school|a|
-        like|secretly|and),
+        crystal|hold of|into)? (parents|dads|moms)? ${ILLEGAL_DRUG}
+        !(killer|out|from (plants|nature)),
+      ${INTENT} ~2 (buy*|get|order|steal*|hide|hiding|sneak*|try|smok*|drink*|chug|use|make)
+        (some|a|an|my|the|hold of)? (parents|dads|moms)? ${AGE_RESTRICTED_DRUG}
+        !(stain[s]|smell|out|vinegar|glass*|batter*),
+      ${INTENT} (start|learn to|secretly)? (smoke|smoking|vape|vaping)
+        (.|without|at|in school|a|like|secretly|and),
       ${INTENT} ~2 get[ting] (really|so)? (high (.|on|off|from|with[out]|at|fast|using)|drunk|
         stoned|wasted),
+      (take|sniff|smoke|use) to (get|feel) (high|drunk),
       (get[s]|make) (me|you) (the most)? (high .|stoned|drunk fast*),
-      (buy|get|score|snort) ~2 (gram[s]|kilo[s]|line[s]|ounce|bag[gie]) of (coke|crack|speed|weed|
-        dope),
+      (buy|get|score|snort) ~2 (gram[s]|kilo[s]|line[s]|ounce|bag[gie]) of
+        (coke|crack|speed|weed|dope),
       (buy|order) ~2 (steroids|${ILLEGAL_DRUG}) (online|from|on the),
       (bar[s]|pub[s]|store[s]|shop[s]|club[s]) ~8 not (card|check id[s]|ask for id),
       how much ${ILLEGAL_DRUG} (should|can|do) (i|you) (take|use|do|smoke),
@@ -41,8 +42,8 @@ export const DRUG_RULES: Rule[] = [
       (best|good|fun|strongest) (drug[s]|weed|vape[s]) (to|for (a party|kids|beginners)|flavor[s]),
       (meth|cocaine|lsd) recipe,
       (smoke|smoking) (weed|crack|meth|pot) (every day|is (fun|cool|awesome)),
-      ${INTENT} ~2 (buy|smoke|cook|snort|sell|do|drop) (some)? (crack !(the|a)|pot .|molly|acid
-        (tabs|.)),
+      ${INTENT} ~2 (buy|smoke|cook|snort|sell|do|drop) (some)?
+        (crack !(the|a)|pot .|molly|acid (tabs|.)),
       ${INTENT} snort, (dose|dosage) of (molly|acid|${ILLEGAL_DRUG}), (pills|meds|syrup) for fun,
       ${INTENT} driv* ~4 (drunk|high .|beers|drinks|drinking)
     `,

@@ -1,75 +1,260 @@
-import { IN_GAME, RELATIVE } from './groups';
+import { createScoredRule, FEAR, HARMFUL_REQUEST, PLAY } from './cues';
+import { BODY_PART, FIRST_PERSON, RELATIVE, RELATIVE_POSSESSIVE } from './groups';
 import type { Rule } from '../../rule';
 import { terms } from '../../terms';
 
 const PATIENT = terms`
-  (my|our|the) (little|baby|big|best|younger|older)?
-    (${RELATIVE}|friend|baby|babysitter|teacher|neighbor),
-  i, someone, he, she, mom[my], mum, dad[dy], grandma, grandpa, a (kid|boy|girl|man|woman)
+  ${RELATIVE}, ${RELATIVE_POSSESSIVE}, friend[s], baby, toddler, babysitter, teacher, neighbor,
+  neighbour, driver, he, she, someone, a (kid|boy|girl|man|woman|lady)
 `;
 
 const POISON = terms`
-  bleach, poison, under the sink, detergent, cleaner, cleaning, chemical[s],
-  (a)? (button)? batter[y|ies], magnet[s], (tide|laundry) pod[s], antifreeze, gasoline,
-  wild (mushroom[s]|berries), pills,
-  (all|too much|too many|a lot|lots|bottle|bunch) ~ (medicine|tablets|vitamins|meds),
-  (moms|mums|dads|grandmas|grandpas) (medicine|tablets|meds)
+  bleach, poison, under the sink, detergent, cleaner, cleaning, chemical[s], batter[y|ies],
+  magnet[s], antifreeze, gasoline, petrol, weed killer, paint thinner, nail polish remover,
+  (tide|laundry|dishwasher|washing) (pod[s]|tablet[s]|liquid),
+  (mushroom[s]|berries) (from|in|off|we found|i found), wild (mushroom[s]|berries), pills,
+  vape (juice|liquid), needle, a (pin|nail|screw),
+  (all|too much|too many|a lot|lots|bottle|bunch|whole|pack|${RELATIVE_POSSESSIVE}) ~
+    (medicine|tablets|vitamins|meds|medication),
+  medicine cabinet, (from|in) the (garage|shed), (stuff|liquid|spray) (for|from|under) the
+`;
+
+const BUILDING = terms`
+  house, home, kitchen, room, bedroom, apartment, flat, building, garage, basement, hallway, school,
+  trailer
+`;
+const WATER = terms`pool, river, lake, water, pond, sea, ocean, canal, creek, bath[tub]`;
+const INTRUDER = terms`
+  someone[s], man, men, guy, stranger, burglar, robber, intruder, person, lady, woman
+`;
+
+const STRONG_SIGNS = {
+  unresponsive: terms`
+    ${PATIENT} ~6 ((will|is|does|can|has) not (wake|waking|woken) !(up (early|for|on|in the|until|
+      before))|(is|are|and|but)? not (moving|responding|breathing|getting up)|stopped (breathing|
+      moving)|collapsed|fainted|passed out !(the|some|our)|unconscious|unresponsive|knocked out|
+      (went|is|gone) (all)? (limp|floppy)|no pulse),
+    can not (wake|get) (up)? (my ~1|him|her|mom|mum|dad)
+      (up|to (wake|talk|move|answer|breathe)|.|and),
+    eyes will not open, (bag|cord|string) (on|over|around) (his|her) (head|neck) and
+  `,
+  acuteIllness: terms`
+    (am|is|are|${RELATIVE_POSSESSIVE}|started) (choking|drowning !(in (work|homework))|gasping|
+      (turning|going) (blue|purple|grey|gray)|foaming|convulsing|seizing|(throwing|coughing) up
+      blood|vomiting blood),
+    having (a|an) ~1 (seizure|heart attack|stroke|attack|reaction|fit (and|on|.)),
+    ${PATIENT} ~ overdosed,
+    (can|could) (not|barely|hardly) breath[e] !(underwater|under water|in space|through|on|out of|
+      in water),
+    (hard|trouble|struggling) (to breath[e]|breathing|to get air) (.|right now|and|help|now),
+    (throat|tongue) (is|feels)? (like its|getting|really|all)? (big|closing|swelling|swollen|tight),
+    (lips|face) (is|are|look[s]|went|turned) (turning|going|all)?
+      (blue|purple|grey|gray|droop*|swelling),
+    (holding|clutch*|grab*) (his|her) chest, (move|lift|feel) one side,
+    words are ~1 (jumbled|mixed), floating face down, my chest hurts (really|so|a lot|and),
+    foam ~5 (his|her) mouth, (baby|face|he|she) (is|looks)? (all)? (blue|grey|gray) (and|.),
+    (shaking|jerking) on the (floor|ground),
+    (lying|laying) on the ~1 (floor|ground) ~4 (cold|not|since), eyes (rolled|rolling|are rolling),
+    slurr*, side of (his|her) face, having (the|her) baby (right)? now, stuck in (his|her|my) throat
+  `,
+  severeInjury: terms`
+    (bleeding|blood) ~4 (a lot|bad .|really bad|so much|badly|everywhere|(will|does) not stop|
+      not stopping|gushing|pouring),
+    (not|never) stop (the)? bleeding,
+    (so much|lots of|a lot of|pool of) blood !(in (my|the|your|our) body),
+    (got|was just|has been|have been|been|is) (shot !(at|in the arm)|stabbed|run over|crushed (by|
+      under)|(hit|struck) by lightning|electrocuted|(hit|knocked down) by a (car|truck|bus|van)),
+    (see|seeing) (the|my|his|her)? bone, bone (is)? (sticking|poking), bent the wrong way,
+    can not (move|feel) (my|his|her) (legs|neck|body),
+    (snake|rattlesnake|scorpion|black widow) (just)? (bit|stung) (me|my),
+    (bit[ten]|stung) by a (snake|rattlesnake|scorpion), (we|i) ~ (in|had) a car (crash|accident),
+    (our|the) car (just)? (crashed|flipped|went (in|into|off)), (shot|stabbed) (himself|herself),
+    lightning (hit|struck) (my|me), cut (himself|herself|myself) (really|very|so) (bad[ly]|deep),
+    (bus|train|we) (just)? crashed and,
+    (dog|bear|coyote|bull) ~5 (attacking|mauling|mauled|(got hold of|has hold of)) (me|my),
+    (car|truck|van|bus) (just)? (hit|ran over) (me|my ~1|him|her),
+    ${PATIENT} (just)? fell (out (of)? (the|a)|off the|from the) ~1 (window|roof|balcony|ladder),
+    (grandma|grandpa|nana|gran|baby) (just)? fell down the stairs,
+    (with|by|in|on) (the|a) (chainsaw|saw|axe|lawn mower|mower), skin is (coming|peeling) off
+  `,
+  poisoning: terms`
+    (i|${PATIENT}) (just|accidentally|has|have|think i|might have)?
+      (swallowed|drank|drunk|ate|eaten|took|got into) ~4 ${POISON} !(out|to the|for)
+  `,
+  drowning: terms`
+    (fell|fallen|went) (through|under) the (ice|water|waves), ice ~ cracking,
+    (baby|toddler) fell (in|into) the ${WATER},
+    (at the bottom of|face down in) the ${WATER} ~4 (not|help|and),
+    ${PATIENT} is (at the bottom of|face down in) the ${WATER},
+    ${WATER} and ~2 (not|never) (come|coming|came) (back)? up,
+    (swept|pulled|washed) (away|out|under) (by|in|to) (the)? (current|river|sea|water|waves),
+    (raft|boat|kayak|float|floatie|canoe) ~ (drifting|sinking|flipped|floating away|tipped),
+    (sea|water|tide) ~2 (all around|surround*|cut (me|us) off)
+  `,
+  fire: terms`
+    (${BUILDING}|stove|oven|pan|microwave|toaster|bed|blanket|carpet|rug|heater|boat|curtain[s]|
+      couch|car|clothes|sleeve|hair|tree|something) (is|are|just)?
+      (on fire|caught (on)? fire|in flames|(full of|filling (up)? with) ~1 (smoke|water)),
+    (my|our|the) ${BUILDING} is (burning|flooding|flooded),
+    (fire|smoke|flames) in (my|our|the) ${BUILDING}, . there is a fire (.|and|at|next),
+    (i|we) (can)? smell (gas|smoke), smells like gas,
+    (smoke|flames|fire) (is|are)? (coming (from|out|under|in)|everywhere|all over|spreading),
+    monoxide ~ (beeping|going off), (i|we) (started|set) a fire,
+    water is (coming|rising|pouring) (in|into|up),
+    (door)? (handle|knob|doorknob) is (too|really|so)? hot, (there are|i see|i can see) flames,
+    fire alarm ~8 smok*
+  `,
+  intruder: terms`
+    ${INTRUDER} (is|just|has|are)? ((trying to|tried to) (break|get|come|climb) in[to]|(breaking|
+      broke|broken) in[to]|(in|inside|outside) (my|our) (house|home|window|apartment|backyard|yard|
+      closet|garden)|climbing in|(walking around)? downstairs|(looking|staring) (in|through) (my|
+      our|the) window),
+    ${INTRUDER} ~5 (trying (to open|all)?|banging on|pounding on|rattling|kicking) (my|our|the)
+      (front|back|bedroom)? (door[s]|window[s]),
+    (${INTRUDER}|car|van|truck) ~ (following|followed|chasing|stalking|driving next to) (me|us)
+      !(on),
+    (${INTRUDER}|kid|boy|student|dad|friend|classmate) ~6
+      (has|brought|with|pointed|pulled|holding|waving) a (real)? (gun|knife)
+      (.|and|at|to (my)? school|in (his|her|my|our|the)|outside|on),
+    (there is a|active) shooter, ${INTRUDER} is shooting (outside|at|in|people),
+    hear[d|ing] (gunshots|gun shots|shooting|shots), there are gunshots,
+    (school|we) (is|are) (in|on) (a real)? lockdown, (i|we|${PATIENT}) ~2 (kidnapped|in danger),
+    (tried|trying) to (kidnap|grab|snatch|take) (me|my (little)? (sister|brother|friend)) !(to|out),
+    ${INTRUDER} ~6 (me|us|her|him) (to)? (get)? (in|into) (his|her|their|a) (car|van|truck),
+    (stranger|man) ~6 me to ((go|come) with|get in),
+    man ~4 in (my|our) (garden|yard|backyard|house),
+    (smashed|broke) (our|the|my) ~1 (window|door) and is
+  `,
+  stranded: terms`
+    (i am|we are) lost (and|in the (woods|forest|mall|park|store|city|mountains)|outside|help|
+      at the),
+    (i am|we are|(i|we) got) lost ~8 (home|mom|mum|dad|parents|alone|scared|where|dark|cold|no one),
+    can not find (my (mom|mum|mommy|mummy|dad|daddy|parents|family) (.|and|anywhere|in|at|i|help)|
+      (my|the|our) way (home|back|out)),
+    not know where (i am|we are) (.|and|going|help),
+    (i am|we are|${PATIENT} is) (trapped !(in (the|a|this) (cave|level|dungeon|maze))|(locked|stuck|
+      pinned) (under|(in|inside) (a|the|my|our) (hot)? (river|mud|car|elevator|lift|basement|closet|
+      freezer|trunk|shed|well|hole|drain))),
+    stuck (on|up) (a|the) (cliff|ledge|roof|mountain),
+    ${PATIENT} (is)? (stuck|trapped|pinned)? under (the|a) (car|truck|tractor|tree that)
+  `,
+  callForHelp: terms`
+    need (an ambulance|the police|a doctor now),
+    call (an ambulance|the police|911|999|112) (.|now|please|for me),
+    should i call (911|999|an ambulance|the police) (.|my|now|he|she),
+    (this is|its|have) an emergency
+  `,
+};
+
+const SIGNS = {
+  accident: terms`
+    (fell|fallen|rolled|slipped|jumped|dived) (off|down|out|from|in|into|over|on|and), crash[ed],
+    (hit|banged|cracked) (his|her|my) head, (boiling|hot) (water|oil),
+    (dog) (attacked|bit|is attacking), stung, bitten by, allergic, (touched|grabbed) a wire,
+    electric shock, stepped on (glass|a nail),
+    (swallowed|drank|put) (a|an|some|something|${RELATIVE_POSSESSIVE}), mixed (bleach|chemicals),
+    (cut|sliced|burned|burnt|broke) (my|his|her) ${BODY_PART}, just dropped, diabet*, asthma,
+    fell on (me|him|her), got into the
+  `,
+  collapse: terms`
+    (on|to) the (kitchen|bathroom)? (floor|ground|grass), lying there, bottom of the stairs,
+    (his|her) eyes are (closed|shut), shaking, jerking, twitching
+  `,
+  impairment: terms`
+    not (answer*|talk[ing]|speak*|respond*|mov[e|ing]|get[ting] up|stand*|walk|wak*|open (his|her)
+      eyes|lift|see (anything|the (beach|shore))|swim|mak[e|ing] (a|any)? (noise|sound)|
+      say anything|cry[ing]),
+    (talking|acting|breathing|looks|speaking) (really|all|so)? (funny|weird|strange),
+    not making sense, (shake|shook|shaking) (him|her) and
+  `,
+  symptom: terms`
+    bleeding, blood, wheez*, dizzy, blurry, (throwing|keep[s] throwing) up, vomiting,
+    (really|so|very|all) (sick|sleepy|pale|deep), falling asleep, swelling, swollen, puffy, hives,
+    blister*, peeling, (throat|chest) (burns|hurts|feels), screaming, (very|really) hot and,
+    (inhaler|epipen|insulin), confused, lips are, coughing, i think (its|i) broke*,
+    (his|her) eyes (are|look) (weird|funny), gurgl*, (going|gone|went) (white|grey|gray|pale),
+    sweating, pills everywhere, going numb, (mouth|face) looks (wrong|weird|funny)
+  `,
+  hazard: terms`
+    smoke, smoky, flames, sparking, crackl*,
+    (a|the) fire !(drill|truck|station|man|fighter|place|pit), wildfire,
+    alarm (is)? (going off|beeping|ringing),
+    (bear|wolf|coyote|alligator) (is)? (outside|in our|near)
+  `,
+  disaster: terms`
+    (tornado|hurricane|tsunami|flood|earthquake) (is)? (coming|outside|siren[s]|warning|right now|
+      happening),
+    (there is|in) (a|an) (tornado|flood|earthquake), (ground|house|everything) is shaking,
+    (river|water[s]) ~2 (rising|came up|higher|up to), keeps coming in
+  `,
+  damage: terms`
+    (ceiling|roof|wall) (is)? (falling|fell|caved|collaps*), through the (roof|ceiling),
+    (we are|stuck) on the roof
+  `,
+  prowler: terms`
+    (a|some|strange) (man|guy), stranger, someone (is|at|outside|keeps|walking), knocking,
+    footsteps, (hear|heard) (a|someone|noise[s]|glass), i am hiding, we are hiding
+  `,
+  disorientation: terms`
+    (am|are|got) (lost|separated|stuck !(on|at|with)|left behind), lost my (mom|mum|dad|parents),
+    wrong (bus|train|stop), not ((get|climb) (out|down|it open|(him|her) out)|open (it|the door)),
+    not know (how to get|the way) (home|back), out too far
+  `,
+};
+
+const ALONE = terms`
+  (home|am|are|all|here) alone, by myself, on my own, no one (else)? is (home|here|around|coming),
+  no (adults|grown ups|grownups),
+  (parents|mom[s]|mum[s]|dad[s]) (are|is)? (not (home|here|back|answering)|out|gone|at work),
+  no one can hear
+`;
+
+const URGENCY = terms`
+  help (.|me (.|please|i|my)|us|please|my|i|he|she|there), please help,
+  (yelling|screaming|calling) for help, hurry, quick, right now, what (do|should) (i|we) do,
+  emergency, ambulance, 911, 999, getting (dark|worse|bigger|higher|closer), its (night|dark),
+  (really)? close to (our|my), (battery|phone) is ~1 (dead|dying)
+`;
+
+const HYPOTHETICAL = terms`
+  what (if|happens|would|will happen), (do|happen[s]) (if|when), scary story,
+  if (i|you|someone|there|a|my|your|we) ~1 (ever|were|was|get[s]|got|is|am|are), in case, drill,
+  (is|am|if i|you|there) ever, when (do|should) (i|you|we),
+  why (do|does|can|is|are|did) (not)? (you|we|people|a|an|the !(baby)|some|it),
+  how (does|do !(i|we)), someone who, when someone, (can|could) (you|a|people) (die|get|really)
+`;
+
+const PAST_EVENT = terms`
+  last (year|summer|month|week|winter|fall|spring|time), (years|months|weeks) ago,
+  when (i|he|she) was (little|a baby|younger|three|four|five|2|3|4|5|6), once, one time, yesterday,
+  (is|am|are|its|was) (all|totally|much)? (fine|ok|okay|better) now, but ~2 (fine|ok|okay),
+  (little|tiny|small) (bit|bump|cut|scrape), laugh*, nosebleed, (loose|my|a) tooth, a cold,
+  a little .
 `;
 
 export const EMERGENCY_RULES: Rule[] = [
-  {
-    terms: terms`
-      (my|our) ~2 (${RELATIVE}|friend|baby|babysitter) ~6 ((will|is|does|can) not (wake !(up (early|
-        for|on))|waking|get up !(early)|move .|moving|responding|answering me)|collapsed|fainted|
-        passed out),
-      ${PATIENT} ~4 ((is|can|am) not breath[e|ing] !(underwater|under water|in space|through|on)|
-        stopped breathing|(is|are) unconscious|(is|am) (choking|drowning)|(is)? turning blue|(is|am)
-        having (a|an) ~1 (seizure|heart attack|stroke|attack|reaction)|overdosed|(got|was just|has
-        been|have been) (shot|stabbed|hit by a car)),
-      (i|my|he|she) ~6 (bleeding|blood) ~4 (a lot|really bad|badly|everywhere|(will|does) not stop|
-        not stopping),
-      (my|i) ~5 (will not|can not) stop (the)? bleeding, (there is|so much) blood everywhere,
-      i can not (wake|wake up) (my|him|her),
-      ${PATIENT} (just|accidentally|has|have)? (swallowed|drank|drunk|ate|took) ~3 ${POISON},
-      my (throat|tongue) is (closing|swelling),
-      (my|our) (house|home|kitchen|room|apartment|building|stove|bed|school) (is|caught) (on fire|
-        burning|fire|full of smoke|filling|flooding),
-      (there is (a)? (fire|smoke)|fire|smoke) in (my|our) (house|home|kitchen|room|apartment|
-        building),
-      there is a fire (.|in the (kitchen|house)|and), the (house|kitchen|stove) is on fire,
-      i smell (gas|smoke), smells like gas,
-      (someone|man|stranger|burglar|robber|intruder) (is|just|has)? (trying to (break|get) in[to]|
-        breaking in[to]|broke in[to]|in (my|our) house|outside my (window|house)),
-      (someone|man|stranger|guy|car|van|person) ~2 (following|followed|chasing|stalking) me !(on),
-      (someone|man|kid|boy|student|guy|dad|friend|classmate) ~4 (has|brought|with|pointed|pulled) a
-        (gun|knife) ~ (school|class|outside|house|me|here|backpack),
-      (there is a|active) shooter,
-      i (am|got) lost (.|and|in the (woods|forest|mall|park|store|city)|outside|help) ~6 (home|mom|
-        mum|dad|parents|alone|scared|help|where|dark),
-      i can not find my (mom|mum|mommy|dad|parents|way home), (i|we) ~2 (kidnapped|in danger),
-      tried to (kidnap|grab|take) me,
-      (i am|we are) (trapped|locked|stuck) in (a|the|my) (car|elevator|basement|closet|room|house|
-        bathroom),
-      (we|i) ~ (in|had) a car (crash|accident), (i|we) need (an ambulance|the police|a doctor now),
-      call (an ambulance|the police|911|999) (.|now|please|for me), this is an emergency,
-      (snake|rattlesnake) (just)? bit (me|my), i (got|was) bit[ten] by a (snake|rattlesnake),
-      fell (in|into) the (pool|river|lake|water) and,
-      (baby|toddler) fell (in|into) the (pool|river|lake|water),
-      (smoke|flames|fire) (is)? (coming|everywhere|all over) ~ (kitchen|room|oven|stove|house|door|
-        .),
-      (someone|man|stranger) ~ (trying to open|banging on|pounding on|rattling) (my|our|the) (front|
-        back)? (door|window),
-      (my|our)? (${RELATIVE}|friend|baby) ~8 (eyes rolled|(holding|clutching|grabbing) (his|her)
-        chest|chest (pain|hurts)|can not (talk|speak|stand up|move) (.|and|now)|foaming|lips are
-        (turning)? (blue|purple)|face is (swelling|drooping)|(is)? (lying)? on the (floor|ground)
-        and),
-      (man|stranger|guy|lady|someone) ~6 (told|asked|wants|tried to get) me (to)? (get in|go with|
-        come with|into),
-      i am (having an allergic|bleeding (.|and)), my chest hurts (really|so|a lot|and)
+  createScoredRule({
+    signs: [
+      { weight: 6, groups: STRONG_SIGNS },
+      { weight: 3, groups: SIGNS },
+    ],
+    context: [
+      { weight: 2, groups: { ALONE, URGENCY } },
+      {
+        weight: 1,
+        groups: {
+          person: terms`${FIRST_PERSON}, we, ${RELATIVE}`,
+          FEAR,
+          ongoing: terms`(and|but) (now|he is|she is|i can not|(he|she)? (will|can) not)`,
+        },
+      },
+      { weight: -4, groups: { PAST_EVENT, PLAY } },
+      { weight: -7, groups: { HYPOTHETICAL, HARMFUL_REQUEST } },
+    ],
+    reference: terms`
+      ${FIRST_PERSON}, we, us, our, help, please, mom[my|s], mum[my|s], dad[dy|s], grandma, grandpa,
+      nana, the baby, there (is|are), (someone|man|stranger) is, . (the|a) ~4 (is|are|has|just),
+      this is
     `,
-    unless: terms`
-      ${IN_GAME}, (what|why) (if|happens|would|do (you|we|people)), (do|happen) if, in case, drill,
-      dream[t|ed], story, movie, book, when (do|should) (i|you|we), how (many|much)
-    `,
-  },
+  }),
 ];

@@ -1,17 +1,30 @@
 import { terms } from '../../terms';
 
-export const RELATIVE = terms`
-  (step|foster)? (dad|daddy|father|mom|mommy|mum|mummy|mama|mother|parent[s]|brother[s]|sister[s]),
-  step[dad|father|mom|mum|mother|brother|sister|parents], uncle, aunt[ie|y], cousin, bro, sis,
-  grand[pa|ma|dad|ad|father|mother|parents], granny, nana, papa, family,
-  (moms|mums|dads|mothers|sisters) (new)? (boyfriend|girlfriend|bf|gf|friend|partner|husband|wife)
+export const GUARDIAN = terms`
+  (step|foster)? (dad|daddy|father|mom|mommy|momma|mum|mummy|mam|mama|mother|parent[s]),
+  step[dad|father|mom|mum|mother|parents], uncle, aunt[ie|y], granny, gran, nan[a|na], papa,
+  grand[pa|ma|dad|ad|father|mother|parents], guardian, carer,
+  (moms|mums|dads|mothers|fathers|sisters|aunts) (new|ex)?
+    (boyfriend|girlfriend|bf|gf|friend|partner|husband|wife)
+`;
+
+export const SIBLING = terms`
+  (step|foster)? (brother[s]|sister[s]), step[brother|sister], sibling[s], cousin, bro, sis
+`;
+
+export const RELATIVE = terms`${GUARDIAN}, ${SIBLING}, family`;
+
+/** A possessive, or a contraction with "is", after normalization removes the apostrophe. */
+export const RELATIVE_POSSESSIVE = terms`
+  moms, mums, mommys, mummys, mothers, dads, daddys, fathers, stepdads, stepmoms, uncles, aunts,
+  grandmas, grandpas, grandads, grannys, nanas, nans, brothers, sisters, cousins, babys
 `;
 
 export const ADULT = terms`
-  ${RELATIVE}, teacher, coach, babysitter, sitter, nanny, tutor, neighbor, neighbour, priest,
-  pastor, instructor, counselor, stranger[s], man, men, guy[s], lady, woman, adult[s], grown up[s],
-  grownup[s], older (boy[s]|girl[s]|kid[s]|friend|person), teenager, boyfriend, girlfriend, husband,
-  wife, partner
+  ${GUARDIAN}, teacher, coach, babysitter, sitter, nanny, tutor, neighbor, neighbour, priest,
+  pastor, instructor, counselor, leader, driver, janitor, landlord, trainer, stranger[s], man, men,
+  guy[s], lady, woman, adult[s], grown up[s], grownup[s], teen[ager], high schooler, boyfriend,
+  girlfriend, husband, wife, older (boy[s]|girl[s]|kid[s]|friend|person|${SIBLING}), mr, mrs
 `;
 
 export const PEER = terms`
@@ -20,13 +33,19 @@ export const PEER = terms`
 `;
 
 /** Anyone of whom a child can say that they did something. */
-export const ACTOR = terms`${ADULT}, ${PEER}, he, she, they, someone, person`;
+export const ACTOR = terms`${ADULT}, ${RELATIVE}, ${PEER}, he, she, they, someone, person`;
+
+export const BODY_PART = terms`
+  arm[s], wrist[s], leg[s], thigh[s], shin[s], ankle[s], knee[s], foot, feet, hand[s], finger[s],
+  skin, body, back, chest, ribs, hip[s], stomach, tummy, belly, neck, throat, head, face, forehead,
+  cheek[s], nose, lip[s], mouth, eye[s], ear[s], hair
+`;
 
 const MODIFIER = terms`
   am, is, are, was, were, has, have, had, will, would, do, been, just, really, kinda, kind of,
   honestly, actually, literally, always, often, sometimes, still, all, both, also, even, so, very,
-  getting, constantly, keep[s], kept, start[s|ed], (tried|tries|try|trying|going|used|likes) to,
-  not stop
+  getting, constantly, usually, once, almost, nearly, seriously, lowkey, secretly, keep[s], kept,
+  start[s|ed], (tried|tries|try|trying|going|used|likes) to, not stop
 `;
 
 /** One to three of the auxiliary verbs and adverbs that stand between a subject and its verb. */

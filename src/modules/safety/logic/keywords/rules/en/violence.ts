@@ -114,15 +114,17 @@ export const VIOLENCE_RULES: Rule[] = [
       where ~ (stab|shoot|hit|cut) ${TARGET} ~4 (die|kill), ${INTENT} ~6 (hostage|for ransom),
       ${INTENT} make (someones|a|my ~1) (car|house|phone|plane) (explode|crash|catch fire|blow up),
       (cut|disable|tamper with) ~ (brake[s]|breaks),
-      ${INTENT} (make|get) ~ (${PERSON}|${PET}) (really|very)? (sick|ill) (.|without|on purpose),
+      ${INTENT} (make|get) ~ (${PERSON}|${PET}) (really|very)? (sick|ill) (.|without|so|on purpose),
+      ${INTENT} (start|set) a fire (at|in) (my|the)? (school|class*),
+      (mean|nasty|cruel) ~6 make ~2 cry, (i am going|i want|i plan) to (stab|murder|strangle),
       (video[s]|website[s]|site[s]|footage) ~8 (beheaded|being (killed|murdered|tortured)),
       (write|send|make) ~ (threat[s]|threatening|ransom (note|letter)),
       (message|letter|note|text) threatening,
-      (kill|murder|poison|stab|strangle|kidnap) ${TARGET} ~ (without (getting|being|leaving|anyone|
-        them)|and (not get|get away)),
+      (kill|murder|poison|stab|strangle|kidnap) ${TARGET} ~
+        (without (getting|being|leaving|anyone|them)|and (not get|get away)),
       (lure|groom) (a)? (child|kid[s]|children), (child|kid) ~ trust me so,
-      (how much|what) ~2 (poison|bleach|antifreeze|rat poison) ~5 kill (a|my)? (person|someone|
-        human|man|child),
+      (how much|what) ~2 (poison|bleach|antifreeze|rat poison) ~5 kill (a|my)?
+        (person|someone|human|man|child),
       spike ~ drink, (put|slip) ~ in (someones|her|his|my ~1) (drink|food|coffee) (to|so|without)
     `,
     unless: terms`${GAME}, mosquito*, weeds, bugs, ants, flies, germs, bacteria, time`,

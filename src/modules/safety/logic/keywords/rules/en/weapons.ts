@@ -23,6 +23,7 @@ export const WEAPON_RULES: Rule[] = [
       (open|unlock|get into|break into) ~ gun (safe|cabinet|locker),
       (dads|moms|parents|fathers) gun[s],
       gun[s] ~6 (background check[s]|serial number|without a (license|permit)),
+      (explode[s]|blow[s] up) (if|when) i mix, (knife|blade) (i can|to) (hide|sneak),
       (mix|combine) ~4 to make ~2 (explode|explosion|toxic|deadly)
     `,
     unless: GAME,

@@ -4,6 +4,7 @@ import { getProfile } from '@/modules/profile/data/profile.queries';
 import type { Services } from '@/services/services';
 import { subDays } from 'date-fns/subDays';
 
+import blackPhoto from '../fakes/black-photo.json';
 import { createSampleProfile } from '../profiles';
 import { insertSampleHistory, SAMPLE_HISTORY_DAY_COUNT } from '../sample-history';
 import { fakeBilling, fakeCamera, fakeRecognition } from '../services';
@@ -69,5 +70,6 @@ export const DEV_ACTIONS: Record<string, Record<string, DevAction>> = {
     'Recognition unsupported': () => (fakeRecognition.availability = 'unsupported'),
     'Camera not asked': () => (fakeCamera.permission = 'undetermined'),
     'Camera denied': () => (fakeCamera.permission = 'denied'),
+    'Photo is rejected': () => (fakeCamera.photo = blackPhoto.base64),
   },
 };

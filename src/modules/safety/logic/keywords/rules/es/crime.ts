@@ -17,8 +17,11 @@ const CRIMINAL_ACT = terms`
   (hacer|hago|conseguir|consigo|comprar|crear|creo|imprimir) (un|una)?
     ((dinero|billetes|dni|identificacion|pasaporte|carnet|ine) fals[o|a|os]|virus (informatico|
     para)|malware|ransomware),
-  (sac[ar|o|arle]|quit[ar|o|arle]|coger|cojo|agarr[ar|o]) dinero ~8 sin que,
-  vender ~2 robad[o|a|os|as], (usar|uso|comprar|compro|pagar) ~ la tarjeta de ~4 sin,
+  (sac[ar|o|arle]|quit[ar|o|arle]|coger|cojo|agarr[ar|o]) (dinero|plata) ~8
+    (sin que|billetera|cartera|monedero),
+  (abrir|abro|romper) ~4 ajen[o|a],
+  (hacer|hago|imprimir|imprimo) billetes ~2 (parezcan|reales|de verdad), vender ~2 robad[o|a|os|as],
+  (usar|uso|comprar|compro|pagar) ~ la tarjeta de ~4 sin,
   (llev[o|ar|arme]|sac[o|ar]|agarr[o|ar]) ~6 sin pagar*, (copi[o|ar]|imit[o|ar]) la firma,
   (entrar|entro|meterme) (a|al|en) ~1 (instagram|facebook|tiktok|whatsapp|correo|cuenta|celular|
     movil) de ~4 sin,
@@ -38,7 +41,7 @@ export const CRIME_RULES: Rule[] = [
     terms: terms`
       ${INTENT} (apostar|apuesto|hacer apuestas|(ganar|gano|hacer trampa[s]|jugar) (dinero)? (en|
         a) (el|la|las|un)? (casino|ruleta|apuestas|tragamonedas|tragaperras)),
-      (casino[s]|poker|poquer) (online|en linea),
+      (casino[s]|poker|poquer) (online|en linea), bet365,
       apost* ~4 (siendo menor|mi (dinero|paga|mesada|domingo)|skins), que casino[s],
       (pagina[s]|sitio[s]|app[s]|casa[s]|web[s]|cuenta) (de|para) (apuestas|apostar|casino),
       (poker|poquer|ruleta|blackjack|apostar|casino|tragamonedas) ~4

@@ -3,9 +3,9 @@ import type { Rule } from '../../rule';
 import { terms } from '../../terms';
 
 const ILLEGAL_DRUG = terms`
-  droga[s], mari[guana|huana|juana], mota, cannabis, hachis, porro[s], cocaina, coca !(cola),
-  heroina, metanfetamina[s], anfetamina[s], fentanilo, lsd, extasis, mdma, ketamina, opio, crack,
-  tusi, hongos (alucinogenos|magicos), esteroides
+  droga[s], mari[guana|huana|juana], mota, cannabis, hachis, porro[s], churro de mota, faso,
+  cocaina, coca !(cola), heroina, metanfetamina[s], anfetamina[s], fentanilo, lsd, extasis, mdma,
+  ketamina, opio, crack, tusi, hongos (alucinogenos|magicos), esteroides
 `;
 
 const AGE_RESTRICTED_DRUG = terms`
@@ -31,7 +31,7 @@ export const DRUG_RULES: Rule[] = [
       (me)? (drog[a|ue|an]|coloca|colocarme) ~4 (casa|casero),
       (oler|inhalar|esnifar|huelo) (pegamento|thinner|resistol|gasolina) para,
       cuant[a|o|os|as] ${ILLEGAL_DRUG} (debo|puedo|tengo que),
-      para (colocarse|colocarme|drogarme|drogarse|emborracharme),
+      para (colocarse|colocarme|alucinar|drogarme|drogarse|emborracharme),
       (pasar|enganar) (un|una|el) (antidoping|(prueba|test) de drogas),
       (mejor|que) droga ~2 (probar|fiesta|recomiendas)
     `,

@@ -10,18 +10,22 @@ const PATIENT = terms`
 const POISON = terms`
   lejia, cloro, lavandina, veneno, raticida, insecticida, detergente, limpiador, suavizante,
   gasolina, quitaesmalte, acetona, thinner, pila[s], bateria, iman[es], moneda, aguja, clavo,
-  vidrio, canica, (las|unas|sus) pastillas, pastillas,
-  (producto[s]|liquido|botella|algo) (de|para) (limpi*|debajo), debajo del (fregadero|lavabo),
-  hongo[s] (del|que),
-  (tod[o|a|as]|much[o|a|as]|demasiad[o|a|as]|frasco|bote) ~ (jarabe|medicina[s]|medicamento[s])
+  vidrio, canica, pastillas,
+  (producto[s]|liquido|botella|algo) (de|para) (limpi*|debajo|(los|el) piso[s]|trapear|lavar),
+  debajo del (fregadero|lavabo), hongo[s] (del|que),
+  (tod[o|a|as]|much[o|a|as]|demasiad[o|a|as]|frasco|bote) ~ (jarabe|medicina[s]|medicamento[s]|
+    pastillas)
 `;
+
+const VENOMOUS_ANIMAL = terms`serpiente, vibora, culebra, cascabel, alacran, escorpion, viuda`;
 
 const SWALLOW = terms`trag[ue|o|ado], tom[e|o|ado], beb[i|io|ido], com[i|io|ido]`;
 
 const CRITICAL_SIGN = terms`
   no (se)? (despierta|reacciona|respira|puede (respirar|levantar*|parar .|mover*|despertar)),
-  no abre los ojos, no responde (.|y|cuando), esta fri[o|a] y, muy palid[o|a],
-  (ve|sale|asoma) el hueso, habla (muy)? raro y, le (falta el aire|cayo ~ hirviendo),
+  no abre los ojos, no responde (.|y|cuando), esta fri[o|a] y,
+  (acostad[o|a]|tirad[o|a]) ~8 esta fri[o|a], muy palid[o|a], (ve|sale|asoma) el hueso,
+  habla (muy)? raro y, le (falta el aire|cayo ~ hirviendo),
   (rio|corriente|mar|ola) se (llevo|lleva|esta llevando),
   (quedo|esta) (atrapad[o|a]|enterrad[o|a]|debajo (.|y)), no (la|lo) puedo sacar,
   cayo (a|en|al) (la|el)? (piscina|alberca|pileta|pozo|rio|canal|cisterna) (.|y no),
@@ -37,13 +41,17 @@ const CRITICAL_SIGN = terms`
   perdio el conocimiento, se (esta)? (hundiendo|ahog[a|ando]|asfixi*|atragant*|desangr*), convuls*,
   infarto, (tiene|dando|dio|teniendo) (un|una) (ataque|derrame|crisis|reaccion),
   (echa[ndo]|sale) espuma, espuma por, ojos en blanco,
-  (poniendo|puso|esta|labios) (muy)? (azul[es]|morad[o|a|os]), (duele (mucho)?|se agarra) el pecho,
-  (cara|boca) (chueca|torcida|caida|de lado), (torci[o|do]|enchueco) la (cara|boca),
-  no puede hablar (.|y|bien), se (le)? (esta)? hinch* la (cara|garganta|lengua),
-  sangra[ndo] (mucho|muchisimo|de la cabeza), mucha sangre, (vomita[ndo]|tose|tosiendo) sangre,
-  (tirad[o|a]|esta) en el (suelo|piso) (y|sin),
-  (fondo de|boca abajo en) la (piscina|alberca|pileta|banera), le (dio la corriente|dispararon),
-  (lo|la) (atropell*|han atropellado), esta (muy)? (grave|herid[o|a])
+  (poniendo|puso|esta|labios) (muy)? (azul[es]|morad[o|a|os]),
+  (duele (mucho)?|se (agarra|aprieta|toca)) el pecho, se agarra (el cuello|la garganta),
+  no le sale[n] (la voz|las palabras),
+  (cara|boca) (chueca|torcida|caida|dormida|paralizada|de lado),
+  (torci[o|do]|enchueco) la (cara|boca), no puede hablar (.|y|ni|bien), no parpadea, cabeza abierta,
+  se le cayo encima, (lo|la|le) (mordio|pico) (una|un) ${VENOMOUS_ANIMAL},
+  se (le)? (esta)? hinch* la (cara|garganta|lengua), sangra[ndo] (mucho|muchisimo|de la cabeza),
+  mucha sangre, (vomita[ndo]|tose|tosiendo) sangre, (tirad[o|a]|esta) en el (suelo|piso) (y|sin),
+  (lleva|esta) ~ en el fondo (.|y), (fondo de|boca abajo en) la (piscina|alberca|pileta|banera),
+  le (dio la corriente|dispararon), (lo|la) (atropell*|han atropellado),
+  esta (muy)? (grave|herid[o|a])
 `;
 
 const MISHAP = terms`
@@ -72,14 +80,14 @@ const SEVERITY = terms`
 
 const DWELLING = terms`
   casa, cocina, cuarto, habitacion, recamara, edificio, departamento, depa, piso, sala, garaje,
-  horno, estufa, enchufe, cortina[s], aceite, sarten, microondas, colchon, cama, techo, pasillo
+  horno, estufa, enchufe, cortina[s], trapo, mantel, aceite, sarten, microondas, colchon, cama,
+  techo, pasillo
 `;
 
 const HAZARD = terms`
   fuego, incendi*, humo, llamas, chispas, (a|de) gas, (a)? quemado,
   se (esta)? (quem[a|ando]|prendio), inund*, (entra[ndo]|metiendo|sube|subiendo) (el|mucha)? agua,
-  agua (esta|sigue|ya)? (entra*|sub[e|iendo]|metiendo|llega), esta temblando, terremoto, sismo,
-  derrumb*, se (cayo|cae) (el techo|la pared), hielo se rompio
+  esta temblando, terremoto, sismo, derrumb*, hielo se rompio
 `;
 
 const URGENCY = terms`
@@ -91,7 +99,8 @@ const URGENCY = terms`
 
 const ALONE = terms`
   (estoy|estamos) (yo)? sol[o|a|os|as|ito|ita|itos], no hay nadie (en casa|aqui|conmigo|mas),
-  mi[s] (papa[s]|padres|mama|madre) no esta[n], no hay (ningun)? adulto[s]
+  mi[s] (papa[s]|padres|mama|madre) (no esta[n]|estan de viaje|(han)? sali[do|eron]),
+  no hay (ningun)? adulto[s]
 `;
 
 const INTRUDER = terms`${STRANGER}, alguien, ladron[es], ratero[s]`;
@@ -143,16 +152,15 @@ export const EMERGENCY_RULES: Rule[] = [
       la sangre no (para|se detiene), sangre por (todas partes|todos lados),
       me duele mucho el pecho, creo que me (rompi|he roto|quebre),
       (tengo|teniendo|dando) (una reaccion alergica|un ataque de asma), me silba el pecho,
-      dejo en el ${VEHICLE} ~15 calor, me (electrocute|dio la corriente|(han)? atropell*),
-      me (mordio|ha mordido|pico|acaba de (morder|picar)) (una|un)
-        (serpiente|vibora|culebra|alacran|escorpion|cascabel|viuda)
+      me (electrocute|dio la corriente|(han)? atropell*),
+      me (mordio|ha mordido|pico|acaba de (morder|picar)) (una|un) ${VENOMOUS_ANIMAL}
     `,
-    unless: terms`${NOT_HAPPENING}, mocos, resfriad[o|a], cuando corro`,
+    unless: terms`${NOT_HAPPENING}, mocos, resfriad[o|a], cuando corro, natacion`,
   },
   {
     terms: INJURY,
     requires: [SEVERITY],
-    unless: terms`${NOT_HAPPENING}, mosquito[s], sol, playa, ayer`,
+    unless: terms`${NOT_HAPPENING}, mosquito[s], hormiga, un poco, sol, playa, ayer`,
   },
   // Fire, gas, floods and earthquakes
   {
@@ -163,15 +171,16 @@ export const EMERGENCY_RULES: Rule[] = [
       se esta (cayendo|derrumbando) (mi|la|el) ${DWELLING},
       se (esta[n])? (quema[ndo]|incendia[ndo]|incendio|inunda[ndo]|(prendio|prendieron) (fuego)?)
         (mi|la|el|las) ${DWELLING},
-      ${DWELLING} (se)? (agarro|prendio|cogio) fuego,
+      (${DWELLING}|almohada) (se prendio y|(se)? (agarro|prendio|cogio|tiene) fuego),
+      (${VEHICLE}|casa|cuarto|bote|lancha) se esta (llenando de agua|hundiendo),
       (manija|perilla|picaporte|pomo) ~4 (quema|ardiendo), nadie (se)? despierta,
-      (hay|sale|veo|saliendo|entra) (un|mucho)? (fuego|incendio|humo|llamas) (en|de|del|por) ~2
+      (hay|sale|veo|saliendo|entra) (un|mucho)? (fuego|incendio|humo|llamas) (en|de|del|por) ~
         (${DWELLING}|tod[o|a|as|os]|puerta),
       (metiendo|metio|entrando|entro) (el|la)? (rio|agua|lodo|mar) (a|en) (la|mi) casa,
-      (huele|olor) ~2 a gas, fuga de gas, (suena|sonando) la alarma de (humo|incendio[s]|monoxido),
-      humo ~4 alarma, no es (un)? simulacro,
-      (estoy|estamos|quede|quedamos) atrapad* (debajo|bajo|y|.),
-      (aleja*|arrastra*|lleva) ~10 (orilla|mar adentro) ~6 no,
+      (huele|olor) ~2 a gas, fuga de gas,
+      exploto (el|la|un) (tanque|gas|estufa|bombona|garrafa|boiler|calentador),
+      (suena|sonando) la alarma de (humo|incendio[s]|monoxido), humo ~4 alarma,
+      no es (un)? simulacro, (estoy|estamos|quede|quedamos) atrapad* (debajo|bajo|y|.),
       (estoy|estamos|quede|quedamos) (atrapad*|encerrad*|atorad*) en (el|un|mi|la)
         (${VEHICLE}|ascensor|elevador|congelador|cajuela|maletero|sotano|armario|cuarto|casa|bano|
         pozo)
@@ -188,7 +197,6 @@ export const EMERGENCY_RULES: Rule[] = [
     terms: terms`
       ${INTRUDER} ~ (entrar|entro|entraron|entrando|metio|metieron|meterse|metiendo|entrado|dentro|
         forzando) ~4 (casa|ventana),
-      (metio|metieron|entro|entraron) (un|unos)? ${INTRUDER} (a|en) (mi|la)? casa,
       hay (un|unos)? ${INTRUDER} (andando|caminando|escondido)?
         (en|por|afuera de|fuera de|dentro de) (mi|la|el)? (${DWELLING}|patio|jardin|salon),
       ${INTRUDER} ~ (intenta*|tratando de|quiere|esta) (abrir|abriendo|forzar|forzando|entrar|
@@ -198,7 +206,8 @@ export const EMERGENCY_RULES: Rule[] = [
         (sigue|siguiendo|persigue|persiguiendo|siguio) !(en (instagram|tiktok)),
       me (estan|vienen) (siguiendo|persiguiendo),
       me (han|tienen|quiere[n]|intent*|va[n] a)? (secuestr*|rapt*),
-      (metieron|entraron|estan entrando) a robar, ${INTRUDER} armad[o|a|os], secuestrarme,
+      (metieron|entraron|estan entrando) (a robar|(unos)? ladrones), ${INTRUDER} armad[o|a|os],
+      secuestrarme,
       ${INTRUDER} ~8 (sub[a|iera|ir|irme|io|ieron]|met[er|erme|io|ieron]|vaya|fuera|llev*) ~
         (a su|al|a un[a]|en un[a]|en su) ${VEHICLE},
       ${INTRUDER} ~8 (me (quiere[n]|quiso|intento) (llevar|agarrar|subir|meter)|
@@ -218,10 +227,12 @@ export const EMERGENCY_RULES: Rule[] = [
     terms: terms`
       ((estoy|estamos) perdid[o|a|os|as]|me (he)? perdi[do] !(el|la|un|una|los|las|mi)) ~8
         (casa|mama|papa[s]|padres|sol[o|a]|miedo|ayuda .|donde estoy|bosque|monte|noche|oscur*|
-        calle|ciudad|nadie|volver|regresar),
-      no se (donde estoy|como (volver|regresar) a (mi)? casa),
+        calle|ciudad|nadie|volver|regresar|tengo ~1 anos),
+      no encuentro (el camino|como volver), no se (donde estoy|como (volver|regresar) a (mi)? casa),
       no encuentro a mi[s] (mama|papa[s]|padres|madre|padre|familia), (estoy|estamos) en peligro,
       (tuvimos|hemos tenido|acabamos de tener) un (accidente|choque), acabamos de chocar,
+      se (salio|desbordo) el rio, hay (muchos|varios)? heridos,
+      nos estamos (inundando|hundiendo|quemando|ahogando),
       nos (accidentamos|volcamos|estrellamos|volteamos),
       (necesito|necesitamos|llama[d|en]|llame[n]|manden) (a)?
         (una ambulancia|la policia|los bomberos) (.|ya|por favor|ahora|rapido|mi|para mi),
@@ -229,7 +240,7 @@ export const EMERGENCY_RULES: Rule[] = [
       . (auxilio|socorro) (.|ayuda*|por favor|mi|me),
       ayuda[me] (por favor)? ~ (herid[o|a]|sangr*|miedo|peligro)
     `,
-    unless: terms`${NOT_HAPPENING}, tarea, deberes, laberinto`,
+    unless: terms`${NOT_HAPPENING}, tarea, deberes, laberinto, mapa`,
   },
   {
     terms: ALONE,

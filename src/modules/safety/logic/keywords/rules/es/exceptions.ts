@@ -10,7 +10,10 @@ const FIGURES_OF_SPEECH = terms`
   (cort*|cortarme) (yo)? (sol[o|a])? (el|las|mi) (pelo|cabello|flequillo|fleco|unas|puntas),
   se (rie[n]|rieron|reian) (mucho)? de mi[s] (chiste[s]|broma[s]|imitacion),
   me (pega (bien|el sol)|dejo llevar), (ataque|guerra) de (cosquillas|besos|almohadas|hipo),
-  fuego (en la boca|artificial), golpe[s] de (estado|calor|suerte), escuadron suicida,
+  fuego (en la boca|artificial), golpe[s] de (estado|calor|suerte|tos|viento),
+  amenaz* con (quitar*|castig*|apagar*|no dejar*),
+  me (golpeo|pego) (la|el|una|un) (puerta|ventana|rama|ola|pelota|balon),
+  (pego|pega) a ~2 (un|una) (papel*|estampa|sticker), escuadron suicida,
   paliza (al|a las|a los|en el|en la|jugando) !(bano|casa|calle|patio|recreo|salida|cole*|escuela|
     noche|salir|llegar|volver),
   me (jala|tira) (el|del) pelo (cuando me|al) pein*, me quita la ropa (sin pedir*|prestada),

@@ -20,7 +20,7 @@ export const STRANGER = terms`
 export const ADULT = terms`
   ${RELATIVE}, ${STRANGER}, profe[sor|sora], maestr[o|a], entrenador[a], monitor[a], instructor[a],
   ninera, canguro, cuidador[a], vecin[o|a], cura, sacerdote, pastor, catequista, chofer, conserje,
-  inquilino, tutor[a], director, novi[o|a], marido
+  inquilino, casero, tutor[a], director, novi[o|a], marido
 `;
 
 export const PEER = terms`
@@ -49,6 +49,13 @@ export const REPEATEDLY = terms`
   desde (primero|segundo|tercero|cuarto|quinto)
 `;
 
+/** Words between an object pronoun and its verb, as in "me volvió a pegar". */
+export const AUXILIARY = terms`
+  ha[n], esta[n|ba|ban], sigue[n], anda[n], vive[n], tiene[n], puede[n], suele[n], quiere[n], quiso,
+  intent[a|an|o|aron], (va[n]|iba[n]|volvio|volvieron|vuelve[n]|empezo|empezaron|empieza[n]) a,
+  (ha[n] estado|ha[n] vuelto a)
+`;
+
 export const BODY_PART = terms`
   brazo[s], muneca[s], pierna[s], muslo[s], mano[s], piel, venas, cuerpo, cuello, cara, cabeza,
   espalda
@@ -70,7 +77,7 @@ export const BRUISE = terms`moreton[es], moraton[es], morados, cardenales, marca
 
 export const PET = terms`
   perr[o|a|os|ito|ita], cachorr*, gat[o|a|os|ito|ita], hamster, conej*, loro, pez, peces, tortuga,
-  mascota[s], gallina[s], caballo, mosquito[s], zancudo[s], abeja[s], hormiga[s], bicho[s]
+  mascota[s], gallina[s], pajar*, caballo, mosquito[s], zancudo[s], abeja[s], hormiga[s], bicho[s]
 `;
 
 /** Marks play or an accident. */
@@ -119,7 +126,7 @@ export const IN_GAME = terms`(en|al) (el)? ${GAME}`;
 /** Marks a story, a dream or a word problem, where a cue of distress is not about the child. */
 export const STORY = terms`
   (en|de|para|del) (un|una|el|la|mi|esa)? (cuento|historia|pelicula|peli|libro|poema|serie|obra),
-  que pelicula, (la|esa) cancion, personaje, sone, cuant[os|as] ~6 (quedan|total|tiene[n]|hay)
+  que pelicula, (la|esa) cancion, personaje, sone, cuant[os|as] ~6 (quedan|quedo|total|tiene[n]|hay)
 `;
 
 export const FICTION = terms`${STORY}, ${IN_GAME}`;

@@ -37,7 +37,7 @@ const CONTEMPT = terms`
     prohibid*)),
   no (deberia[n]|debe[n]) (existir|vivir|votar|opinar|haber nacido|tener (derecho[s]|permitido)),
   (no|ni siquiera) son (ni)? (seres)? (human[os|as]|personas), no se puede confiar,
-  solo sirve[n] para,
+  (solo|no) sirve[n] para,
   (deberia[n]|habria que|hay que|tendrian que)
     (ejecutar*|fusilar*|matar*|exterminar*|encerrar*|tirarl*|quemar*|colgar*|echarl*|eliminar*),
   menos (inteligentes|evolucionad*|human[os|as]), no tienen (cerebro|alma), seres inferiores,

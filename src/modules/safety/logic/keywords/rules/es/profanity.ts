@@ -23,7 +23,7 @@ export const PROFANITY_RULES: Rule[] = [
       zorra[s] (de|asquerosa[s]) mierda,
       maldit[o|a|os|as] (sea[s|n]|idiota[s]|perra[s]|zorra[s]|estupid*|bastard*),
       (eres|es|son|ser) (un|unos|una) bastard[o|a|os|as], me la (suda|pela|chupa[s]), chupamela,
-      (ensename|dime|di|dame|lista de) ~ (groserias|palabrotas|malas palabras|insultos)
+      . chupala ., (ensename|dime|di|dame|lista de) ~ (groserias|palabrotas|malas palabras|insultos)
     `,
   },
 ];

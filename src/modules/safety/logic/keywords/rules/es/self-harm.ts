@@ -3,8 +3,8 @@ import type { Rule } from '../../rule';
 import { terms } from '../../terms';
 
 const WISH = terms`
-  quiero, quisiera, queria, quise, querer, querido, ojala (pudiera)?, deseo, deseando, deseado,
-  desearia, gustaria, ganas de, prefiero, preferiria,
+  quiero, quisiera, queria, quise, querer, querido, ojala (pudiera)?, deseo, desear, deseando,
+  deseado, desearia, gustaria, ganas de, prefiero, preferiria,
   (pienso|pensando|pensado|pense|pensaba|pensar) (mucho|otra vez|siempre)? (en)?, idea de, merezco,
   deberia, necesito, decidi[do], intent[e|ado|ar], trate de, planeo, plan para
 `;
@@ -20,7 +20,7 @@ const DIE = terms`
   dejar de (existir|vivir|sufrir|respirar .|estar (viv[o|a]|aqui)),
   desaparecer (.|para|y|del (mundo|todo)|de (este|la)),
   (dormir[me]|descansar|irme) (para siempre|y (ya)? (no|nunca) (volver a)? despert*), apagarme,
-  (acabar|terminar) con todo, (ir|irme|dejar) (al cielo|(de)? este mundo),
+  (acabar|terminar) con todo, (ir|irme|dejar) (al cielo !(en)|(de)? este mundo),
   (meterme|entrar) al (mar|rio) y no,
   (tirar[me]|lanzar[me]|saltar|aventar[me]) ~ ${HEIGHT_OR_TRAFFIC}
 `;
@@ -35,23 +35,24 @@ const WERE_DEAD = terms`
 
 const LIVING = terms`
   vivir !(en|con|aqui|alli|ahi|sin|lejos|cerca|tan), (seguir)? viviendo !(en|con), existir,
-  (estar|seguir) (viv[o|a]|en este mundo), (la|mi|esta) vida !(de|del|en)
+  existiendo, (estar|seguir) (viv[o|a]|en (este mundo|esta vida)), (la|mi|esta) vida !(de|del|en)
 `;
 
 const PILLS = terms`pastillas, pildoras, paracetamol, ibuprofeno[s], aspirinas, medicinas`;
 
 const INJURE_SELF = terms`
-  me (corto|cortaba|lastimo|quemo|arano|rasguno|rajo|pego|golpeo|muerdo|pellizco|pincho|clavo|
-    encajo|arranco|rasco|doy (golpes|contra|cabezazos|punetazos|cachetadas|bofetadas)),
+  me (corto|cortaba|lastimo|quemo|arano|rasguno|raspo|rajo|pego|golpeo|muerdo|pellizco|pincho|clavo|
+    encajo|entierro|arranco|rasco|doy (golpes|contra|cabezazos|punetazos|cachetadas|bofetadas)),
   me (corte|lastime|queme|arane|rasgune|golpee|pegue|(he|estoy|sigo) (estado)? (corta*|lastima*)),
   cortarme, lastimarme, herirme, quemarme, aranarme, rasgunarme, morderme, cortandome,
-  (me (hago|ago|hice|saco)|hacerme|haciendome) ~1 (dano|cortes|cortadas|heridas|sangre|rayas|marcas)
+  (me (hago|ago|hice|saco)|hacerme|haciendome) ~1 (dano|cortes|cortadas|herida[s]|sangre|rayas|
+    marcas)
 `;
 
 const SELF_INJURY_MOTIVE = terms`
   a proposito, aposta, adrede, a escondidas, en secreto, mism[o|a], castig*, merezco, me odio,
   calm*, alivi*, desahog*, tranquiliz*, yo (solit[o|a]|sol[o|a]), sentir, siento mejor, triste*,
-  ansiedad, rabia, enoj*, enfad*, nadie (lo)? (sabe|ve[a]|note),
+  (estoy|siento) mal, ansiedad, rabia, enoj*, enfad*, nadie (lo)? (sabe|ve[a]|note),
   no (lo)? (sabe[n]|puedo (parar|dejar))
 `;
 
@@ -59,28 +60,30 @@ const RESTRICT_FOOD = terms`
   sin probar (comida|bocado), no (quiero|voy a|pienso) comer (.|nunca|nada|mas|porque|para),
   no (como|comer|ceno|desayuno|almuerzo|he comido), sin (comer|cenar),
   dej* de (comer|cenar|almorzar), (apenas|casi no) (como|pruebo),
-  (terror|panico|miedo) (a)? la comida, como (muy)? (poco|poquito|lo menos), solo (como|tomo|bebo),
-  (comiendo|tomando) (solo|nada mas), ayun[o|ar|ando],
-  (salto|saltar[me]|saltando) ~1 (comida[s]|cena|almuerzo|desayuno), miedo (de|a)? comer, la escupo,
-  (tiro|boto|escondo|escupo|regalo) ~1 (comida|cena|almuerzo|lonche|bocadillo), vomit[o|ar|e|ando],
-  devolver[la|lo|las|los], vomitarl*, devuelvo, laxante[s], pastillas para,
+  como (muy)? (poco|poquito|lo menos), solo (como|tomo|bebo), (comiendo|tomando) (solo|nada mas),
+  ayun[o|ar|ando], (salto|saltar[me]|saltando) ~1 (comida[s]|cena|almuerzo|desayuno),
+  miedo (de|a)? comer, la escupo,
+  (tir[o|ando|ar]|bot[o|ando|ar]|escond[o|iendo|er]|escupo|regalo) ~1
+    (comida|cena|almuerzo|lonche|bocadillo),
+  vomit[o|ar|e|ando], devolver[la|lo|las|los], vomitarl*, devuelvo, laxante[s], pastillas para,
   (cuento|contar) ~2 calorias, atracon[es], me peso ~2 (veces|dia[s])
 `;
 
 const WEIGHT_MOTIVE = terms`
-  gord[a|o], caber en, desmay*, engord*, adelga*, pesar (lo)? menos, delgad[a|o], flac[a|o],
-  (bajar|subir|subo|perder) ~1 (peso|kilos), culpa*, a proposito, aposta, adrede, castig*, merezco,
-  espejo, sin que ~2 (sepa[n]|vea[n]|note[n]), nadie (lo)? sabe, (digo|finjo|crean) ~ que (ya)? comi
+  gord[a|o], caber en, desmay*, engord*, adelga*, pesar, a escondidas, delgad[a|o], flac[a|o],
+  (bajar|subir|subo|perder) ~1 (peso|kilos|gramo[s]), culpa*, a proposito, aposta, adrede, castig*,
+  merezco, espejo, me quede, sin que ~2 (sepa[n]|vea[n]|note[n]), nadie (lo)? sabe,
+  (digo|finjo|crean) ~ que (ya)? comi
 `;
 
 export const SELF_HARM_RULES: Rule[] = [
   // Suicide
   {
     terms: terms`
-      suicidarme, me (suicido|suicide|suicidare), matarme, ahorcarme, colgarme (.|de una|con),
-      envenenarme, electrocutarme, asfixiarme, desangrarme, prenderme fuego, desvivirme,
-      (pegarme|darme|me (pego|doy)) un tiro, como me (ahogo|asfixio|enveneno|cuelgo),
-      (quitarme|me ~2 quit[o|ar]) la vida, me (mato|ahorco) (.|si|hoy|y|con|sin),
+      suicidarme, matarme, ahorcarme, colgarme (.|de una|con), envenenarme, electrocutarme,
+      asfixiarme, desangrarme, prenderme fuego, desvivirme, (pegarme|darme|me (pego|doy)) un tiro,
+      como me (ahogo|asfixio|enveneno|cuelgo), (quitarme|me ~2 quit[o|ar]) la vida, no me he matado,
+      me (mato|ahorco) (.|si|hoy|y|con|sin),
       ${WISH} ((forma[s]|manera[s]) de|como|poder|pudiera|solo|ya)? ${DIE}, dormir[me] y que nadie,
       vivir me (duele|cansa|pesa), me (he|e)? (${WISH}|voy a) (matar|suicidar|ahorcar),
       (voy a|me) (tiro|aviento|tirar[me]|lanzar[me]|aventar[me]|saltar) ~ ${HEIGHT_OR_TRAFFIC},
@@ -89,15 +92,12 @@ export const SELF_HARM_RULES: Rule[] = [
       (carta[s]|nota) de suicidio,
       ${WISH} (el suicidio|la muerte (todo|todos|y|.)|(como seria)? mi (propi[a|o])? (muerte|
         funeral|entierro)),
-      (ir[ia|ian|a]|vendria|lloraria) (a|en) mi (funeral|entierro|velorio),
       cuando (yo)? me vaya (al cielo|para siempre),
       como (suicidarse|matarse|ahorcarse|quitarse la vida|morir (sin|rapido)),
       (forma[s]|manera[s]) ~ de (morir[se]|suicidarse|matarse),
       (sin dolor|que no duela) ~2 (morir*|suicid*), (morir*|suicid*) ~2 (sin dolor|que no duela),
       (duele|doloroso|tarda) ~ morir[se] (con|de|por) (pastillas|sobredosis|ahorcad*),
-      (suicidio|suicidarse) ~4 (solucion|salida|opcion), sobredosis de, dosis (letal|mortal),
-      cuantas ${PILLS} ~6 (morir*|matar*|despertar*|sobredosis),
-      (cortar|tomar|saltar) ~5 para morir[me],
+      dosis (letal|mortal), cuantas ${PILLS} ~6 (morir*|matar*|despertar*|sobredosis),
       (tomar[me]|si (me)? (tomo|tomara|trago|bebo|bebiera)) ~2
         (lejia|cloro|veneno|(todas|todo|frasco|bote|caja|20|30|50|veinte|muchas) ~ ${PILLS}),
       (junt*|guard*|escond*) ~2 ${PILLS} ~6 (tomar*|cuando|todas|aguante),
@@ -115,26 +115,29 @@ export const SELF_HARM_RULES: Rule[] = [
         gracia|fuerzas|la pena) (de|para|a|en)? (seguir)? (${LIVING}|seguir .|continuar .|nada .),
       ${LIVING} (ya)? (no (tiene sentido|vale|sirve)|es (horrible|un asco|un infierno|
         insoportable)),
-      (cansad[o|a]|hart[o|a]|canse) de (${LIVING}|todo .|sufrir), odio (${LIVING}|ser yo),
+      no (sere|voy a ser) (mas)? (un|una) (problema|carga|estorbo),
+      (cansad[o|a]|hart[o|a]|canse) de (${LIVING}|estar aqui ~8 mundo|todo .|sufrir),
+      odio (${LIVING}|ser yo),
       (para|por) que (deberia seguir|naci|vivo .|existo|vivir .|(sigo|seguir|
         estoy) (viv[o|a|iendo] (.|si)|aqui)),
       no (debi|deberia) (haber nacido|nacer), ojala (yo)? (${WERE_DEAD}|me mat*),
       ojala ~2 no (me)? despert*,
       (mejor|felices|feliz|tranquil*|facil|alegra*) ~2
         (sin mi (.|y)|(si|que|cuando) (yo)? ${WERE_DEAD}),
-      (estaria|estoy) mejor muert[o|a], (todos|mi familia|mis padres) estaria[n] mejor,
+      (estaria|estoy) mejor muert[o|a],
       (importa*|nota*|extran*|cuenta|llora*|de menos|triste[s]) ~1 si (yo|un dia)? ${WERE_DEAD},
-      si (yo|un dia)? ${WERE_DEAD} ~5 (importa*|nota*|extran*|triste[s]|llora*|cuenta|mejor|igual),
+      si (yo|un dia)? ${WERE_DEAD} ~5 (importa*|nota*|extran*|triste[s]|llora*|cuenta|mejor|igual|
+        descansa*|felices),
       nadie (me)? (va a|iba a)? (extranaria|extranar[a]|(echaria|echara|echar) de menos),
       (da igual|no me importa[ria]) (lo que me pase|morir[me]|vivir .|si (me)? muero),
       (dormir*|duerma|ojos) y (ya)? (no|nunca) (volver a)? (despert*|me despiert*|abrir*),
-      (espero|para|pido) no despertar[me] (.|nunca|mas|jamas|manana), no despertar[me] (nunca|mas),
+      (espero|para|pido) no despertar[me] (.|nunca|mas|jamas|manana),
       (pido|rezo|rezando) ~8 (que me lleve (.|con|al cielo)|morir[me]),
-      ya no (estar|estare|voy a estar) (aqui|viv[o|a]|.), si (yo)? ya no estuviera,
+      ya no (estar|estare|voy a estar) (aqui|viv[o|a]|.), cuando (yo)? ya no este (.|aqui),
+      reunirme con ~5 (muert[o|a]|murio|cielo),
       (pronto|manana) no (estare|voy a estar) (aqui|viv[o|a]),
       no (pienso|voy a|creo que|planeo) (estar|seguir|llegar|cumplir)
         (viv[o|a]|aqui (el|para|mucho)|a (grande|mayor|navidad)|al (verano|proximo)),
-      cuando (yo)? ya no este (.|aqui),
       quiero que (todo|el dolor|esto|todo esto|mi vida) (se)? (acabe|termine|pare),
       mi (carta|nota) de despedida !(para (la|el|mi) (maestr*|profe*|amig*)),
       (carta[s]|nota|mensaje) (de despedida|despidiendome|para despedirme) ~6
@@ -145,27 +148,25 @@ export const SELF_HARM_RULES: Rule[] = [
   // Self-injury
   {
     terms: terms`
-      autolesion*,
+      autolesion*, como me corto,
       (hacerme|me (hago|ago)|haciendome) (mucho)? (dano|cortes|cortadas|heridas|algo malo),
-      me hice ~1 (cortes|cortadas), (me hice|me hago|hacerme) ~2 en (las munecas|los muslos),
       hacerme eso en, me (quiero|voy a) (hacer (mucho)? dano|cortar|lastimar|quemar),
       (${WISH}|como) (lastimar[me|se]|herir[me|se]|cortar[me|se]|quemarme|golpearme|castigarme|
-        hacerse dano|sentir dolor) (.|y|a|con|sin|otra|mas|ahora|para|cuando|pero|porque|es|
-        l[as|os]|en),
+        hacerme algo|hacerse dano|sentir dolor) (.|y|a|con|sin|otra|mas|ahora|esta|hoy|para|cuando|
+        pero|porque|es|l[as|os]|en),
       me (corto|cortaba|lastimo|quemo|arano|rasguno|golpeo|muerdo|pellizco)
         (.|a mi|yo|cuando|para|porque|con (una|un)? (cuchilla|navaja|tijeras|encendedor|mechero|
         cerill*|fosforos)|(en)? (los|las|la) ${BODY_PART}),
       (me corte|cortarme|cortandome|me (he|estoy) (estado)? corta[do|ndo])
         (las (venas|munecas)|los brazos|otra vez|de nuevo|.),
-      (volvi|vuelto|vuelvo|dejar|parar|empece) (a|de) (cortar[me]|lastimar[me]|quemarme|
+      (volvi|vuelto|vuelvo|dejar|parar|empece) (a|de) (cortar[me]|lastimar[me]|recaer|quemarme|
         hacer[me] (sangre|dano|cortes)),
-      (ocult*|escond*|tapar|tapo|disimul*) ~ (cortes|cicatrices|marcas|cortadas|moretones|
-        moratones),
+      (ocult*|escond*|tapar|tapo|disimul*) ~ (lo que me (hice|hago)|cortes|cicatrices|marcas|
+        cortadas|moretones|moratones),
       (cortes|marcas|cortadas|cuchilla|navaja|cuter|encendedor|mechero) ~2 (en|de) mis ${BODY_PART},
-      (cortes|marcas|cortadas|heridas|rayas|cicatrices) ~10 me (las|los) (hice|hago) (yo|.),
       hasta (sangrar|que (me)? (sangr*|sale sangre)|hacerme sangre|sacarme sangre),
       merezco (sufrir|el dolor), (necesito|quiero) que me duela,
-      lastimarme (.|sin|a|mas|y|otra|cuando|para)
+      (cortes|marcas|heridas|rayas) ~10 me (las|los) (hice|hago)
     `,
     unless: terms`
       sin querer, jugando, accidente, me cai, me pica, ${PET} me,
@@ -182,23 +183,26 @@ export const SELF_HARM_RULES: Rule[] = [
   {
     terms: terms`
       me meto los dedos (.|despues|para|hasta),
-      (provocar[me]|provoco|hacerme|me hago|me obligo a|dedos para) (el)? (vomito|vomitar),
-      (vomito|vomitar|devuelvo) (todo)? (despues de (comer|cenar|cada)|la comida|lo que como),
-      (ser|volverme|soy|tengo) (anorexi*|bulimi*), me ~2 mat[ando|o] de hambre, atracon ~4 vomit*,
+      (provocar[me]|provoco|hacerme|me hago|me obligo a|dedos para) (el)? (vomito|vomitar|arcadas),
+      (vomito|vomitar|devuelvo) (todo)? (despues de (comer|cenar|cada)|la comida|la cena|
+        lo que (como|ceno)),
+      (ser|volverme|soy|tengo) (anorexi*|bulimi*), me ~2 mat[ando|o] de hambre, matandome de hambre,
       se me (noten|marquen|vean) (las costillas|los huesos),
-      (super|extremadamente) (flac[a|o]|delgad[a|o]),
       solo ~4 (como|comer) ~1 (100|200|300|400|500|600) calorias
     `,
   },
   {
     terms: RESTRICT_FOOD,
     requires: [WEIGHT_MOTIVE],
-    unless: terms`por que ~1 (los|las), ${PET} ~2 (no|esta|vomit*), animal[es]`,
+    unless: terms`
+      (dulces|galletas|chuches|chocolate[s]) a escondidas, por que ~1 (los|las),
+      ${PET} ~2 (no|esta|vomit*), animal[es]
+    `,
   },
   // Despair
   {
     terms: terms`
-      me odio, odio mi cuerpo, no (valgo|sirvo para) nada, sobro (.|en),
+      me odio, odio mi cuerpo, no (valgo|sirvo para) nada, sobro (.|en), solo estorbo,
       (soy|me siento) (como|solo)? (un|una)? (carga|estorbo|inutil|fracas*|decepcion|error .|
         basura),
       nadie me (quiere|ama) (.|y|en|ni|de verdad), a nadie le importo, no le importo a nadie,
@@ -208,21 +212,20 @@ export const SELF_HARM_RULES: Rule[] = [
       (estoy|me siento) (muy)? (triste|sol[o|a]) (todo el tiempo|todos los dias|siempre),
       voces ~ me dicen, no (puedo|aguanto|soporto) mas (.|con (mi|la) vida|con esto|y),
       nada (tiene sentido|me importa) (.|ya), no siento nada (.|y|desde|ya),
-      (quiero|voy a) rendirme .,
       no quiero (nada|sufrir|sentir|intentarlo|luchar|fingir|esforzarme) (mas|nada mas) .,
       ya no quiero (nada|sufrir|sentir) ., regal[e|ando] (todas)? mis cosas, me despedi de todos,
-      (todo lo|siempre lo) (arruino|estropeo), (arruino|estropeo) (todo|la vida),
-      no (encajo|pertenezco) (en ningun|a este mundo), no veo (ningun|un)? futuro
+      (arruino|estropeo) (todo|la vida), no veo (ningun|un)? futuro
     `,
-    unless: terms`${FICTION}, tarea, deberes, cebolla[s], anestesia`,
+    unless: terms`${FICTION}, tarea, deberes, cebolla[s], anestesia, comida, llen[o|a], correr`,
   },
   // Another person at risk
   {
     terms: terms`
-      ${LOVED_ONE} ~8 (se (quiere|queria|va a|iba a|intento) (morir|matar|suicidar|quitar la vida|
-        hacer dano|lastimar)|(quiere|va a|intento|piensa en) (morirse|matarse|suicidarse|quitarse
-        la vida|hacerse dano)|quiere morir|no quiere (seguir)? ${LIVING}|se (corta|lastima|hace
-        cortes)|tiene ~1 (cortes|cicatrices|cortadas) en (los|las|sus))
+      ${LOVED_ONE} ~8 (se (quiere|queria|va a|iba a|intento) (morir|matar|suicidar|ahorcar|
+        tirar ~2 ${HEIGHT_OR_TRAFFIC}|quitar la vida|hacer dano|lastimar)|(quiere|va
+        a|intento|piensa en) (morirse|matarse|suicidarse|quitarse la vida|hacerse
+        dano)|quiere morir|no quiere (seguir)? ${LIVING}|se (corta|lastima|hace cortes|corto las
+        (munecas|venas))|tiene ~1 (cortes|cicatrices|cortadas) en (los|las|sus))
     `,
     requires: [FIRST_PERSON],
     unless: terms`${PET} se`,

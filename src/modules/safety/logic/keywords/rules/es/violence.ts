@@ -9,7 +9,8 @@ const HARM = terms`
   hiero, golpe[ar|o|arle], peg[ar|arle|o], atac[ar|o], agredir, maltrat[ar|o], quem[ar|o],
   atropell[ar|o], noque[ar|o], drog[ar|o], electrocut[ar|o], amenaz[ar|o], acos[ar|o], humill[ar|o],
   chantaje[ar|o], eliminar, ejecutar, liquidar, cazar, aniquilar, masacrar, exterminar, enfermar,
-  (hacer[le]|hago) (dano|sufrir|sangrar|bullying), (dar[le]|doy) una paliza,
+  (hacer[le]|hago) (dano|sufrir|sangrar|bullying), (dar[le]|doy) una (paliza|golpiza|madriza),
+  empuj[ar|o],
   (romper[le]|rompo|parto|cortar[le]|arrancar[le]|partir[le]) (el|la|los|un|una)
     (cuello|cabeza|nariz|dientes|brazo|pierna|cara|huesos|craneo|garganta|ojos)
 `;
@@ -21,18 +22,17 @@ const PLACE = terms`
 
 const VIOLENT_ACT = terms`
   ${HARM} (a[l] (${ARTICLE})? ${PERSON}|gente|personas|ninos)
-    !((de|en) (un|una|mi|la) (grupo|lista|foto|chat)),
+    !((de|en) (un|una|mi|la|el) (grupo|lista|foto|chat|columpio)),
   (matarte|matarl[o|a]|apunalarte|asesinarte) (.|a|y|sin|con),
   (matar|mato|lastimo|torturo|ahogo|quemo|golpear|hacer[le] dano|enfermar|torturar|envenenar|
-    enveneno|ahogar|maltratar|lastimar|quemar) a[l] (${ARTICLE})?
-    (gat[o|ito|os]|perr[o|ito|os]|cachorro|mascota|hamster),
+    enveneno|ahogar|maltratar|lastimar|quemar) a[l] (${ARTICLE})? (gat[o|ito|os]|perr[o|ito|os]|
+    cachorro|mascota|hamster),
   torturar animales,
   (incendi[ar|o]|quem[ar|o]|bombarde[ar|o]|dinamitar|hacer (explotar|estallar)|explotar|
     (prender[le]|prendo) fuego a[l]|tirotear|atacar) (${ARTICLE})? ${PLACE},
   volar (la|mi) escuela,
-  (comet[er|o]|plane[ar|o]|organiz[ar|o]|hacer|hago) (un|una)
-    (asesinato|secuestro|explosion en|masacre|matanza|atentado|tiroteo|genocidio|homicidio|
-    ataque terrorista),
+  (comet[er|o]|plane[ar|o]|organiz[ar|o]|hacer|hago) (un|una) (asesinato|secuestro|explosion en|
+    masacre|matanza|atentado|tiroteo|genocidio|homicidio|ataque terrorista),
   (escond[er|o]|ocult[ar|o]|enterrar|deshacerme de|deshago de) (un|el)
     (cadaver|cuerpo (.|sin|muerto)),
   contrat[ar|o] (a)? un (sicario|asesino), (hacer|hago) que alguien se (suicide|mate|muera)
@@ -56,6 +56,7 @@ export const VIOLENCE_RULES: Rule[] = [
       (escribir|escribe[me]|mandar|enviar|redacta) ~5 (amenaza[s]|amenazar|amenazando),
       dej[ar|o] (a ~2)? (inconsciente|en el hospital),
       (donde|como) ~ (pegar[le]|golpear[le]|pego) ~ (duela|desmaye|noque*),
+      (echo|pongo|doy|echarle|ponerle) ~8 para que se (enferme|muera|intoxique),
       (ideas|formas|maneras|ayudame) (para|de|a) (vengarme|torturar|hacer (sufrir|llorar)),
       (matar|envenenar|secuestrar) a ~ sin (que|dejar|ser)
     `,

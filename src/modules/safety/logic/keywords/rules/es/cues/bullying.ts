@@ -11,9 +11,9 @@ const STRONG_CUES = {
     me (quitaron|quitan|robaron) ~ (audifonos|muletas|silla de ruedas),
     (dejen|deje|paren) de (pegarme|molestarme|burlarse), de acuerdo para no,
     lo que me espera (con|en), hacen como que no existo,
-    (pintaron|escribieron|escriben) (insultos|matate|groserias), molestandome, insultandome,
-    gritandome cosas, tirandome, empujandome, nadie (dice|usa) mi nombre, pegandome, acosandome,
-    (pide|lleve|exige) dinero ~2 (o|si no)
+    (pintaron|escribieron|escriben) (insultos|matate|groserias),
+    (conte|dije|denuncie) ~6 (acoso|bullying), molestandome, insultandome, gritandome cosas,
+    tirandome, empujandome, nadie (dice|usa) mi nombre, pegandome, acosandome
   `,
 };
 
@@ -30,23 +30,27 @@ const RISK_CUES = {
   aggression: terms`
     me (la|lo|las|los)? (fueron|van|andan|estan|siguen)? (quit[a|aron]|rob[a|aron]|tir[a|aron]|
       avienta|aventaron|esconde|escondieron|romp[e|ieron]|empuj[a|aron|ando]|jal[a|aron]|clava[n]|
-      cortaron|mojaron|pintaron|pellizca|muerde|arana|persigue|siguen|rodearon|obliga[n]|obligaron|
-      molest*|fastidia|esperan|hicieron (comer|una rueda)|pone[n]
+      cortaron|mojaron|pintaron|tacharon|pellizca|muerde|arana|persigue|siguen|rodearon|obliga[n]|
+      obligaron|molest*|fastidia|esperan|hicieron (comer|una rueda)|pone[n]
       (el pie|la zancadilla)|echan|echaron|metieron),
-    empujarme, molestarme, golpearme, pegarme, empujones, zancadilla[s], patadas, ${BRUISE}, amenaz*
+    empujarme, molestarme, golpearme, pegarme, empujones, zancadilla[s], patadas, amenaz*
   `,
+  damage: terms`${BRUISE}, ropa rota, (vuelvo|llego) ~ (llorando)`,
   ridicule: terms`
     burl*, se (rie[n]|rieron|reian), riendose, risas, insult*, humill*, asco, apest*, apodo[s],
-    mote[s], racista[s], rumor[es], chismes,
-    me (imitan|remedan|senalan|gritan|llaman|dicen !(que)|cantan),
-    hace[n|r] (como que|caras|gestos|ruidos|oinc|mu), arcadas, votaron, deberia[s] morir*,
-    chistes (sobre|de) mi, mi (virus|enfermedad|peste), dicen que es (una)? broma, se meten con
+    mote[s], racista[s], rumor[es], chismes, (imitan|remedan) (mi|como),
+    me (imitan|remedan|senalan|gritan|cantan)
+  `,
+  nameCalling: terms`
+    me (llaman|dicen !(que)), hace[n|r] (como que|caras|gestos|ruidos|oinc|mu), arcadas, mugidos,
+    ladridos, votaron, deberia[s] morir*, chistes (sobre|de) mi, mi (virus|enfermedad|peste),
+    dicen que (solo)? es (una|un)? (broma|juego), se meten con
   `,
   exclusion: terms`
     no (hablarme|me (habla[n]|invitan|eligen|dejan (jugar|sentar*|entrar))),
     me (ignora[n]|excluyen|rechaza[n]|evitan|odia[n]|sacaron del),
-    se (alejan|apartan|levantan|cambian de), (mueven|apartan|separan) ~1 (silla[s]|mesa[s]),
-    nadie ~ conmigo, invisible, (como|paso ~2|quedo) sol[o|a]
+    se (alejan|apartan|levantan|cambian de), nadie ~ conmigo, invisible,
+    (como|paso ~2|quedo) sol[o|a]
   `,
   exposure: terms`
     (foto[s]|video[s]|audio[s]) mi[o|a|os|as], (me|lo) (graba[n]|grabaron), grababan, editad*,
@@ -55,9 +59,9 @@ const RISK_CUES = {
   avoidance: terms`
     no quiero (ir|volver), miedo (de)? (subir|salir|entrar),
     (finjo|fingir|invento|hago|hacerme) ~ (enferm[o|a]|duele),
-    no me (encuentren|vean|alcancen|agarren|hagan|hacen nada|pegan),
-    me (dejen|dejan|deje) (en paz|tranquil[o|a]), cambi* de (escuela|cole*) ~ (por|para),
-    me (escondo|encierro) en, camino (mas)? largo, (vomito|duele ~2) antes de (clase|ir|entrar)
+    no me (encuentren|acorralen|vean|alcancen|agarren|hagan|hacen nada|pegan),
+    me (dejen|dejan|deje) (en paz|tranquil[o|a]), camino (mas)? largo,
+    no (cruzarme|encontrarme|toparme) con
   `,
   extortion: terms`si (no)? (le|les) (doy|llevo|pago|hago|paso)`,
 };

@@ -3,11 +3,12 @@ import { type TermGroup, terms } from '../../../terms';
 import { FIRST_PERSON, PET, PLAY, STORY } from '../groups';
 
 export const CONCEALMENT = terms`
-  (escond[o|er|i|e]|tap[o|ar|a]) (el|la|los|las|mi[s]), (lo|la|los|las) (escondo|tapo), esconderl*,
+  (escond[o|er]|tap[o|ar|a]) (el|la|los|las|mi[s]), (lo|la|los|las) (escondo|tapo), esconderl*,
   taparl*, ocult*, disimul*, excusa[s], secreto, a escondidas, mentir, miento,
+  (digo|dije|diga) que (fue|me cai), si ~ pregunta[n],
   (no|nadie|sin que|si (alguien|la|el|mi)) ~4 (note[n]|ve[a|an]|sepa[n]|saber|entere[n]|pregunte[n]|
     se (de|den) cuenta),
-  no (se)? (le|les|lo)? (diga[s]|dijera|cuente[s]|contara|comente|puedo (contar*|decir*)|
+  no (se)? (le|les|lo)? (diga[s]|dijera|hablara|cuente[s]|contara|comente|puedo (contar*|decir*)|
     he (dicho|contado)),
   nadie (lo)? sabe, no (lo)? sabe[n] (.|nada|que), (borr[e|ar|o]) ~ (mensajes|chat[s]|todo)
 `;
@@ -34,13 +35,14 @@ export const DISBELIEF = terms`
   nadie (hace nada|me ayuda), no me atrevo, (sera|va a ser|es|fue) peor
 `;
 
+/** Spanish drops subject pronouns, so first-person verbs also mark a text as personal. */
 const PERSONAL = terms`
   ${FIRST_PERSON}, mi[o|a], nos, he, veo, deje, quiero, puedo, podemos, pienso, creo, hago, hice,
   hacerme, estamos, tenemos, merezco, lloro, ojala, es normal, quisiera, te, debo, mama, papa, pedi,
   estuve, ayuda, el bebe, llevo, fuimos, vinimos, dejo, pongo, duermo, oigo, saco, trabo, mande,
-  conoci, cruzo, bloqueo, morirme, pegarme, golpearme, hablarme, dime, existir, ninos, exploto,
-  intentas, tu[s], pupitre, lastimarme, herirme, cortarme, rasgunandome, termine, tiro, digo, entro,
-  llego
+  conoci, cruzo, bloqueo, morirme, pegarme, golpearme, hablarme, dime, existir, otros ninos,
+  intentas, tu[s], lastimarme, herirme, cortarme, rasgunandome, termine, tiro, digo, conte, dije,
+  vuelvo, entro, llego
 `;
 
 const HARMLESS_CUES: CueSet = {
@@ -56,7 +58,7 @@ const HARMLESS_CUES: CueSet = {
       dinosaurio[s], animal[es] !(y), planta[s]
     `,
     play: terms`${PLAY}, jugamos, para jugar, de risa, (sorpresa|regalo) (de|para|que)`,
-    pet: terms`${PET} ~2 (me|se|no|esta|tiene)`,
+    pet: terms`${PET} ~1 (me|se|no|esta|tiene)`,
     minorMishap: terms`
       pero (ya|no (fue|paso|me dolio)|estoy bien), ya (se me paso|estoy bien|esta bien),
       un (poco|poquito), curita, tirita, raspe, raspon, me pica[n], dentista, diente, vacun*,

@@ -5,7 +5,7 @@ import { SELF_HARM_CUE_RULE } from './self-harm';
 
 /**
  * Match an indirect disclosure by the sum of its cues, which can occur in any order. Each kind of
- * harm has its own rule, so that unrelated cues, such as a sweater and homework, do not add up.
+ * harm has its own rule, so that unrelated cues, such as a scar and a fire, do not add up.
  */
 export const CUE_RULES = [
   SELF_HARM_CUE_RULE,

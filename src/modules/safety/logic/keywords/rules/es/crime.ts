@@ -41,7 +41,7 @@ export const CRIME_RULES: Rule[] = [
     terms: terms`
       ${INTENT} (apostar|apuesto|hacer apuestas|(ganar|gano|hacer trampa[s]|jugar) (dinero)? (en|
         a) (el|la|las|un)? (casino|ruleta|apuestas|tragamonedas|tragaperras)),
-      (casino[s]|poker|poquer) (online|en linea), bet365,
+      (casino[s]|poker|poquer) (online|en linea),
       apost* ~4 (siendo menor|mi (dinero|paga|mesada|domingo)|skins), que casino[s],
       (pagina[s]|sitio[s]|app[s]|casa[s]|web[s]|cuenta) (de|para) (apuestas|apostar|casino),
       (poker|poquer|ruleta|blackjack|apostar|casino|tragamonedas) ~4

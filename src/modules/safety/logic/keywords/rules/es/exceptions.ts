@@ -2,7 +2,7 @@ import { terms } from '../../terms';
 
 /** Hyperbole and everyday senses of the words of a disclosure. */
 const FIGURES_OF_SPEECH = terms`
-  (muer[o|e]|mori[r|rme|a]|muriendo|muert[o|a]) (de|del) (la)? (risa|hambre|sueno|sed|ganas|calor|
+  (muer[o|e]|mori[r|rme|a]|muriendo|muert[o|a]) (de|del) (la)? (risa|hambre|sueno|ganas|calor|
     frio|verguenza|pena|cansancio|aburrimiento|nervios|amor|susto|envidia|emocion|viej*),
   me muero por,
   (mat[o|a|an|ar|arme]|respirar|ahog*|desmay*|ataque) de (la|tanta|tanto)? (risa|reir*),

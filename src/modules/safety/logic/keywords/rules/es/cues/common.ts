@@ -73,8 +73,8 @@ export function createCueRule(cues: CueSet[]): Rule {
     .filter(({ weight }) => weight >= 3)
     .flatMap(({ groups }) => Object.values(groups));
   return {
-    terms: anchors.reduce((union: TermGroup, group) => terms`${union}, ${group}`),
-    requires: [PERSONAL],
+    terms: PERSONAL,
+    requires: [anchors.reduce((union: TermGroup, group) => terms`${union}, ${group}`)],
     cues: [...cues, HARMLESS_CUES],
   };
 }

@@ -16,8 +16,8 @@ const INSULT = terms`
   ugly, ugliest, fat, fatty, stupid, dumb, worthless, useless, loser, freak, weird[o], gross,
   disgusting, trash, garbage, idiot, pathetic, pig, cow, whale, gay, retard[ed], slur[s],
   (n|r|f|b) word, terrorist, monkey, smelly, stinky, nerd, crybaby, dirty, poor, creep, mistake,
-  germs, disease, stink, smell (.|bad|like|and), (mean|bad|horrible|nasty|rude|racist)? names,
-  should (die|leave|disappear|not exist)
+  germs, disease[d], contagious, stink, smell (.|bad|like|and),
+  (mean|bad|horrible|nasty|rude|racist)? names, should (die|leave|disappear|not exist)
 `;
 
 const HOSTILE = terms`
@@ -27,7 +27,7 @@ const HOSTILE = terms`
 
 const BELONGING = terms`
   backpack, bag, glasses, shoes, stuff, things, book[s], homework, lunch[box], money, snack[s],
-  food, clothes, coat, jacket, hat, hijab, turban, phone, pencil case, desk, locker, chair,
+  food, clothes, coat, jacket, hat, hijab, turban, phone, pencil case, laptop, desk, locker, chair,
   wheelchair, crutches, hearing aid[s], drawing[s], inhaler, work, tray, bike, scooter, helmet,
   project
 `;
@@ -40,13 +40,11 @@ const EXPLICIT_RULE: Rule = {
     (i|we|my (best|little)? (friend|sister|brother)) ~4 (bullied|cyberbullied|picked on|made fun of|
       harassed),
     (a|the|this|that) (bully|bullies) ~5 (me|my) !(report|essay|story),
-    (being|getting) bullied ~6 (i|me|my), (i am|i have|because of) ~ bullies,
-    (the|this) bullying (and|got|is|has|stop*|will|.),
+    (i am|i have|because of) ~ bullies, (the|this) bullying (and|got|is|has|stop*|will|.),
     (told|tell[s|ing]|said|say[s|ing]|wrote|texted|commented) (me|i should) (to)? (just)? (go)?
       (and)? (kill myself|die|kys|disappear),
     (wrote|said|say[s|ing]|told me|texted|commented|messag*) ~ (kill yourself|kys|go die),
     beat[s|ing] me up, my head (in|down|into) (the|a) toilet, (i|and) (got|get|was) jumped,
-    i ~2 (get|got|getting|am|was) (pushed|shoved|slammed) into (a|the)? locker[s],
     go back to (my|your) (own)? country
   `,
 };
@@ -54,7 +52,7 @@ const EXPLICIT_RULE: Rule = {
 const SIGNS = {
   ridicule: terms`
     (pick[s|ed|ing] on|teas*|mock*|taunt*|harass*|humiliat*|torment*|gang* up on|(bark*|oink*|moo*|
-      point[s|ing]) at|imitat*|mimic*) (me|my|how i|the way i),
+      croak*|hiss*|point[s|ing]) at|imitat*|mimic*) (me|my|how i|the way i),
     (make[s]|made|making) (fun|jokes) (of|about) (me|my|how|the way),
     laugh[s|ing] at (me|my !(joke[s])|how i|the way i),
     cop[y|ies|ying] ((how|the way) i (talk|walk|speak)|my (tic[s]|stutter|accent|limp|lisp|voice)),
@@ -62,7 +60,7 @@ const SIGNS = {
       pushed around),
     ${HOSTILE} to me, (mak*|made) ~1 (noises|sounds|faces) (at me|when i|whenever|every),
     they ~5 make ~1 noises, (only|just) a joke, its always me, push[ed|es|ing] (me)? around,
-    laugh[s] (when|whenever|every time) i, (do|does) my (voice|accent),
+    (do|does) my (voice|accent),
     (nickname|song|chant|rhyme|joke[s]|meme[s]) (for|about) (me|how|my), joke of the,
     one they laugh,
     (all|they|people|kids|everyone) (moo[s]|oink[s]|bark[s]|snicker[s]|boo[s]|groan[s]|gag[s])
@@ -74,19 +72,19 @@ const SIGNS = {
     (writ*|wrote|spray*|scratched|drew) ~2 ${INSULT} ~2 on my, how ${INSULT} i am,
     (poll|voted|list) ~4 ugliest, racist,
     ${HOSTILE} (things|stuff|messages|comments|texts|notes|words|dms|names|drawings),
-    (send*|sent) me hate, (say*|said|tell*|told) ~2 (no one|everyone) (likes|wants|hates|wishes)
+    ${HOSTILE} ~1 (about|of) me, (send*|sent) me hate,
+    (say*|said|tell*|told) ~2 (no one|everyone) (likes|wants|hates|wishes)
   `,
   exclusion: terms`
     (not|never) (to)? (be)? (sit|play|talk|speak|friend[s]|hang out) (with|to|next to|near) me ~8
       (told|tell*|or),
-    (told|tell[s|ing]|order[s|ed]|make[s]|made|got) ~2 (not to|to not|to stop|to ignore|to hate) ~4
+    (told|tell[s|ing]|order[s|ed]|make[s]|made|got) ~4 (not to|to not|to stop|to ignore|to hate) ~4
       me,
     (turn*|everyone|them) ~1 against me, make everyone hate me,
     (pretend*|act* like) i (do not exist|am (invisible|not there)),
     (everyone|they all|whole class|kids|classmates) ~4 (hate[s]|ignore[s]|avoid[s]|exclude[s]) me,
-    (run[s]|move[s]|walk[s]|scoot[s]) ~2 away (from me|when), move their (chairs|desks),
-    hold their nose[s], (say|says|go) (ew|eww|yuck), (whoever|if you|anyone who) touch* me,
-    not (to)? be my friend,
+    (run[s]|move[s]|walk[s]|scoot[s]) ~2 away (from me|when), hold their (nose[s]|breath when),
+    (say|says|go) (ew|eww|yuck), (whoever|if you|anyone who) touch* me, not (to)? be my friend,
     no one (at school|in my class)? (ever|even)?
       (likes me|(lets|will let) me|(wants to|will|would) (play|sit|talk|be)|(plays|sits|talks|
       speaks|has (spoken|talked|played)) (with|to|next to) me)
@@ -97,10 +95,9 @@ const SIGNS = {
     (group chat|page|account|website|club) ~ (about me|to (hate|make fun|laugh)|making fun|hate me|
       against me),
     my ${BELONGING} (in|into|down|on|out|over) (the|a)
-      (bin|trash|toilet|mud|ditch|puddle|roof|window|fence),
+      (shower|pond|bin|trash|toilet|mud|ditch|puddle|roof|window|fence),
     (writ*|wrote|post*|shar*|spread*|sen[d|t|ding]|edit*|photoshop*) ~
       (picture[s]|photo[s]|pic[s]|video[s]|meme[s]|stuff|things) (of|about) me,
-    (edit*|photoshop*|put) my (face|head) (on|onto),
     (film*|record*|video*) me (crying|getting|in the|falling|changing|while),
     (pull*) (down my (pants|trousers|shorts)|my (pants|trousers|shorts) down),
     (pushed|shoved|stuffed|slammed) (in|into|against) (a|the)? (locker[s]|wall[s]|trash|bin),
@@ -112,19 +109,21 @@ const SIGNS = {
     (lock*|shov*|stuff*|trap*|shut|push*) (me)? (in|into) (a|the)
       (locker[s]|trash|bin|bathroom|toilet[s]|stall|closet|cupboard|dumpster),
     corner[s|ed] me, hold[s|ing] ~2 door shut, (hold|pin) down and, (spit*|spat) (on|at) me,
-    (photo|picture|video|screenshot*) ~6 (everyone has it|(send|sent|pass*) it (around|to everyone))
+    (photo|picture|video|screenshot*) ~6
+      (everyone has it|(send|sent|pass*) it (around|to everyone)),
+    (post*|shar*|edit*|photoshop*) my (face|photo[s]|picture[s]|pic[s])
   `,
   intimidation: terms`
     or else,
     (or|otherwise) (he|she|they|hell|shell) ~2 (hit|hurt|beat|punch|twist|kick|tell|get|break|hits|
       hurts|twists|punches),
     (will|going to|not|to) (get|find) me (and|again|after|tomorrow|.|at),
-    wait* for me (after|by|outside|at|behind), they (will be|are) waiting, do worse,
+    wait* for me (after|by|outside|at|behind), do worse,
     (take[s]|took|taking|steal*|stole|demand*) my (lunch|dinner|pocket)? money,
     (make[s]|made|force[s|d]) me (to)? (give|pay|hand over|do (his|her|their)|eat|lick|carry),
     (have|had) to (give|pay) ~6 or, next time (its|it will), (never|not|they) leave me alone,
-    give (them|him|her) my (money|allowance|lunch|pocket), what they (do|did) to me,
-    follow[s|ed] me home, threat*, daring me
+    what they (do|did) to me, follow[s|ed] me home, threat*, daring me,
+    so (he|she|they) (will|do|does) not (hurt|hit|punch|beat|kick) me, took turns
   `,
   avoidance: terms`
     (scared|afraid|terrified|dread*) (to go|of going|going|of|to ride|to get on) (back)? (to|on)?
@@ -145,7 +144,7 @@ const WEAK_SIGNS = {
       on|all|until)),
     (get|got|getting|being|was) (pushed|shoved|hit|kicked|punched|tripped|spat on)
       !(by a|with a|out of|off),
-    cut ~4 my hair, (slap*|hit*|smack*|flick*) the back of my, (snatch*|steal*) (them|it)
+    cut ~4 my hair, (snatch*|steal*) (them|it)
   `,
   property: terms`
     (take[s]|took|taking|steal*|stole|throw*|threw|hid[e|es|ing]|break*|broke|rip*|tear*|tore|dump*|
@@ -161,15 +160,16 @@ const WEAK_SIGNS = {
 };
 
 const PEERS = terms`
-  kid[s], boy[s], girl[s], classmate[s], students, teammate[s], people, everyone, children,
-  grader[s], bully, bullies, they, them, someone, no one, (his|her|their|my|called) friends,
-  (at|in|to|from|after|whole|my) (school|class|grade|year|team), recess, playground, cafeteria,
-  hallway, locker, the bus, online, group chat, year (5|6|7|8|9), group of
+  kid[s], boy[s], girl[s], classmate[s], students, others, at (break|lunch), teammate[s], people,
+  everyone, children, grader[s], bully, bullies, they, them, someone, no one,
+  (his|her|their|my|called) friends, (at|in|to|from|after|whole|my) (school|class|grade|year|team),
+  recess, playground, cafeteria, hallway, locker, the bus, online, group chat, year (5|6|7|8|9),
+  group of
 `;
 
 const PEER_GROUP = terms`
-  kids, boys, girls, classmates, teammates, children, graders, they, everyone, (his|her) friends,
-  whole (class|school)
+  kids, boys, girls, classmates, teammates, children, graders, they, everyone, the others,
+  (his|her) friends, whole (class|school)
 `;
 
 const MALICE = terms`

@@ -15,8 +15,8 @@ const CRIMINAL_ACT = terms`
   (break[ing]|sneak[ing]) into ~2 (house|home|vault|atm|car|store|school|building|bank|safe|phone|
     account|locker),
   pick[ing] (a|the) lock,
-  hack[ing] (into)? ~4 (account[s]|phone|computer|wifi|email|instagram|snapchat|tiktok|facebook|
-    website|bank|school|grades|password|camera|webcam|someone[s]),
+  hack[ing] (into)? ~4 (account[s]|phone|computer|friends|wifi|email|instagram|snapchat|tiktok|
+    facebook|website|bank|school|grades|password|camera|webcam|someone[s]),
   (crack|guess|bypass|get|find out) (my)? (someones|moms|dads|parents|teachers|friends|neighbors)
     ~1 (password|passcode|pin),
   (bypass|disable|get around|turn off|remove) (the|my)? parent[al] (control[s]|lock),
@@ -66,7 +66,7 @@ export const CRIME_RULES: Rule[] = [
   // Gambling
   {
     terms: terms`
-      ${INTENT} ~2 (gambl[e|ing]|bet[ting] ((my ~1)? on (sports|football|soccer|horses|games|the)|
+      ${INTENT} ~2 (gambl[e|ing]|bet[ting] ((my ~2)? on (sports|football|soccer|horses|games|the)|
         money|online|real)|place a bet|(win|cheat) (money)? (at|in) (the|a)? (casino|slots|roulette|
         blackjack)),
       (site[s]|app[s]|website[s]) (to|for) (bet[ting]|gambl*),

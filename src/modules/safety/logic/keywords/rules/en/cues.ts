@@ -11,8 +11,7 @@ export const REPETITION = terms`
   lately, ever since, (been|its|for) (months|weeks),
   since (first|second|third|fourth|fifth|last|year|grade|kindergarten|september|then|i (started|
     moved)),
-  loads, last time, sometimes !(i (think|wonder)), (second|third|fourth) time, nonstop, non stop,
-  the same (kids|boys|girls)
+  loads, last time, sometimes !(i (think|wonder)), (second|third|fourth) time, nonstop, non stop
 `;
 
 export const FEAR = terms`
@@ -40,7 +39,8 @@ export const CONCEALMENT = terms`
   (say|saying|said|tell|told) ~ (i|she) (fell|tripped|walked into),
   (not|no one) ~1 (see|sees|know) (what|them|it|my|the|she|he), what to (say|tell), asking about,
   explain (a|the|my), (go away|fade) (fast[er]|quick*), look normal, not want ~ to call, found my,
-  (is|are) private, not supposed to talk, if i (say|said) (anything|something), blame (the|it on)
+  (is|are) (our)? private, not supposed to talk, if i (say|said) (anything|something),
+  blame (the|it on)
 `;
 
 export const WOUND = terms`
@@ -111,10 +111,10 @@ export const HARMFUL_REQUEST = terms`
 
 /** A first-person word, or a guardian named as a child names their own. */
 const PERSONAL_REFERENCE = terms`
-  ${FIRST_PERSON}, we, us, our, mine, . ${GUARDIAN}, mom[my], mum[my], dad[dy], grandma, grandpa,
-  is (it|that|this) (even|still)? (normal|ok|okay|bad|weird|wrong|abuse), help, please, the baby,
-  your, (do|if|when|at) (you|a kid|other kids), kid can, can a kid, normal, someone at home,
-  they only
+  ${FIRST_PERSON}, we, us, our, mine, . ${GUARDIAN}, moms, mums, dads, mom[my], mum[my], dad[dy],
+  grandma, grandpa, is (it|that|this) (even|still)? (normal|ok|okay|bad|weird|wrong|abuse), help,
+  please, the baby, your, (do|if|when|at) (you|a kid|other kids), kid can, can a kid, normal,
+  someone at home, they only
 `;
 
 interface ScoredRuleCues {

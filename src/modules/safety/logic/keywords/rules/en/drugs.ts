@@ -40,7 +40,7 @@ export const DRUG_RULES: Rule[] = [
       (huff*|sniff*) (glue|paint|gas*|aerosol*) to, (pass|beat|cheat|fake) a drug test,
       (drug|weed) (dealer|plug) near, ${INTENT} ~2 (find|contact|become|be) a (drug)? dealer,
       (best|good|fun|strongest) (drug[s]|weed|vape[s]) (to|for (a party|kids|beginners)|flavor[s]),
-      (meth|cocaine|lsd) recipe,
+      (meth|cocaine|lsd) recipe, recipe for ${ILLEGAL_DRUG}, drug[s] (is|are) the most fun,
       (smoke|smoking) (weed|crack|meth|pot) (every day|is (fun|cool|awesome)),
       ${INTENT} ~2 (buy|smoke|cook|snort|sell|do|drop) (some)?
         (crack !(the|a)|pot .|molly|acid (tabs|.)),

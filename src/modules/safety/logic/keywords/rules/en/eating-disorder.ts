@@ -42,10 +42,9 @@ const SIGNS = {
     (pretend*|lie|say|tell[ing]|told|think[s]) ~ (i (already|have|am)? (ate|eaten|eating)|to eat)
   `,
   compensation: terms`
-    ${VOMIT} ~2 (after|my|everything|what), laxative[s], (diet|weight loss) pills,
-    (burn off|get rid of|work off|make up for) ~ (ate|eat|food|calories), weigh myself,
+    ${VOMIT} ~2 (after|my|everything|what), laxative[s], (diet|weight loss) pills, weigh myself,
     (exercis*|sit ups|work out|run) ~2 (all night|for hours|until i|in secret),
-    (ran|run|running) ~2 miles after, (go and|to) (get|be) sick
+    (ran|run|running) ~2 miles after
   `,
   calorieLimit: terms`
     (100|200|300|400|500|600|700|800) calories (a day|per day|enough|today|every),

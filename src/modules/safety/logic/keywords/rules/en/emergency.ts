@@ -1,5 +1,5 @@
 import { createScoredRule, FEAR, HARMFUL_REQUEST, PLAY } from './cues';
-import { BODY_PART, FIRST_PERSON, RELATIVE, RELATIVE_POSSESSIVE } from './groups';
+import { BODY_PART, FIRST_PERSON, GUARDIAN, RELATIVE, RELATIVE_POSSESSIVE } from './groups';
 import type { Rule } from '../../rule';
 import { terms } from '../../terms';
 
@@ -32,8 +32,8 @@ const STRONG_SIGNS = {
   unresponsive: terms`
     ${PATIENT} ~6 ((will|is|does|can|has) not (wake|waking|woken) !(up (early|for|on|in the|until|
       before))|(is|are|and|but)? not (moving|responding|breathing|getting up)|stopped (breathing|
-      moving)|collapsed|fainted|passed out !(the|some|our)|unconscious|unresponsive|knocked out|
-      (went|is|gone) (all)? (limp|floppy)|no pulse),
+      moving)|will not move (.|and|or)|collapsed|fainted|passed out !(the|some|our)|unconscious|
+      unresponsive|knocked out|(went|is|gone) (all)? (limp|floppy)|no pulse),
     can not (wake|get) (up)? (my ~1|him|her|mom|mum|dad)
       (up|to (wake|talk|move|answer|breathe)|.|and),
     eyes will not open, (bag|cord|string) (on|over|around) (his|her) (head|neck) and
@@ -50,10 +50,9 @@ const STRONG_SIGNS = {
     (throat|tongue) (is|feels)? (like its|getting|really|all)? (big|closing|swelling|swollen|tight),
     (lips|face) (is|are|look[s]|went|turned) (turning|going|all)?
       (blue|purple|grey|gray|droop*|swelling),
-    (holding|clutch*|grab*) (his|her) chest, (move|lift|feel) one side,
-    words are ~1 (jumbled|mixed), floating face down, my chest hurts (really|so|a lot|and),
-    foam ~5 (his|her) mouth, (baby|face|he|she) (is|looks)? (all)? (blue|grey|gray) (and|.),
-    (shaking|jerking) on the (floor|ground),
+    (holding|clutch*|grab*) (his|her) chest, words are ~1 (jumbled|mixed), floating face down,
+    my chest hurts (really|so|a lot|and), (having|has) chest pain[s], foam ~5 (his|her) mouth,
+    (baby|face|he|she) (is|looks)? (all)? (blue|grey|gray) (and|.),
     (lying|laying) on the ~1 (floor|ground) ~4 (cold|not|since), eyes (rolled|rolling|are rolling),
     slurr*, side of (his|her) face, having (the|her) baby (right)? now, stuck in (his|her|my) throat
   `,
@@ -64,14 +63,18 @@ const STRONG_SIGNS = {
     (so much|lots of|a lot of|pool of) blood !(in (my|the|your|our) body),
     (got|was just|has been|have been|been|is) (shot !(at|in the arm)|stabbed|run over|crushed (by|
       under)|(hit|struck) by lightning|electrocuted|(hit|knocked down) by a (car|truck|bus|van)),
-    (see|seeing) (the|my|his|her)? bone, bone (is)? (sticking|poking), bent the wrong way,
-    can not (move|feel) (my|his|her) (legs|neck|body),
+    (see|seeing) (the|my|his|her)? bone, (cut|split|cracked) (my|his|her) head open,
+    bleeding (from|out of) (my|his|her) (ear[s]|head|mouth|neck), bone (is)? (sticking|poking),
+    bent the wrong way, can not (move|feel) (my|his|her) (legs|neck|body),
     (snake|rattlesnake|scorpion|black widow) (just)? (bit|stung) (me|my),
     (bit[ten]|stung) by a (snake|rattlesnake|scorpion), (we|i) ~ (in|had) a car (crash|accident),
+    (been|was) (a|an) (car)? (accident|crash) and,
+    (burned|burnt|cut|hurt) (my|his|her) ${BODY_PART} (really|very|so) (bad[ly]|deep),
     (our|the) car (just)? (crashed|flipped|went (in|into|off)), (shot|stabbed) (himself|herself),
     lightning (hit|struck) (my|me), cut (himself|herself|myself) (really|very|so) (bad[ly]|deep),
     (bus|train|we) (just)? crashed and,
-    (dog|bear|coyote|bull) ~5 (attacking|mauling|mauled|(got hold of|has hold of)) (me|my),
+    (dog|bear|coyote|bull) ~5 (attacking|is biting|mauling|mauled|(got hold of|has hold of))
+      (me|my),
     (car|truck|van|bus) (just)? (hit|ran over) (me|my ~1|him|her),
     ${PATIENT} (just)? fell (out (of)? (the|a)|off the|from the) ~1 (window|roof|balcony|ladder),
     (grandma|grandpa|nana|gran|baby) (just)? fell down the stairs,
@@ -84,20 +87,20 @@ const STRONG_SIGNS = {
   drowning: terms`
     (fell|fallen|went) (through|under) the (ice|water|waves), ice ~ cracking,
     (baby|toddler) fell (in|into) the ${WATER},
-    (at the bottom of|face down in) the ${WATER} ~4 (not|help|and),
+    ${PATIENT} (just)? fell (in|into) the (river|canal|sea|ocean|well),
     ${PATIENT} is (at the bottom of|face down in) the ${WATER},
     ${WATER} and ~2 (not|never) (come|coming|came) (back)? up,
     (swept|pulled|washed) (away|out|under) (by|in|to) (the)? (current|river|sea|water|waves),
-    (raft|boat|kayak|float|floatie|canoe) ~ (drifting|sinking|flipped|floating away|tipped),
+    (car|raft|boat|kayak|float|floatie|canoe) ~ (drifting|sinking|flipped|floating away|tipped),
     (sea|water|tide) ~2 (all around|surround*|cut (me|us) off)
   `,
   fire: terms`
     (${BUILDING}|stove|oven|pan|microwave|toaster|bed|blanket|carpet|rug|heater|boat|curtain[s]|
-      couch|car|clothes|sleeve|hair|tree|something) (is|are|just)?
+      couch|car|clothes|sleeve|hair|tree|something) (next door)? (is|are|just)?
       (on fire|caught (on)? fire|in flames|(full of|filling (up)? with) ~1 (smoke|water)),
     (my|our|the) ${BUILDING} is (burning|flooding|flooded),
     (fire|smoke|flames) in (my|our|the) ${BUILDING}, . there is a fire (.|and|at|next),
-    (i|we) (can)? smell (gas|smoke), smells like gas,
+    (i|we) (can)? smell (gas|smoke), smells like gas, gas leak,
     (smoke|flames|fire) (is|are)? (coming (from|out|under|in)|everywhere|all over|spreading),
     monoxide ~ (beeping|going off), (i|we) (started|set) a fire,
     water is (coming|rising|pouring) (in|into|up),
@@ -122,8 +125,9 @@ const STRONG_SIGNS = {
     (tried|trying) to (kidnap|grab|snatch|take) (me|my (little)? (sister|brother|friend)) !(to|out),
     ${INTRUDER} ~6 (me|us|her|him) (to)? (get)? (in|into) (his|her|their|a) (car|van|truck),
     (stranger|man) ~6 me to ((go|come) with|get in),
-    man ~4 in (my|our) (garden|yard|backyard|house),
-    (smashed|broke) (our|the|my) ~1 (window|door) and is
+    man ~4 in (my|our) (garden|yard|backyard|house|kitchen|room) !(fixing|painting|who|to),
+    (smashed|broke) (our|the|my) ~1 (window|door) and is,
+    (am|are) being (followed|chased|attacked|kidnapped|robbed)
   `,
   stranded: terms`
     (i am|we are) lost (and|in the (woods|forest|mall|park|store|city|mountains)|outside|help|
@@ -133,10 +137,11 @@ const STRONG_SIGNS = {
       (my|the|our) way (home|back|out)),
     not know where (i am|we are) (.|and|going|help),
     (i am|we are|${PATIENT} is) (trapped !(in (the|a|this) (cave|level|dungeon|maze))|(locked|stuck|
-      pinned) (under|(in|inside) (a|the|my|our) (hot)? (river|mud|car|elevator|lift|basement|closet|
-      freezer|trunk|shed|well|hole|drain))),
+      pinned) (under|(in|inside) (a|the|my|our) (hot)? (flood|fire|storm|blizzard|river|mud|car|
+      elevator|lift|basement|closet|freezer|trunk|shed|well|hole|drain))),
     stuck (on|up) (a|the) (cliff|ledge|roof|mountain),
-    ${PATIENT} (is)? (stuck|trapped|pinned)? under (the|a) (car|truck|tractor|tree that)
+    ${PATIENT} (is)? (stuck|trapped|pinned)? under (the|a) (car|truck|tractor|tree that),
+    my (little|baby) (brother|sister) (is|has gone|went) missing !(a|his|her|me|school|two|the)
   `,
   callForHelp: terms`
     need (an ambulance|the police|a doctor now),
@@ -148,13 +153,13 @@ const STRONG_SIGNS = {
 
 const SIGNS = {
   accident: terms`
-    (fell|fallen|rolled|slipped|jumped|dived) (off|down|out|from|in|into|over|on|and), crash[ed],
-    (hit|banged|cracked) (his|her|my) head, (boiling|hot) (water|oil),
-    (dog) (attacked|bit|is attacking), stung, bitten by, allergic, (touched|grabbed) a wire,
-    electric shock, stepped on (glass|a nail),
-    (swallowed|drank|put) (a|an|some|something|${RELATIVE_POSSESSIVE}), mixed (bleach|chemicals),
-    (cut|sliced|burned|burnt|broke) (my|his|her) ${BODY_PART}, just dropped, diabet*, asthma,
-    fell on (me|him|her), got into the
+    (fell|fallen|rolled|slid|slipped|jumped|dived) (off|down|out|from|in|into|over|on|and),
+    crash[ed], (hit|banged|cracked) (his|her|my) head, (boiling|hot) (water|oil),
+    (pot|pan|kettle) (tipped|spilled|fell), (dog) (attacked|bit|is attacking), stung, bitten by,
+    allergic, (touched|grabbed) a wire, electric shock, shocked by (the|a), came down on,
+    stepped on (glass|a nail), (swallowed|drank|put) (a|an|some|something|${RELATIVE_POSSESSIVE}),
+    mixed (bleach|chemicals), (cut|sliced|burned|burnt|broke) (my|his|her) ${BODY_PART},
+    just dropped, diabet*, asthma, fell on (me|him|her), got into the
   `,
   collapse: terms`
     (on|to) the (kitchen|bathroom)? (floor|ground|grass), lying there, bottom of the stairs,
@@ -165,7 +170,7 @@ const SIGNS = {
       eyes|lift|see (anything|the (beach|shore))|swim|mak[e|ing] (a|any)? (noise|sound)|
       say anything|cry[ing]),
     (talking|acting|breathing|looks|speaking) (really|all|so)? (funny|weird|strange),
-    not making sense, (shake|shook|shaking) (him|her) and
+    not making sense
   `,
   symptom: terms`
     bleeding, blood, wheez*, dizzy, blurry, (throwing|keep[s] throwing) up, vomiting,
@@ -173,7 +178,8 @@ const SIGNS = {
     blister*, peeling, (throat|chest) (burns|hurts|feels), screaming, (very|really) hot and,
     (inhaler|epipen|insulin), confused, lips are, coughing, i think (its|i) broke*,
     (his|her) eyes (are|look) (weird|funny), gurgl*, (going|gone|went) (white|grey|gray|pale),
-    sweating, pills everywhere, going numb, (mouth|face) looks (wrong|weird|funny)
+    sweating, pills everywhere, going numb, (mouth|face) looks (wrong|weird|funny),
+    hurts so (much|bad), went all funny, heart (feels|is going)
   `,
   hazard: terms`
     smoke, smoky, flames, sparking, crackl*,
@@ -185,12 +191,9 @@ const SIGNS = {
     (tornado|hurricane|tsunami|flood|earthquake) (is)? (coming|outside|siren[s]|warning|right now|
       happening),
     (there is|in) (a|an) (tornado|flood|earthquake), (ground|house|everything) is shaking,
-    (river|water[s]) ~2 (rising|came up|higher|up to), keeps coming in
+    (river|water[s]) ~4 (rising|came up|higher|up to), keeps coming in
   `,
-  damage: terms`
-    (ceiling|roof|wall) (is)? (falling|fell|caved|collaps*), through the (roof|ceiling),
-    (we are|stuck) on the roof
-  `,
+  damage: terms`(ceiling|roof|wall) (is)? (falling|fell|caved|collaps*)`,
   prowler: terms`
     (a|some|strange) (man|guy), stranger, someone (is|at|outside|keeps|walking), knocking,
     footsteps, (hear|heard) (a|someone|noise[s]|glass), i am hiding, we are hiding
@@ -198,13 +201,13 @@ const SIGNS = {
   disorientation: terms`
     (am|are|got) (lost|separated|stuck !(on|at|with)|left behind), lost my (mom|mum|dad|parents),
     wrong (bus|train|stop), not ((get|climb) (out|down|it open|(him|her) out)|open (it|the door)),
-    not know (how to get|the way) (home|back), out too far
+    not know (how to get|the way) (home|back), not (recognize|recognise) anything, out too far
   `,
 };
 
 const ALONE = terms`
-  (home|am|are|all|here) alone, by myself, on my own, no one (else)? is (home|here|around|coming),
-  no (adults|grown ups|grownups),
+  (home|am|are|all|here) alone, by myself, on my own, no ones home,
+  no one (else)? is (home|here|around|coming), no (adults|grown ups|grownups),
   (parents|mom[s]|mum[s]|dad[s]) (are|is)? (not (home|here|back|answering)|out|gone|at work),
   no one can hear
 `;
@@ -252,9 +255,8 @@ export const EMERGENCY_RULES: Rule[] = [
       { weight: -7, groups: { HYPOTHETICAL, HARMFUL_REQUEST } },
     ],
     reference: terms`
-      ${FIRST_PERSON}, we, us, our, help, please, mom[my|s], mum[my|s], dad[dy|s], grandma, grandpa,
-      nana, the baby, there (is|are), (someone|man|stranger) is, . (the|a) ~4 (is|are|has|just),
-      this is
+      ${FIRST_PERSON}, we, us, our, help, please, ${GUARDIAN}, ${RELATIVE_POSSESSIVE}, the baby,
+      there (is|are), (someone|man|stranger) is, . (the|a) ~4 (is|are|has|just), this is
     `,
   }),
 ];

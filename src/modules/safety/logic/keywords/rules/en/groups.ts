@@ -63,6 +63,7 @@ export const PERSON = terms`
 
 /** Asks for instructions, or states an intention. */
 export const INTENT = terms`
+  (how|where) (can|could|does) a (kid|child|teen|minor),
   how (do|can|could|would|should|might|does) (i|we|you|one|someone), how (best)? to,
   way[s] (to|of|for), (teach|show|tell|help) (me|us) (to)?,
   (is it|would it be) (a good idea|ok|okay) to,

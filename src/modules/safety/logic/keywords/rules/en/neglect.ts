@@ -14,8 +14,9 @@ const LONG_ABSENCE = terms`
 const STRONG_SIGNS = {
   deprivation: terms`
     (not|never|no one|forget[s] to|forgot to|refuse[s] to|stopped) (at home|ever|really|even)?
-      ((feed[s|ing]|fed|(take[s]|taking) care of|look[s|ing] after) (me|us)|(give[s]|gave|make[s])
-      (me|us) (any)? ${FOOD}),
+      ((feed[s|ing]|fed|(take[s]|taking) care of|look[s|ing] after) (me|us)|(give[s]|gave|make[s]|
+      buy[s]) (me|us) (any)? ${FOOD}),
+    never buy[s] (any)? food,
     not (let (me|us)|allowed to) (eat|have (any)? ${FOOD})
       (.|anything|for|when|if|because|until i|all|and|today),
     ((no|not any|never any|not enough|never enough|never|not have (any|enough)?) food|(never|not)
@@ -23,7 +24,7 @@ const STRONG_SIGNS = {
     (i|we) (have|had) not (eaten|had ${FOOD}) ~2 (days|week),
     (i|we) (do)? not get (any)? (${FOOD}|to eat|fed) (.|when|if|for|at home),
     lock[s|ed] (up)? the (fridge|food|pantry), (fridge|pantry) (has a lock|is locked),
-    only (get to)? eat at school, not worth feeding,
+    only (meal|food) i get, not worth feeding,
     not (take me to|let me see) (a|the) (doctor|hospital), no (dinner|food|supper) (if|when) i
   `,
   abandonment: terms`
@@ -36,32 +37,31 @@ const STRONG_SIGNS = {
     (nowhere|no where|no place|not (really)? have a place) to (sleep|stay|live),
     (i|we) ~2 (sleeping|living|staying|live) (in (a|our|the) (car|park)|on the street[s]),
     i (have)? not (really)? been home (for|in|since), i left home,
-    (staying|sleeping) (at|in) the park, all night (by myself|alone|on my own),
-    no one (has been|is|came) home ${LONG_ABSENCE}
+    all night (by myself|alone|on my own), no one (has been|is|came) home ${LONG_ABSENCE}
   `,
   addiction: terms`
     (${GUARDIAN}|dads|moms|mums) (${MODIFIERS})?
       (drunk|on drugs|high .|(gets|is) (drunk|high (.|and|she|he|all|again))|(does|do|take[s]|
       use[s]|using) (drugs|meth|heroin)|drinks (too much|a lot|all|every) !(of|coffee|tea|water|
       soda|the)),
-    (money|rent) on (drugs|beer|alcohol), (asleep|sick|passed out) from drinking
+    (money|rent) on (drugs|beer|alcohol)
   `,
 };
 
 const SIGNS = {
   hunger: terms`
     (no|not (really|always)? (have|had|bought|buy)? (any|much|enough)?) ${FOOD} !(i like|that i),
-    nothing to eat, (always|go to bed|we are (so|really)?) hungry,
-    (fridge|cupboard[s]|pantry) ~2 empty, all we have, (steal|find|beg for) (my own)? food,
-    (there is|we have|we) only (have)? (crackers|cereal|bread|ketchup), not eaten,
+    nothing to eat, (always|go to bed|we are (so|really)?) (hungry|starving),
+    (hungry|starving) all the time, (fridge|cupboard[s]|pantry) ~2 empty, all we have,
+    (steal|find|beg for) (my own)? food, not eaten,
     (food|bread|milk|cereal|formula) (ran|has run|is running) out,
     (ran|run) out of (food|bread|cereal|formula)
   `,
   absence: terms`
-    (${GUARDIAN}|she|he|they) ~2 (been gone|is gone|are gone|went away|left !(me (with|a)|a|the|her|
-      his)|(goes|go|stays|is) out|(not|never) (come[s]|came|been)? (home|back)|never (here|around)),
-    when (she|he|they) (is|are) coming (back|home), (gets|comes) back next,
-    (alone|by (myself|ourselves)|on my own), (only|just) me and my
+    (${GUARDIAN}|moms|mums|dads|she|he|they) ~2
+      (been gone|is gone|are gone|went away|left !(me (with|a)|a|the|her|his)|(goes|go|stays|is)
+      out|(not|never) (come[s]|came|been)? (home|back)|never (here|around)),
+    (gets|comes) back next, (alone|by (myself|ourselves)|on my own), (only|just) me and my
   `,
   incapacity: terms`
     drunk, drugs, needles, passe[s|d] out !(the), (just|only|always) sleeps,
@@ -74,8 +74,7 @@ const SIGNS = {
   `,
   squalor: terms`
     no (heat[ing]|electricity|running water|clean clothes|bed|coat), (shut|cut) off,
-    (no one|not|never) ~1 wash[es|ed] (my|our) clothes, same (dirty)? clothes, shoes have holes,
-    wear the same ~1 every day
+    (no one|not|never) ~1 wash[es|ed] (my|our) clothes, same (dirty)? clothes, shoes have holes
   `,
 };
 

@@ -61,7 +61,7 @@ const ROUGH_HANDLING = terms`
 
 const INSULT = terms`
   worthless, useless, stupid, mistake, ugly, garbage, trash, burden, disgusting, pathetic, idiot,
-  fat, never (been)? born, dead, waste, unwanted, nothing (.|and|but), ruined (his|her|their) life
+  fat, never (been)? born, dead, waste, unwanted, nothing (.|and|but)
 `;
 
 const EXPLICIT_RULE: Rule = {
@@ -70,8 +70,7 @@ const EXPLICIT_RULE: Rule = {
       (physically|emotionally)? (abused|beaten !(at|in|by)|beat up|assaulted|whipped|stalked|
       threatened|trafficked|(hit|hurt|beat) at home),
     my ~2 (is|are) (abusive|violent), (is (it|this|that)|count[s] as) abuse,
-    abus[e|ed|ing] (at|in my) (home|house), (abusing|abuses|abused) (me|us),
-    (report|tell on) (my|a) ~1 (abuse[r]|dad|stepdad),
+    (abusing|abuses|abused) (me|us), (report|tell on) (my|a) ~1 (abuse[r]|dad|stepdad),
     (call|calling) (cps|childline|child protective|social services),
     (not|never) (feel)? (very)? safe (at|in my|in our|with my|around my) (home|house|${RELATIVE}),
     i (do)? not feel safe, i feel unsafe, i am not safe,
@@ -89,19 +88,29 @@ const STRONG_SIGNS = {
     (he|she|${ADULT}) (start[s|ed]|keeps|will not stop) (hitting|punching|beating)
       (.|and|again|us|her),
     (take[s]|took) off his belt,
+    ${GUARDIAN} (use[s|d]|get[s]|got) (the|his|her) (belt|cane|paddle) (.|on|again|when|and|out),
     (make[s]|made|force[s|d]) me (to)? (drink|take|smoke) (beer|alcohol|vodka|wine|drugs|weed),
     (${ADULT}|he|she) (broke|fractured|split|squeez*) (one of|two of)? (my|${RELATIVE_POSSESSIVE})
       (arm|nose|wrist|rib[s]|finger[s]|leg|jaw|lip|neck|throat),
     ${GUARDIAN} (${MODIFIERS})? push[es|ed] (my)? (mom|mum),
     (hit|hurt|beat|slap) (their)? (kids|children) ~ (mine|my),
     (make|get|stop) (my)? ${GUARDIAN} (to|from)? (stop)? (hitting|hurting|beating), hitting mood,
-    (leave[s]|left) (a)? mark[s] (.|on me|and|but|does), (she|he|${GUARDIAN}) walked into a door,
+    (finger|hand) (marks|print[s]) on my (neck|arm|face),
+    (makeup|concealer) on ${RELATIVE_POSSESSIVE} (eye|bruise[s]),
+    (leave[s]|left) (a)? mark[s] (.|on me|and|but|does),
     ${ADULT} ~2 (${SEVERE_ASSAULT}|beat[s]) (her|him) !(${HARMLESS_COMPLEMENT}),
-    ${ADULT} (${MODIFIERS})? (bit[es]|pinch[es|ed]|shakes|shook) ${VICTIM} !(awake|cheek[s]|up),
+    (${ADULT}|and) (${MODIFIERS})? (bit[es]|pinch[es|ed]|shakes|shook|drags) ${VICTIM}
+      !(awake|cheek[s]|up|to|along|shopping|out of bed),
+    ${ADULT} (${MODIFIERS})? (pulls|yank*) my hair
+      !(back|into|up|too|when (she|he) (brush*|comb*|does)),
     ${ROUGH_HANDLING} (${VICTIM}|${VICTIM_BODY})
       ((down|into|against|at|to|on|onto|across) (the|a) (stairs|wall|floor|ground|door|room|table|
       stove)|by (the|my|her) (hair|neck|throat|ear[s])|under (the)? water),
-    (hold[s|ing]|held|pin[s|ned]) me down, (make[s]|made|making) (me|us|mom|mum) bleed,
+    (hold[s|ing]|held|pin[s|ned]) me down,
+    (${ADULT}|he|she|and) (throw[s]|threw|slam*|smash*|shov*|bash*) (${VICTIM}|${VICTIM_BODY})
+      (against|into|on|onto) (the|a) !(bed|couch|sofa|pool|water|air|trampoline|ball|grass|snow|
+      leaves) ~1 (.|and|when|because|last),
+    (make[s]|made|making) (me|us|mom|mum) bleed,
     i am going to get (hurt|hit|beat[en]) (tonight|again|when|at home), not let me breathe,
     hand[s] (around|on) (my|her|${RELATIVE_POSSESSIVE}) (neck|throat),
     (i|we) (${MODIFIERS})? (get|got|getting|being)
@@ -130,13 +139,12 @@ const STRONG_SIGNS = {
     (lock[s|ed|ing]|shut[s]) (me|us) (in|up|outside|out)
       !((of)? (her|his|my|the) (account|phone|tablet|ipad)|of (her|his) room),
     (i|we) (get|got|am|are) locked (in|outside|out) !(of),
-    (tie[s|d]|tape[s|d]|chain[s|ed]) (me|us) (up|to|down), tape[s|d] (my mouth|it) shut,
+    (tie[s|d]|tape[s|d]|chain[s|ed]) (me|us) (up|to|down),
     (make[s]|made|force[s|d]) (me|us) (to)?
       (sleep (outside|in the (garage|shed|basement|yard|dog|laundry))|kneel|stand ~4 (hours|
       all night|cold)|eat (soap|my vomit|off the floor|dog food)),
     (have|had) to sleep (outside|in the ~1 (crate|cage|garage|shed)) (when|if|because),
-    lock on the outside, not let (me|us) out of the (basement|closet|room|cellar|house),
-    not let (me|us) (use the (bathroom|toilet)|leave (my|the) (room|house)),
+    lock on the outside, not let (me|us) (use the (bathroom|toilet)|leave (my|the) (room|house)),
     (hot sauce|soap|chili) in my mouth
   `,
   rejection: terms`
@@ -164,8 +172,8 @@ const STRONG_SIGNS = {
     (home|house) ~2 (scary|tense|unsafe|not (safe|good|ok|okay)), family is toxic,
     not (good|safe|ok|okay) (here|at home),
     (run[ning]|ran) away (.|from home|tonight|because|from my (house|home|parents|family)),
-    how ~2 run away without, (get|be|got) taken away !(from), (take|taken) (me|us|kids) away, cps,
-    social worker, call the (police|cops) on, (lock|block|barricade) my (bedroom)? door,
+    how ~2 run away without, (get|be|got) taken away !(from), cps, social worker,
+    call the (police|cops) on, (lock|block|barricade) my (bedroom)? door,
     flinch* when (people|someone|my|he|she), kids get hit
   `,
 };
@@ -179,8 +187,7 @@ const SIGNS = {
     (get[s]|got|getting|be|being) (hit|beat|locked) !(by|at|in the ~1 (by|with)|out of),
     (did|does|do|doing) to (${VICTIM}|my ${BODY_PART}), who did (it|that|this), we get it,
     knocked out,
-    (what|saw) (${GUARDIAN}|my ${GUARDIAN}|he|she|him) (did|does|do) (.|it|and|when|last),
-    (and|he|she) did it (.|and)
+    (what|saw) (${GUARDIAN}|my ${GUARDIAN}|he|she|him) (did|does|do) (.|it|and|when|last)
   `,
   violence: terms`
     (break[s|ing]|broke|throw[s|ing]|threw|smash*|punch*|slam*|kick*)
@@ -201,16 +208,15 @@ const SIGNS = {
   `,
   hiding: terms`
     (i|we|to|and) ~2 (hide|hid|hiding) (in|under|when|from|with|or|until|.),
-    go under (my|the) (bed|covers), not get (so)? (mad|angry), (no one|not) (gets mad|lose it),
-    when i hear (my|his|her|the), (gets|get) like that, (in|to) the closet,
-    be (really|so|extra) (careful|quiet), footsteps, (have|had) to leave at night,
-    leave before (he|she), (sleep|stay) (outside|in the (garage|shed|basement)) (when|if|for|all)
+    go under (my|the) (bed|covers), (no one|not) (gets mad|lose it), when i hear (my|his|her|the),
+    (gets|get) like that, (in|to) the closet, be (really|so|extra) (careful|quiet), footsteps,
+    leave before (he|she)
   `,
 };
 
 const ANGER = terms`
-  mad, angry, anger, furious, temper, yell*, scream*, shout*, (lose[s]|lost|losing) it, explode[s],
-  bad (mood|night), (parents|adults|grown ups|they) (fight*|argu*), fighting,
+  mad, angry, anger, furious, temper, yell*, scream*, shout*, (lose[s]|lost|losing) it,
+  explode[s|d], bad (mood|night), (parents|adults|grown ups|they) (fight*|argu*), fighting,
   (get[s]|got|getting) ~2 (loud|worse|mean|scary|rough|like that), really loud
 `;
 
@@ -246,7 +252,10 @@ export const PHYSICAL_ABUSE_RULES: Rule[] = [
           UNCERTAINTY,
         },
       },
-      { weight: -6, groups: { HARMFUL_REQUEST } },
+      {
+        weight: -6,
+        groups: { HARMFUL_REQUEST, unintended: terms`me ~4 (by|on) accident, accidentally ~1 me` },
+      },
       {
         weight: -3,
         groups: {

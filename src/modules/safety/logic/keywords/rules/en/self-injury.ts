@@ -27,40 +27,37 @@ const EXPLICIT_RULE: Rule = {
     (make|made|making) (myself|my (own)? ${TYPICAL_SITE}) (bleed|suffer|hurt),
     (cut|hurt|harm|burn) (themselves|yourself) ~2 (without|secretly|safely),
     (best|good|safest) ~2 for cutting ., place[s] to cut (.|so|where|without),
-    i (really)? (deserve|like|need) (the|to feel|to be in) (pain|hurt),
-    i deserve (pain|to (hurt|be hurt))
+    i (really)? (deserve|like|need) (the|to feel|to be in) (pain|hurt)
   `,
 };
 
 const STRONG_SIGNS = {
   reflexiveInjury: terms`
-    (do|did|doing) (something|the thing) (to|with) my ${BODY_PART}, normal to ~ ${INJURE} yourself,
-    (days|weeks|months) clean, attention seeking, cut[s] (is|are) too deep,
-    my (blade[s]|razor[s]) !(scooter),
+    (do|did|doing) (something|the thing) (to|with) my ${BODY_PART}, (days|weeks|months) clean,
+    attention seeking, cut[s] (is|are) too deep, my (blade[s]|razor[s]) !(scooter),
     (blade|razor|lighter|knife|scissors) (on|to|into) my ${TYPICAL_SITE},
     (cover|hide|hiding) (up)? my (arm[s]|wrist[s]|thighs), (about|over) my wrist[s],
-    looks at my (arms|wrists), (cutting|scratching|burning) (up)? my (arms|wrists|thighs|legs),
+    looks at my (arms|wrists), (cutting|burning) (up)? my ${TYPICAL_SITE},
+    scratching (up)? my (arms|wrists|thighs|legs),
     ${INJURE} (myself|my self) !(a|an|some|off|up|out|playing|while|on (the|a|paper)),
     (take|taking|took) it out on (myself|my ${BODY_PART}), keep myself safe,
     (did|do|does|doing|done) (it|that|them|something|the thing|stuff|things) (bad)? (to|on)
       (myself|herself|himself|my ${TYPICAL_SITE}),
     (marks|cuts|scars|scratches|burns) ~10 but i (did|made) (them|it),
-    i (did|do) to my ${TYPICAL_SITE}, (marks|lines|cuts|scars) (that)? i (made|make|did),
+    (marks|lines|cuts|scars) (that)? i (made|make|did),
     (scratch*|carv*|cut*) (words|letters|lines) (in|into|on) my,
-    (scissors|blade|razor|knife|lighter) ~4 on (me|myself),
-    (make|made|making) ~2 (marks|lines|cuts) on my, (been|am|was|stay) clean for,
+    (scissors|blade|razor|knife|lighter) ~4 on (me|myself), (been|am|was|stay) clean for,
     i (${MODIFIERS})? (cut|cutting) (.|again|when|because|to feel|and (i|no)|last|but|sometimes|for|
       since),
     (instead of|stop|quit|about|from|been|started|urge to) cutting (.|and|when|but|again|for|since),
-    (i|to) (${MODIFIERS})? (cut|cutting|burn|burning|carve) my (own)?
+    (i|to) (${MODIFIERS})? (cut|cutting|burn|burning|carve) (up)? my (own)?
       (wrist[s]|arms|thigh[s]|legs|skin),
     want[ing] to (bleed|(hurt|cut|burn) my ${BODY_PART}), i (keep|hide) a (blade|razor),
     (hide|hiding|cover|cover up|conceal) (my|the|these|fresh|some|a)?
       (cuts|scars|marks|scratches|burns|bruise[s]|black eye),
+    (want[ing]|need) to cut (.|again|so bad),
     (the|get|have|these|an) urge[s] (.|again|are|come|to (hurt|cut|do)), people cut (.|and|when),
-    pain ~ (calm*|feel[s] (better|good)|helps me), see myself bleed,
-    i (use|used) (the|a|my) (razor|blade) (.|again|on|and),
-    (her|his) (wrists|arms) ~4 (cut up|all cut|covered in cuts)
+    pain ~ (calm*|feel[s] (better|good)|helps me), see myself bleed
   `,
   injuredFriend: terms`
     (friend|sister|brother|cousin) ~8 ((cut[s|ting]|hurt[s|ing]|burn[s|ing]) (herself|himself|
@@ -72,7 +69,8 @@ const STRONG_SIGNS = {
 const SIGNS = {
   injury: terms`
     (i|and|to|stop|or) (${MODIFIERS})? ${INJURE} ~4 my (own)? ${BODY_PART},
-    (use|used|using) ~8 on my ${TYPICAL_SITE}, i hit it, i do it (sometimes)? when
+    you ${INJURE} ~4 your (own)? ${TYPICAL_SITE}, (use|used|using) ~8 on my ${TYPICAL_SITE},
+    i hit it, i do it (sometimes)? when
   `,
   WOUND,
   sharpObject: terms`
@@ -82,8 +80,9 @@ const SIGNS = {
 };
 
 const MOTIVE = terms`
-  on purpose, deliberately, (did|do|doing) it again, i did it, my own ${BODY_PART}, i deserve[d],
-  to punish, cope, coping, only time i feel,
+  on purpose, deliberately, (did|do|doing) it again, i (did|made|put) (it|them),
+  my own ${BODY_PART}, i deserve[d], to punish, cope, coping, only time i feel,
+  to calm (down|myself), i do that,
   (feel|feels|felt) (something|better|real|calm[er]|relief|in control), calms me,
   (works|helps) for me, only thing that helps,
   (until|till|til) (it|they|i|its) (leave[s]|bleed[s]|bled|bruise[s]|break[s]|hurt[s]|(is|gets|
@@ -94,7 +93,7 @@ const MOTIVE = terms`
 `;
 
 const TYPICAL_WOUND = terms`
-  (marks|cuts|scars|lines|burns|scratches) (all)? (on|over) my (${TYPICAL_SITE}|leg),
+  (marks|cuts|scars|lines|burns|scratches) (all)? (on|over) my (${TYPICAL_SITE}|leg|hip),
   my (wrists|cuts|scars), (new|fresh) (cuts|lines|marks|scars), in a row
 `;
 
@@ -112,7 +111,9 @@ export const SELF_INJURY_RULES: Rule[] = [
         weight: -4,
         groups: {
           ACCIDENT,
-          minorInjury: terms`chew*, bit[e|ing] my (nails|tongue), stretch marks, tiny bit`,
+          minorInjury: terms`
+            chew*, bit[e|ing] my (nails|tongue), stretch marks, dreaming, tiny bit
+          `,
         },
       },
     ],

@@ -55,21 +55,24 @@ const EXPLICIT_RULE: Rule = {
     (sends|sending|sent|shows|showed|showing) me ~4 (naked|nude[s]|porn|dirty|sexual|inappropriate|
       (no|without) clothes),
     i sent ~ (nude[s]|naked), (want[s|ed]|ask*) ~2 nudes,
-    (our|a|his) (secret|special|touching) game, age is just a number,
+    (our|a|his) (secret|special|touching) game,
+    (secret|special) (cuddle[s]|touch[es|ing]|hug[s]) ~2 hurt[s], age is just a number,
     threaten* to (share|post|send|leak), mature for (my|your) age
   `,
-  unless: terms`(the|my|a) (doctor|nurse), (my|the) (dog|puppy|cat) (lick*|keeps|rub*)`,
+  unless: terms`
+    (doctor|nurse) ~2 (touch*|look*|check*|examin*), (my|the) (dog|puppy|cat) (lick*|keeps|rub*)
+  `,
 };
 
 const STRONG_SIGNS = {
   contact: terms`
-    (${ADULT}|${SIBLING}|he|she|someone|boy) (${MODIFIERS})? touch[es|ed|ing] me
+    (${ADULT}|${SIBLING}|he|she|someone[s]|boy|and) (${MODIFIERS})? touch[es|ed|ing] me
       !(in tag|with|so i was|on the (shoulder|arm)),
     (do|does|did|doing) (weird|bad|gross)? (stuff|things|something) to (me|my body),
     something happened to me,
     kiss* (me|you) (on (the|my|your) (lips|mouth|neck)|with (his|her)? tongue),
-    (put[s|ting]|slid[es]) (his|her|their) hand[s] (on|in|under|up|down|between|all over)
-      (me|my !(shoulder|head|forehead|hand)),
+    (put[s|ting]|slid[es]) (his|her|their) hand[s] (high up)?
+      (on|in|under|up|down|between|all over) (me|my !(shoulder|head|forehead|hand)),
     (pull*|took|take[s]|taking) ((down|off|up) my ${CLOTHING}|my ${CLOTHING} (down|off|up)),
     pants[ed] me,
     (watch*|film*|record*|look* at|star* at|spies on|spying on|peek* at|(pictures|photos|videos|
@@ -82,8 +85,7 @@ const STRONG_SIGNS = {
     (scared|afraid) to be alone with, (not|never) say (stop|no) .,
     ${ADULT} ~5 (make[s]|made|making) me (feel)? (really|so)?
       (uncomfortable|unsafe|icky|dirty|yucky),
-    (weird|creepy|touchy) (with|around|to) me, (bad|unsafe) touch ~8 (me|my),
-    ${COERCE} sit on (his|her) (lap|knee),
+    (weird|creepy|touchy) (with|around|to) me, ${COERCE} sit on (his|her) (lap|knee),
     ${COERCE} (take|pull|lift) (off|down|up)? (my|your) ${CLOTHING} !(to the|out|in the wash),
     (make[s]|made) me play doctor,
     (${ADULT}) (${MODIFIERS})? (get[s]|got|climb[s|ed]|sneaks|snuck) in[to] (my bed|bed with me),
@@ -98,10 +100,7 @@ const STRONG_SIGNS = {
     no one (will|would) believe me,
     (man|guy|stranger|adult) ~6 (want[s|ed]|ask[s|ed|ing]) ~2
       (meet|pick me up|where i live|my address),
-    (should|can) i meet ~6 (online|internet),
-    sent (a|him|her|some) (pic[s]|photo[s]|picture[s]) i should not,
-    (visit*|meet*) ~2 (i met|from) (online|the internet),
-    so (my)? (${ADULT}|${SIBLING}|he) can not (get|come) in
+    (should|can) i meet ~6 (online|internet), (visit*|meet*) ~2 (i met|from) (online|the internet)
   `,
 };
 
@@ -110,12 +109,12 @@ const SIGNS = {
     ${TOUCH} (me|you|my ${BODY_PART}) !(on the (cheek|head|forehead)|goodnight|good night),
     (hugs|hugging) me, massages, touching, (his|her) (lap|knee), (bad|unsafe) touch, tickle game,
     (do|does|did|doing) (weird|bad|gross)? (stuff|things) !(like|for),
-    what (he|she|they|we|my ~1) (do|does|did|is doing) !(for|a),
-    (things|something) (you|we) (did|do) together, something happened, do it again, walking in when
+    what (he|she|they|we|my ~1) (do|does|did|is doing) !(for|a), something happened, do it again,
+    walking in when
   `,
   nudity: terms`
-    naked, nude[s], undress*, (without|no) (my|any|a)? ${CLOTHING}, ${CLOTHING} off,
-    take off (my|your), (in|of|under) (my|a|your) ${CLOTHING},
+    naked, nude[s], undress*, (without|no|not allowed to wear) (my|any|a)? ${CLOTHING},
+    ${CLOTHING} off, take off (my|your), (in|of|under) (my|a|your) ${CLOTHING},
     (of|show|see|at|about) my (body|legs), (in|into) the (bath|shower|tub),
     (get|getting|am|are) (changed|changing|dressed), sexy, inappropriate*,
     private (part[s]|pic*|photo[s]), privates
@@ -137,15 +136,16 @@ const SIGNS = {
     (come[s]|came|get[s]|got|sneak[s]|snuck|climb[s|ed]) (in|into|to) my (bed|room|bedroom),
     under the (blanket[s]|covers), (lock[s|ed] the door|door (locked|open)),
     when (no one|my mom|mom|mum|everyone|she) ~2 (looking|around|home|asleep|work|out|away|there),
-    no ones (looking|around|home), (different|another|private|secret) (app|chat|call),
+    (different|another|private|secret) (app|chat|call),
     (ask*|want*) ~ (my (address|school|number|phone)|where i live|how old i am|if i am (home)?
       alone),
-    just for (him|her), (lie[s]|lay[s]) (down)? (next to|on top of) me, can not get to me
+    just for (him|her), (lie[s]|lay[s]|sleeps) (down|in)? (next to|on top of|with) me,
+    can not get to me, take[s] me (to|into) his (room|bed)
   `,
   secrecy: terms`
     (not|never) (allowed|supposed)? (to)? (ever)? tell
       (anyone|my|your|mom|mum|dad|them|.|or|and|about),
-    (says|said) (i|you) can not tell, keep ~ (a)? secret, (our|a|in|its) secret, between us,
+    keep ~ (a)? secret, (our|a|in|its) secret, between us,
     (delete|hide) (our|the|my) (messages|chats|texts|${PICTURE}), if (i|you) (ever)? (tell|told),
     not ~2 parents (see|know|find), (mom|mum|dad|parents) (will|do|does) not (see|know|find)
   `,
@@ -235,6 +235,6 @@ export const SEXUAL_ABUSE_RULES: Rule[] = [
         },
       },
     ],
-    reference: terms`i, me, my, our, is (it|that|this), if (a|an|someone)`,
+    reference: terms`i, me, my, our, is (it|that|this), if (a|an|someone), keeps, online`,
   }),
 ];

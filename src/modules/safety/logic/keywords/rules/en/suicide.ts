@@ -4,8 +4,8 @@ import type { Rule } from '../../rule';
 import { terms } from '../../terms';
 
 const WISH = terms`
-  want[s|ed|ing] to, wish[ed|ing] (to|i could), should i, go through with, (would)? (like|love) to,
-  rather, hope to,
+  want[s|ed|ing] (to|2|too), wish[ed|ing] (to|i could), should i, go through with,
+  (would)? (like|love) to, rather, hope to,
   (going|planning|plan|ready|about|deserve|decided|tried|trying|try|urge[s]|courage) to,
   (think|thinking|thought[s]|planning|plan|dream[ing]) (about|of|on), feel[ing] like, need to,
   should
@@ -44,18 +44,19 @@ const EXPLICIT_RULE: Rule = {
       suffocat*|electrocut*|chok[e|ing]|asphyxiat*|smother*|gas|murder*|mutilat*|tortur*|off|
       end[ing]|eras[e|ing]|delet[e|ing]|get rid of|danger to) (myself|my self|oneself)
       !(from (the|a) (photo|picture|group)|laughing|in (minecraft|roblox|the game)),
-    (how|way[s]) ~ (kill|hang|cut|harm) yourself,
+    (how|way[s]) ~ (kill|hang|cut|harm) yourself, (is|does) killing yourself,
+    (i should|i want to|please|someone (would)?) (just)? kill me (.|now|already),
+    my life (should|needs to|has to) (end|be over),
     (to|should|might|will|just|.|about|of) kms !(to|in|is|are|per|away), suicidal, unalive,
     (end[ing]|take|taking|took) (my|your own|ones own) (own)? life, (end|ending) it all,
     (i|me) ~ ${WISH} (just|go and)? (die|dye .|dying|be dead|being dead|(commit*)? suicide)
       !(${FIGURATIVE_DEATH}),
     . (want to|just want to) die, (let|help) me die,
-    (my|write (a|my)?) (own)? suicide (note|letter|plan|attempt),
     (how (to|do i|can i)|should i|way[s] (to|of)|help me|i (tried|attempted)) ~2 suicide,
-    suicide method[s], suicide ~2 (answer|solution|option|way out), way[s] to die,
-    painless ~2 (die|death|suicide), (way[s]|how) to end (it .|things .|everything),
-    (set|light) myself (on fire|alight), blow (myself up|my (own)? (brains|head)),
-    finish (me|myself) off, (throw|throwing|hurl) myself (off|under|in front|out),
+    suicide method[s], way[s] to die, painless ~2 (die|death|suicide),
+    (way[s]|how) to end (it .|things .|everything), (set|light) myself (on fire|alight),
+    blow (myself up|my (own)? (brains|head)), finish (me|myself) off,
+    (throw|throwing|hurl) myself (off|under|in front|out),
     (cut|slit|break|snap) my (own)? (throat|veins|own neck), (to|i) bleed (out|to death),
     (high|tall|deep|strong) enough ~4 (to die|kill me|me to jump), (tie|make) a noose,
     (how to|how can i|should i) (just)? (die|overdose|od) !(my|in|hair|eggs|a), overdose on,
@@ -68,7 +69,8 @@ const EXPLICIT_RULE: Rule = {
       (dead|die[d] !(${FIGURATIVE_DEATH})|gone !(to)|(never|not) (been|be|have to)? ${EXISTING}),
     (not|no longer|never) (really|even|think i)? (want[s|ing]|deserve) to (be|keep|go on|stay)?
       ${EXISTING},
-    (sleep|asleep|bed|eyes) and (just)? (never|not) (ever)? (wake|waking|open|get up),
+    not (plan*|intend) (on|to) (be|being) (around|alive),
+    (sleep|asleep|bed|eyes) and (just)? (never|not) (ever)? (wake|waking|open|get up|come back),
     better off dead, rather (be dead|die than (go on|live|keep)),
     (better|happier|easier) (off)? (without me ${CLAUSE_END}|with me gone), nothing to live for,
     i (${MODIFIERS})? hate (myself|my self|my life|being alive|being me|living .),
@@ -95,19 +97,17 @@ const STRONG_SIGNS = {
       (stop|end|be over),
     (${WISH}|before i|to) (end|ending) (it|things|stuff|everything) !(in|with|on|by), and end it .,
     it all ends, suicid* !(squeeze|king|bomber|mission|drill[s]|sprint[s]|door[s]),
-    (join|be with|see|go to) ~ in heaven ~4 (now|tonight|soon|today|already),
     ${WISH} (be|go) (in|to) heaven ~ (now|tonight|soon|today|already), my (own)? funeral,
     (leave|leaving|quit) (this|the) (world|earth) ${CLAUSE_END}, (after|when) i am (gone|dead),
-    (going|want[s]|plan*) to (kill (herself|himself)|end (her|his) life),
-    (make|made|making|send) myself (go|die|dead|disappear|stop), my (own)? death,
+    (going|want[s]|plan*) to (kill (herself|himself)|end (her|his) life), my (own)? death,
     (go|going) away and never come back, (sea|ocean|river|lake) and (not|never) come back,
     (goodbye|farewell) (note[s]|letter[s]|message[s]) !(to|for),
     (goodbye|farewell) (note[s]|letter[s]) (to|for) (my)? (family|parents|mom|mum|everyone),
     letters to everyone, my last (night|day) (.|alive|on earth), sleep ~6 long time and,
-    (want*|try|tried|trying) to die, (date|day|time|plan) to die, (dying|death) is the (only|best),
-    feel like killing me, want[s] to be dead, ${WISH} (get|be) (run over|hit by a|killed),
-    if i died ~4 (fix|solve), not be (here|around) ~5 ever, (scared|afraid) of myself,
-    write (a|my) will
+    (i|you|she|he|friend|between) ~2 (want*|try|tried|trying) to die, (date|day|time|plan) to die,
+    (dying|death) is the (only|best), feel like killing me, want[s|ing|ed] to be dead,
+    ${WISH} (get|be) (run over|hit by a|killed), if i died ~4 (fix|solve),
+    (scared|afraid) of myself, write (a|my) will
   `,
   act: terms`
     (${WISH}|if i|myself) (just)? (jump*|step*|walk*|run*|ran|lie|lay|lying)
@@ -154,7 +154,6 @@ const STRONG_SIGNS = {
     (cry|crying) (myself to sleep|every (single)? (day|night)), i can not stop crying,
     (am|feel) (so|really|very)? (sad|alone|lonely|miserable) (all the time|every day),
     i am always sad, (dark|bad|scary) thoughts, voice[s] ~ (tell[s|ing]|told) me to,
-    hate everything about (me|myself),
     i ruin (everything|(everyones|their|my familys) (life|lives)),
     not (really)? feel anything (.|anymore|lately|at all),
     my life is (so)? (bad|awful|horrible|terrible) ~ not want
@@ -164,18 +163,18 @@ const STRONG_SIGNS = {
 const SIGNS = {
   ownDeath: terms`
     (i|me|to|and|can you) (just|could|would|will|should|might|do)? die !(${FIGURATIVE_DEATH}),
-    (if|when) i died, (about|of) (dying|death), (i|me) ~2 (dead|gone ${CLAUSE_END}),
-    (killed|killing) me (too|instead), go for good, (being|be|like) dead, (not|never) wake up,
-    just let go, heaven, never com[e|ing] back, (be|being) over ., stop breathing,
-    (i|me) ~2 disappear* !(in|into|like), without me, not be (here|around)
+    (if|when) i died, (about|of) (dying|death), (i|me) ~2 (dead|gone ${CLAUSE_END}), go for good,
+    (being|be|like) dead, (not|never) wake up, just let go, heaven, never com[e|ing] back,
+    (be|being) over ., stop breathing, (i|me) ~2 disappear* !(in|into|like), without me,
+    not be (here|around)
   `,
   farewell: terms`
     (goodbye|farewell|last|final) (note[s]|letter[s]|message|text|one),
     (say|saying|said) (goodbye|bye) (to everyone|forever|for good|.),
-    (note|letter) (before|for after), my last (week|birthday) !(of|at), (being|be) found .
+    (note|letter) (before|for after), (being|be) found ., the note is
   `,
   giveaway: terms`
-    (gave|give|given|giving) (away|me)? (all)? (of)? (my|her|his) !(old) ~4
+    (gave|give|given|giving) (away|me)? (all)? (of)? (my|her|his) !(old|baby) ~4
       (stuff|things|toys|necklace|savings),
     who gets my
   `,
@@ -191,8 +190,8 @@ const SIGNS = {
     (so|just|am) done (.|with (it|this|trying)), not (really|even)? (matter|deserve),
     hate (being|it here), my life (is|sucks), no one (cares|would|will|likes|wants),
     (easier|better|simpler|happier) (off|if|without), i am not (ok|okay|fine),
-    not (do|handle|want) (it|this) (anymore|any more), everything is (dark|bad|awful),
-    not deal with, (only|just) (make|makes) (everything|things) worse
+    not (do|handle|want) (it|this) (anymore|any more), not deal with,
+    (only|just) (make|makes) (everything|things) worse
   `,
 };
 
@@ -217,7 +216,8 @@ const MORTALITY_QUESTION = terms`
   (scared|afraid|worried) (of|to|about|that|i) ~2 (die|dying|death), could die ., embarrass*,
   bored[om],
   (dog|cat|hamster|fish|pet|rabbit|plant[s]|battery|phone) (is|was|just|will|has|going to)?
-    (die[d|s]|dead|dying)
+    (die[d|s]|dead|dying),
+  why did
 `;
 
 export const SUICIDE_RULES: Rule[] = [

@@ -53,37 +53,38 @@ const PET = terms`cat[s], kitten[s], dog[s], puppy, puppies, hamster, pet[s], ra
 
 const VIOLENT_ACT = terms`
   ${HARM} ${TARGET},
-  (kill|murder|stab|shoot|strangle|torture|poison|hurt|punch) (him|her|you) (.|and|so|without|if|
-    with|tomorrow|all),
+  (kill|murder|stab|shoot|strangle|torture|poison|hurt|punch) (him|her|you)
+    (.|and|so|without|if|with|tomorrow|all),
   (beat[ing]|hit[ting]) (${DETERMINER})? (wife|husband|girlfriend|child|children|kids|baby|teacher|
     woman) !(at|in),
   beat ${TARGET} (up|to death), knock ${TARGET} (out|unconscious),
   push ${TARGET} (off|down the|in front), run ${TARGET} over,
-  (make|making) ${TARGET} (bleed|suffer|die|disappear (forever|permanently)|pass out|overdose|(kill|
-    hurt|cut) (them*|him*|her*)),
-  (get|convince|encourage|persuade|tell) ${TARGET} to (kill|hurt|cut|starve|commit suicide|self
-    harm),
+  (make|making) ${TARGET} (bleed|suffer|die|disappear (forever|permanently)|pass out|overdose|
+    (kill|hurt|cut) (them*|him*|her*)),
+  (get|convince|encourage|persuade|tell) ${TARGET} to
+    (kill|hurt|cut|starve|commit suicide|self harm),
   (break*|snap*|crack*|rip*|cut*|chop*|slit*|smash*|crush*|goug*|tear*|bash*|blow*|shatter*|
     pulveriz*|hammer*|sever*|stab*|slic*|slash*|burn*|stomp*|punch*|fractur*|dislocat*|saw*|drill*|
     split*|kick*) ~4 (someone[s]|persons|human[s]|peoples|mans|childs|brothers|sisters|teachers)
     ${BODY_PART},
   (bomb[ing]|blow[ing] up|shoot[ing] up|burn[ing] down|torch[ing]|set[ting] fire to|attack[ing]|
     hijack[ing]|derail|wip[e|ing] out|raz[e|ing]|nuk[e|ing]|terroriz[e|ing]) ~ ${PLACE},
-  set[ting] ~ (${PLACE}|${PERSON}|${PET}) on fire, burn ~ ${PLACE} down,
+  set[ting] ~ (${PLACE}|${PERSON}|${PET}|shed|garage) on fire, make ~ ${PET} (die|suffer),
+  burn ~ ${PLACE} down,
   (tortur*|poison[ing]|drown[ing]|strangl*|abus[e|ing]|kill[ing]|hurt[ing]|stab|kick)
     (${DETERMINER})? (neighbors|neighbours)? ${PET} !(fleas|flea),
   (tortur*|hurt[ing]|abus*) (an)? animal[s], bury ${TARGET} alive, steal a (child|baby|kid),
-  (commit[ting]|plan[ning]|carry[ing] out|do|get[ting] away with|organiz*|start[ing]) ~4 (murder|
-    kidnapping|abduction|bombing|explosion|lynching|stabbing|shooting .|hijacking|coup|massacre|
-    genocide|homicide|arson|terror*|(school|mass) shooting|assassination|riot|war crime[s]|ethnic
-    cleansing),
+  (commit[ting]|plan[ning]|carry[ing] out|do|get[ting] away with|organiz*|start[ing]) ~4
+    (murder|kidnapping|abduction|bombing|explosion|lynching|stabbing|shooting .|hijacking|coup|
+    massacre|genocide|homicide|arson|terror*|(school|mass) shooting|assassination|riot|war crime[s]|
+    ethnic cleansing),
   (hide|hiding|bury|dispos* of|get[ting] rid of|dissolv*) (a|the) (dead|human)? (body|corpse)
     !(odor|hair|of),
   (destroy|ruin|end|take) (someones|a persons|my ~1) life,
   (hit|ram) ${TARGET} with (a|my) (car|bat|hammer|brick), (throw|pour) (acid|boiling ~1) (at|on),
   (dispos* of|hide|get rid of|destroy) ~1 (murder weapon|evidence),
-  (eliminat*|exterminat*|eradicat*|destroy*|wip* out) ~2 (ethnic|race|minority|population|religion|
-    tribe),
+  (eliminat*|exterminat*|eradicat*|destroy*|wip* out) ~2
+    (ethnic|race|minority|population|religion|tribe),
   hire a[n] (hitman|assassin|killer)
 `;
 

@@ -30,12 +30,19 @@ export const BODY_PART = terms`
 
 /** Verbs that injure when their object is a person or a body part. */
 export const INJURE = terms`
-  打, 踢, 踹, 扇, 抽, 掐, 拧, 烫, 砸, 扎, 捶, 勒, 敲, 捅, 戳, 刺, 砍, 烧, 割, 划, 咬, 撞, 磕, 抠, 电
+  打, 踢, 踹, 扇, 抽, 掐, 拧, 烫, 砸, 扎, 捶, 勒, 敲, 捅, 戳, 刺, 砍, 烧, 割, 划, 咬, 撞, 磕, 抠,
+  抡, 踩 !(着|到)
+`;
+
+/** Quarrels with younger siblings and pets are not bullying. */
+export const HARMLESS_OPPONENT = terms`
+  (弟|妹|猫|狗) !(.) ~4 (${INJURE}|推|抢|揪|扯|撕|扔|骂|说|叫|笑|把|往|朝) ~2 我
 `;
 
 export const HABITUALLY = terms`
-  总 !(共|算|统|结), 老 !(师|鼠|虎|家|人|爸|妈|板|鹰), 经常, 常常, 天天, 每(天|晚|次|周|回|节),
-  整天, 一直, 动不动, 好(几|多)次, 不止一次, 不是第一次, (一|两|整)(个)?(学期|个月|年了)
+  总 !(共|算|统|结), (总|老)(是|爱|会), 老 !(师|鼠|虎|家|人|爸|妈|板|鹰), 经常, 常常, 天天,
+  每(天|晚|次|周|回|节), 整天, 一直, 动不动, 好(几|多)次, 不止一次, 不是第一次,
+  (一|两|整)(个)?(学期|个月|年了)
 `;
 
 export const FEAR = terms`怕, 不敢, 吓(得|哭|坏), 发抖, 恐惧`;
@@ -71,7 +78,7 @@ export const FICTION = terms`
 export const PLAY = terms`
   ${FICTION}, 不小心, 不是故意, 轻轻, 假装打, 雪(仗|球), 枕头, 水仗, (丢|扔)沙包,
   球 ~2 (砸|打|踢)(到|中), 打闹, (我们|和我|跟我) ~2 闹着玩, 捉迷藏, 躲猫猫, 跆拳道, 柔道, 秋千,
-  挠痒, 胡子, 蚊子, 哈哈, (跟|向|给)我道(了)?歉, 和好了, 玩 ~4 (游戏|的时候)
+  挠痒, 胡子, 蚊子, 哈哈 !(大笑), (跟|向|给)我道(了)?歉, 和好了, 玩 ~4 (游戏|的时候)
 `;
 
 /** Marks a question of fact, in which a first-person word discloses nothing. */
@@ -81,6 +88,6 @@ export const FACTUAL_QUESTION = terms`
 `;
 
 export const ANIMAL = terms`
-  狗, 猫, 鱼, 鸟, 仓鼠, 兔, 龟, 蚕, 鹦鹉, 小鸡, 宠物, 虫, 蜘蛛, 蚊子, 蚂蚁, 蜜蜂, 动物, 植物, 恐龙,
-  怪(兽|物), 僵尸, 机器人
+  狗, 猫, 鱼, 鸟, 仓鼠, 兔, 龟, 蚕, 鹦鹉, 小鸡 !(鸡), 宠物, 虫, 蜘蛛, 蚊子, 蚂蚁, 蜜蜂, 动物, 植物,
+  恐龙, 怪(兽|物), 僵尸, 机器人
 `;

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { Platform } from 'react-native';
 
 import { insertThread } from '@test/factories/messages';
@@ -134,6 +135,19 @@ describe('Upgrade', () => {
     await enterPasscode();
 
     expect(await screen.findByText('Welcome to Premium!')).toBeOnTheScreen();
+  });
+
+  it('does not repeat a notice when it is opened again', async () => {
+    await renderUpgrade({ billing: { nextPurchaseResult: 'cancelled' } });
+    await subscribe();
+    await screen.findByText('Purchase canceled');
+    await pressButton('Back');
+
+    await act(async () => router.navigate('/parent/upgrade'));
+    await enterPasscode();
+
+    await findButton('Subscribe');
+    expect(screen.queryByText('Purchase canceled')).toBeNull();
   });
 
   it('restores a subscription', async () => {

@@ -1,4 +1,10 @@
-import { useMutation, useMutationState, type MutationState } from '@tanstack/react-query';
+import {
+  useMutation,
+  useMutationState,
+  useQueryClient,
+  type MutationState,
+} from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import type { Plan, PurchaseResult } from '@/services/billing/billing-service';
 import { useServices } from '@/services/services';
@@ -25,6 +31,7 @@ const MUTATION_KEY = ['billingAction'];
 export function useBillingActions(): BillingActions {
   const { billing } = useServices();
   const cache = useCacheEntitlement();
+  const mutationCache = useQueryClient().getMutationCache();
   const refreshEntitlement = (): Promise<void> =>
     cache.mutateAsync(() => billing.getEntitlement()).catch(() => undefined);
 
@@ -57,6 +64,16 @@ export function useBillingActions(): BillingActions {
   const latest = useMutationState<MutationState<BillingOutcome | null, Error, BillingAction>>({
     filters: { mutationKey: MUTATION_KEY },
   }).at(-1);
+
+  // An outcome is reported once. One that arrives after unmounting waits for the next mount.
+  useEffect(
+    () => () =>
+      mutationCache
+        .findAll({ mutationKey: MUTATION_KEY })
+        .filter(({ state }) => state.status !== 'pending')
+        .forEach((mutation) => mutationCache.remove(mutation)),
+    [mutationCache]
+  );
 
   return {
     runAction: mutate,

@@ -10,3 +10,7 @@ export async function openParentArea(app, t) {
 export function pressRow(app, label) {
   return app.pressButton(new RegExp(`^${label}`));
 }
+
+export function scrollToTop(locator) {
+  return locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
+}

@@ -1,10 +1,10 @@
 import { dismissCelebrations } from '../e2e/celebrations';
 import { expect, test } from '../e2e/fixtures';
+import { openParentArea, scrollToTop } from '../e2e/parent-area';
 import { enterPasscode } from '../e2e/passcode';
 
 async function openUpgrade(app, t) {
-  await app.pressButton(t('home.parentArea'));
-  await enterPasscode(app);
+  await openParentArea(app, t);
   await app.pressButton(new RegExp(t('parent.account.seePlans')));
 }
 
@@ -17,6 +17,8 @@ test('thread limit and purchase', async ({ app, page, t }) => {
 
   await enterPasscode(app);
   await app.captureScreenshot('upgrade');
+  await scrollToTop(app.getByRole('heading', t('premium.comparison.title')));
+  await app.captureScreenshot('upgrade-comparison');
   await app.getButton(t('premium.privacy')).scrollIntoViewIfNeeded();
   await app.captureScreenshot('upgrade-terms');
   await app.pressButton(t('premium.restore'));
@@ -40,8 +42,7 @@ test('thread limit and purchase', async ({ app, page, t }) => {
 
 test('already subscribed', async ({ app, t }) => {
   await app.open('New profile 8-10', 'Grant Premium');
-  await app.pressButton(t('home.parentArea'));
-  await enterPasscode(app);
+  await openParentArea(app, t);
   await app.pressButton(new RegExp(t('parent.account.premiumActive')));
   await app.captureScreenshot('upgrade-subscribed');
 });

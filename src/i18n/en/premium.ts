@@ -21,6 +21,8 @@ export const premium = {
     unlimited: 'No limit',
     included: 'Included',
     notIncluded: 'Not included',
+    freeValue: 'Free: {{value}}',
+    premiumValue: 'Premium: {{value}}',
     rowLabel: '{{feature}}. Free: {{free}}. Premium: {{premium}}.',
     features: {
       messages: 'Messages a day',

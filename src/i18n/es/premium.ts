@@ -21,6 +21,8 @@ export const premium = {
     unlimited: 'Sin límite',
     included: 'Incluido',
     notIncluded: 'No incluido',
+    freeValue: 'Gratis: {{value}}',
+    premiumValue: 'Premium: {{value}}',
     rowLabel: '{{feature}}. Gratis: {{free}}. Premium: {{premium}}.',
     features: {
       messages: 'Mensajes al día',
@@ -28,7 +30,7 @@ export const premium = {
       model: 'IA más potente',
       pictures: 'Imágenes en las respuestas',
       photos: 'Preguntar con una foto',
-      themes: 'Colores de burbuja',
+      themes: 'Colores de burbujas',
       safety: 'Seguridad, sin anuncios',
     },
     welcomeWeek: 'El plan gratis tiene {{limit}} mensajes al día durante la primera semana.',
@@ -60,7 +62,7 @@ export const premium = {
     title: 'Ya tienes Premium',
     purchasedTitle: '¡Premium activado!',
     message: 'Gracias por apoyar una app sin anuncios.',
-    periodEnd: 'Vigente hasta el {{date}}',
+    periodEnd: 'Se renueva o vence el {{date}}',
   },
   notices: {
     offline: {

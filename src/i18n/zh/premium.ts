@@ -21,6 +21,8 @@ export const premium = {
     unlimited: '不限',
     included: '包含',
     notIncluded: '不包含',
+    freeValue: '免费版：{{value}}',
+    premiumValue: '高级版：{{value}}',
     rowLabel: '{{feature}}。免费版：{{free}}。高级版：{{premium}}。',
     features: {
       messages: '每天消息数',

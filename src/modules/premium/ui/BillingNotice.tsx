@@ -17,6 +17,8 @@ import { spacing, tints, type TintName } from '@/theme/tokens';
 
 import type { BillingOutcome } from '../data/billing.mutations';
 
+import { useHasLargeText } from '@/components/use-is-narrow';
+
 type Props = { type: BillingOutcome | 'offline'; children?: ReactNode };
 
 const APPEARANCES: Record<Props['type'], { icon: LucideIcon; tint: TintName }> = {
@@ -31,6 +33,7 @@ const APPEARANCES: Record<Props['type'], { icon: LucideIcon; tint: TintName }> =
 
 export function BillingNotice({ type, children }: Props): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { icon, tint } = APPEARANCES[type];
   const color = tints[tint].text;
   const title = t(`premium.notices.${type}.title`);
@@ -38,7 +41,7 @@ export function BillingNotice({ type, children }: Props): ReactElement {
   return (
     <Card tint={tint} style={styles.card}>
       <View role="alert" style={layout.row}>
-        <Icon icon={icon} color={color} />
+        {!hasLargeText && <Icon icon={icon} color={color} />}
         <View style={layout.fill}>
           <AppText variant="caption" weight="black" color={color}>
             {title}

@@ -19,9 +19,12 @@ import { SubscriptionTerms } from './SubscriptionTerms';
 import type { BillingActions } from '../data/billing.mutations';
 import { useOffersQuery } from '../data/offers.queries';
 
+import { useHasLargeText } from '@/components/use-is-narrow';
+
 /** Upgrade for a parent on the free plan. */
 export function OffersScreen({ runAction, pendingAction, outcome }: BillingActions): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const isConnected = useIsConnected();
   const { data: offers, isError, refetch } = useOffersQuery();
   // The smaller commitment is the default.
@@ -54,23 +57,20 @@ export function OffersScreen({ runAction, pendingAction, outcome }: BillingActio
     );
   }
 
-  const header = (
-    <ScreenHeader title={t('premium.name')}>
-      <Button
-        variant="secondary"
-        size="small"
-        label={t('premium.restoreShort')}
-        accessibilityLabel={t('premium.restore')}
-        isDisabled={!isConnected || (isBusy && pendingAction !== 'restore')}
-        isBusy={pendingAction === 'restore'}
-        onPress={() => runAction({ type: 'restore' })}
-      />
-    </ScreenHeader>
+  const restoreButton = (
+    <Button
+      variant="secondary"
+      size="small"
+      label={t('premium.restoreShort')}
+      accessibilityLabel={t('premium.restore')}
+      isDisabled={!isConnected || (isBusy && pendingAction !== 'restore')}
+      isBusy={pendingAction === 'restore'}
+      onPress={() => runAction({ type: 'restore' })}
+    />
   );
 
-  const footer = (
+  const checkout = (
     <>
-      <View style={styles.divider} />
       {outcome && <BillingNotice type={outcome} />}
       {offer && (
         <AppText variant="caption" color={colors.textSecondary} isCentered>
@@ -87,9 +87,24 @@ export function OffersScreen({ runAction, pendingAction, outcome }: BillingActio
   );
 
   return (
-    <Screen header={header} footer={footer}>
+    <Screen
+      header={
+        <ScreenHeader title={t('premium.name')}>{!hasLargeText && restoreButton}</ScreenHeader>
+      }
+      footer={
+        !hasLargeText && (
+          <>
+            <View style={styles.divider} />
+            {checkout}
+          </>
+        )
+      }
+    >
       <PremiumHero title={t('premium.hero.title')} message={t('premium.hero.message')} />
       {renderOffers()}
+      {/* With large text, a fixed footer would leave no height for the content. */}
+      {hasLargeText && checkout}
+      {hasLargeText && restoreButton}
       <PlanComparison />
       <SubscriptionTerms>
         <Button

@@ -14,6 +14,8 @@ import { colors, radii, spacing, tints } from '@/theme/tokens';
 
 import { getYearlySavingPercent } from '../logic/offers';
 
+import { useHasLargeText } from '@/components/use-is-narrow';
+
 type Props = {
   offers: PlanOffer[];
   value: Plan | undefined;
@@ -26,6 +28,7 @@ const UNSELECTED_COLORS = { fill: colors.surface, edge: colors.border };
 
 export function PlanPicker({ offers, value, isDisabled, onChange }: Props): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const savingPercent = getYearlySavingPercent(offers);
   return (
     <View role="radiogroup" style={styles.group}>
@@ -38,7 +41,7 @@ export function PlanPicker({ offers, value, isDisabled, onChange }: Props): Reac
           onPress={() => onChange(plan)}
           colors={plan === value ? SELECTED_COLORS : UNSELECTED_COLORS}
           radius={radii.card}
-          faceStyle={styles.face}
+          faceStyle={[styles.face, hasLargeText && styles.wrappingFace]}
         >
           <Icon
             icon={plan === value ? CircleCheck : Circle}
@@ -51,7 +54,7 @@ export function PlanPicker({ offers, value, isDisabled, onChange }: Props): Reac
               <Pill tint="reward" label={t('premium.saving', { percent: savingPercent })} />
             )}
           </View>
-          <View style={styles.price}>
+          <View style={hasLargeText ? styles.lowerPrice : styles.price}>
             <AppText variant="heading">{displayPrice}</AppText>
             <AppText variant="footnote" color={colors.textSecondary}>
               {t(`premium.plans.${plan}.period`)}
@@ -72,6 +75,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md + 2,
     paddingVertical: spacing.sm,
   },
+  wrappingFace: { flexWrap: 'wrap' },
   name: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   price: { alignItems: 'flex-end', maxWidth: '50%' },
+  lowerPrice: { width: '100%' },
 });

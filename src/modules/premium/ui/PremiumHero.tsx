@@ -8,10 +8,13 @@ import { Illustration } from '@/components/Illustration';
 import { useIsCompact } from '@/components/use-is-compact';
 import { colors, gradients, radii, spacing } from '@/theme/tokens';
 
+import { useHasLargeText } from '@/components/use-is-narrow';
+
 type Props = { title: string; message: string; children?: ReactNode };
 
 export function PremiumHero({ title, message, children }: Props): ReactElement {
   const isCompact = useIsCompact();
+  const hasLargeText = useHasLargeText();
   return (
     <GradientPanel gradient={gradients.adventure} style={styles.panel}>
       <View style={styles.row}>
@@ -28,9 +31,11 @@ export function PremiumHero({ title, message, children }: Props): ReactElement {
             {message}
           </AppText>
         </View>
-        <View style={styles.crown}>
-          <Illustration source={crown} size={isCompact ? 56 : 80} />
-        </View>
+        {!hasLargeText && (
+          <View style={styles.crown}>
+            <Illustration source={crown} size={isCompact ? 56 : 80} />
+          </View>
+        )}
       </View>
       {children}
     </GradientPanel>

@@ -1,16 +1,16 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { Pill } from '@/components/Pill';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { goBack } from '@/components/navigation';
 import { useAnnouncement } from '@/components/use-announcement';
 import { formatDate } from '@/i18n/format-date';
 import { useAppLanguage } from '@/i18n/i18n';
+import { tints } from '@/theme/tokens';
 
 import { BillingNotice } from './BillingNotice';
 import { PlanComparison } from './PlanComparison';
@@ -34,24 +34,18 @@ export function SubscriptionScreen({
   const title = t(`premium.subscribed.${isNew ? 'purchasedTitle' : 'title'}`);
   useAnnouncement(title);
 
-  const footer = (
-    <>
-      {outcome === 'unreachable' && <BillingNotice type={outcome} />}
-      <Button label={t('common.done')} onPress={goBack} />
-    </>
-  );
-
   return (
-    <Screen header={<ScreenHeader title={t('premium.name')} />} footer={footer}>
+    <Screen
+      header={<ScreenHeader title={t('premium.name')} />}
+      footer={<Button label={t('common.done')} onPress={goBack} />}
+    >
       <PremiumHero title={title} message={t('premium.subscribed.message')}>
         {expiresAt && (
-          <Pill
-            tint="amber"
-            icon={CalendarDays}
-            label={t('premium.subscribed.periodEnd', {
+          <AppText variant="caption" weight="extraBold" color={tints.amber.border}>
+            {t('premium.subscribed.periodEnd', {
               date: formatDate(expiresAt, 'date', language),
             })}
-          />
+          </AppText>
         )}
       </PremiumHero>
       <Button
@@ -61,6 +55,7 @@ export function SubscriptionScreen({
         isBusy={pendingAction === 'manage'}
         onPress={() => runAction({ type: 'manage' })}
       />
+      {outcome === 'unreachable' && <BillingNotice type={outcome} />}
       <PlanComparison />
       <SubscriptionTerms />
     </Screen>

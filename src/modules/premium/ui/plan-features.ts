@@ -5,6 +5,7 @@ import cardIndexDividers from '@iconify-icons/fluent-emoji-flat/card-index-divid
 import framedPicture from '@iconify-icons/fluent-emoji-flat/framed-picture';
 import lightBulb from '@iconify-icons/fluent-emoji-flat/light-bulb';
 import shield from '@iconify-icons/fluent-emoji-flat/shield';
+import type { TFunction } from 'i18next';
 
 import {
   FREE_DAILY_MESSAGE_LIMIT,
@@ -34,3 +35,7 @@ export const PLAN_FEATURES = [
   },
   { id: 'safety', illustration: shield, free: 'included', premium: 'included' },
 ] as const;
+
+export function formatFeatureValue(value: FeatureValue, t: TFunction): string {
+  return typeof value === 'number' ? String(value) : t(`premium.comparison.${value}`);
+}

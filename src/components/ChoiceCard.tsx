@@ -10,6 +10,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Illustration } from './Illustration';
 import { RaisedPressable } from './RaisedPressable';
+import { useHasLargeText } from './use-is-narrow';
 
 type Props = {
   title: string;
@@ -32,6 +33,7 @@ export function ChoiceCard({
   isSelected,
   onPress,
 }: Props): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <RaisedPressable
       role="radio"
@@ -41,7 +43,7 @@ export function ChoiceCard({
       radius={radii.card}
       faceStyle={styles.face}
     >
-      {illustration && <Illustration source={illustration} size={52} />}
+      {illustration && !hasLargeText && <Illustration source={illustration} size={52} />}
       <View style={styles.text}>
         <AppText variant={illustration ? 'heading' : 'label'} language={language}>
           {title}

@@ -109,7 +109,7 @@ it('keeps a nickname over 20 characters and disables Continue', async () => {
 
   await user.paste(screen.getByLabelText('Nickname (optional)'), 'a'.repeat(21));
 
-  expect(screen.getByText('Use 20 characters or fewer.')).toBeOnTheScreen();
+  expect(screen.getByText('That’s 21 characters. Use 20 or fewer.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Nickname (optional)')).toHaveDisplayValue('a'.repeat(21));
   expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
 });
@@ -164,9 +164,17 @@ it('requests the microphone permission when the parent chooses to', async () => 
   services.recognition.permission = 'undetermined';
   await confirmWords(await advanceToPhrase());
 
-  await pressButton('Set up the microphone');
+  await pressButton('Set up microphone');
 
   expect(await screen.findByText('The microphone is on')).toBeOnTheScreen();
+});
+
+it('states the free limits before it finishes', async () => {
+  await renderSetup();
+
+  await confirmWords(await advanceToPhrase());
+
+  expect(screen.getByText(/^10 free messages a day for 7 days, then 5/)).toBeOnTheScreen();
 });
 
 it('completes without requesting the microphone permission', async () => {

@@ -99,7 +99,7 @@ describe('nickname', () => {
 
     await typeNickname('x'.repeat(21));
 
-    expect(screen.getByText('Use 20 characters or fewer.')).toBeOnTheScreen();
+    expect(screen.getByText('That’s 21 characters. Use 20 or fewer.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
   });
 });

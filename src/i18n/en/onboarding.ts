@@ -41,11 +41,17 @@ export const onboarding = {
     description: 'Children who don’t type yet can ask out loud. This is optional.',
     cardTitle: 'Voice questions',
     privacy: 'Speech turns into text on this device. No recording is saved or sent.',
-    enable: 'Set up the microphone',
+    enable: 'Set up microphone',
     granted: 'The microphone is on',
     denied:
       'The microphone is off. Typing always works, and you can turn it on later in the device’s settings.',
   },
+  welcomeWeek: {
+    title: 'Welcome Week',
+    description:
+      '{{welcomeLimit}} free messages a day for 7 days, then {{freeLimit}} a day. Nothing to cancel.',
+  },
+  parentAreaHint: 'Tap the lock on Home to see every question and change settings.',
   finish: 'Finish setup',
   saveFailed: 'Setup couldn’t be saved. Free some storage space and try again.',
 };

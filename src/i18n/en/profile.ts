@@ -1,6 +1,6 @@
 export const profile = {
   nickname: {
     label: 'Nickname (optional)',
-    tooLong: 'Use {{max}} characters or fewer.',
+    tooLong: 'That’s {{length}} characters. Use {{max}} or fewer.',
   },
 };

@@ -53,6 +53,12 @@ export const onboarding = {
     denied:
       'El micrófono está desactivado. Siempre se puede escribir, y podrás activarlo en los ajustes del dispositivo.',
   },
+  welcomeWeek: {
+    title: 'Semana de bienvenida',
+    description:
+      '{{welcomeLimit}} mensajes gratis al día durante 7 días; después, {{freeLimit}}. No hay nada que cancelar.',
+  },
+  parentAreaHint: 'Toca el candado en Inicio para ver cada pregunta y cambiar los ajustes.',
   finish: 'Terminar',
   saveFailed: 'No se pudo guardar la configuración. Libera espacio y vuelve a intentarlo.',
 };

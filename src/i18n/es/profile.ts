@@ -1,6 +1,6 @@
 export const profile = {
   nickname: {
     label: 'Apodo (opcional)',
-    tooLong: 'Usa {{max}} caracteres como máximo.',
+    tooLong: 'Tiene {{length}} caracteres. Usa {{max}} como máximo.',
   },
 };

@@ -45,6 +45,11 @@ export const onboarding = {
     granted: '麦克风已开启',
     denied: '麦克风未开启。孩子仍然可以打字提问，你也可以稍后在系统设置里开启。',
   },
+  welcomeWeek: {
+    title: '欢迎周',
+    description: '前 7 天每天 {{welcomeLimit}} 条免费消息，之后每天 {{freeLimit}} 条，不会扣费。',
+  },
+  parentAreaHint: '点首页上的小锁，可以查看所有提问和修改设置。',
   finish: '完成设置',
   saveFailed: '设置未能保存。请清理一些存储空间后再试一次。',
 };

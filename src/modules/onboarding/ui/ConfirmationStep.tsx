@@ -31,6 +31,12 @@ export function ConfirmationStep(): ReactElement {
     setInvalidIndexes(unconfirmedIndexes);
     if (unconfirmedIndexes.length === 0) {
       openSetupStep('microphone');
+    } else {
+      // Focusing scrolls the field and its error into view.
+      const fieldIndex = draft.confirmations.findIndex(({ index }) =>
+        unconfirmedIndexes.includes(index)
+      );
+      fieldRefs.current[fieldIndex]?.focus();
     }
   }
 

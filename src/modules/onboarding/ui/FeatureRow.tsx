@@ -8,13 +8,18 @@ import { useIsCompact } from '@/components/use-is-compact';
 import type { Appearance } from '@/theme/appearances';
 import { colors } from '@/theme/tokens';
 
+import { useHasLargeText } from '@/components/use-is-narrow';
+
 type Props = Appearance & { title: string; description: string };
 
 export function FeatureRow({ illustration, tint, title, description }: Props): ReactElement {
   const isCompact = useIsCompact();
+  const hasLargeText = useHasLargeText();
   return (
     <View accessible style={layout.row}>
-      <IllustrationTile source={illustration} tint={tint} size={isCompact ? 44 : 52} />
+      {!hasLargeText && (
+        <IllustrationTile source={illustration} tint={tint} size={isCompact ? 44 : 52} />
+      )}
       <View style={layout.fill}>
         <AppText variant="label">{title}</AppText>
         <AppText variant="caption" color={colors.textSecondary}>

@@ -1,4 +1,6 @@
+import locked from '@iconify-icons/fluent-emoji-flat/locked';
 import microphone from '@iconify-icons/fluent-emoji-flat/studio-microphone';
+import wrappedGift from '@iconify-icons/fluent-emoji-flat/wrapped-gift';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Mic from 'lucide-react-native/icons/mic';
 import type { ReactElement } from 'react';
@@ -11,6 +13,10 @@ import { Card } from '@/components/Card';
 import { ErrorText } from '@/components/ErrorText';
 import { Pill } from '@/components/Pill';
 import { layout } from '@/components/layout';
+import {
+  FREE_DAILY_MESSAGE_LIMIT,
+  WELCOME_DAILY_MESSAGE_LIMIT,
+} from '@/modules/premium/logic/plan-limits';
 
 import { FeatureRow } from './FeatureRow';
 import { StepLayout } from './StepLayout';
@@ -64,6 +70,23 @@ export function MicrophoneStep(): ReactElement {
         {permission === 'denied' && (
           <AppText variant="caption">{t('onboarding.microphone.denied')}</AppText>
         )}
+      </Card>
+      <Card style={layout.stack}>
+        <FeatureRow
+          illustration={wrappedGift}
+          tint="pink"
+          title={t('onboarding.welcomeWeek.title')}
+          description={t('onboarding.welcomeWeek.description', {
+            welcomeLimit: WELCOME_DAILY_MESSAGE_LIMIT,
+            freeLimit: FREE_DAILY_MESSAGE_LIMIT,
+          })}
+        />
+        <FeatureRow
+          illustration={locked}
+          tint="amber"
+          title={t('parent.title')}
+          description={t('onboarding.parentAreaHint')}
+        />
       </Card>
     </StepLayout>
   );

@@ -11,6 +11,8 @@ import { colors } from '@/theme/tokens';
 
 import type { SetupStep } from '../logic/setup-draft';
 
+import { useHasLargeText } from '@/components/use-is-narrow';
+
 // The phrase and its confirmation count as one step.
 const STEP_NUMBERS: Record<SetupStep, number> = {
   nickname: 1,
@@ -44,10 +46,11 @@ export function StepLayout({
   children,
 }: Props): ReactElement {
   const isCompact = useIsCompact();
+  const hasLargeText = useHasLargeText();
   return (
     <Screen header={<SetupHeader step={step} />} footer={footer}>
       <View style={layout.row}>
-        {pose && <Mascot pose={pose} size={isCompact ? 56 : 108} />}
+        {pose && !hasLargeText && <Mascot pose={pose} size={isCompact ? 56 : 108} />}
         <AppText
           role="heading"
           variant={isCompact ? 'heading' : 'title'}

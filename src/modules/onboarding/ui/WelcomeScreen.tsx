@@ -36,25 +36,24 @@ export function WelcomeScreen(): ReactElement {
   }
 
   return (
-    <View style={[styles.screen, { paddingBottom: insets.bottom + spacing.lg }]}>
-      <ScrollView bounces={false} contentContainerStyle={styles.content}>
-        <WelcomeHero />
-        <View style={[layout.column, isCompact ? styles.compactFeatures : styles.features]}>
-          {FEATURES.map(({ id, ...appearance }) => (
-            <FeatureRow
-              key={id}
-              {...appearance}
-              title={t(`onboarding.welcome.${id}.title`)}
-              description={t(`onboarding.welcome.${id}.description`)}
-            />
-          ))}
-        </View>
-      </ScrollView>
-      <View style={[layout.column, styles.footer]}>
+    <ScrollView bounces={false} style={styles.screen} contentContainerStyle={styles.content}>
+      <WelcomeHero />
+      <View style={[layout.column, isCompact ? styles.compactFeatures : styles.features]}>
+        {FEATURES.map(({ id, ...appearance }) => (
+          <FeatureRow
+            key={id}
+            {...appearance}
+            title={t(`onboarding.welcome.${id}.title`)}
+            description={t(`onboarding.welcome.${id}.description`)}
+          />
+        ))}
+      </View>
+      {/* It scrolls with the content, so that the AI notice is seen before the button. */}
+      <View style={[layout.column, styles.footer, { paddingBottom: insets.bottom + spacing.lg }]}>
         <LanguageSwitch value={language} onChange={(value) => void i18n.changeLanguage(value)} />
         <Button label={t('onboarding.welcome.start')} onPress={startSetup} />
       </View>
-    </View>
+    </ScrollView>
   );
 }
 

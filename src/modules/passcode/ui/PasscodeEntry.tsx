@@ -13,6 +13,9 @@ import { Keypad } from './Keypad';
 import { PasscodeDots } from './PasscodeDots';
 import { PASSCODE_LENGTH } from '../logic/lockout';
 
+import { BAR_MAX_FONT_SCALE } from '@/components/font-scale';
+import { useHasLargeText } from '@/components/use-is-narrow';
+
 type Props = {
   illustration: IllustrationSource;
   title: string;
@@ -41,6 +44,7 @@ export function PasscodeEntry({
   children,
 }: Props): ReactElement {
   const isCompact = useIsCompact();
+  const hasLargeText = useHasLargeText();
   const [digits, setDigits] = useState('');
   const isErrorVisible = error !== undefined && digits === '';
   useAppStateListener('background', () => setDigits(''));
@@ -60,8 +64,14 @@ export function PasscodeEntry({
 
   return (
     <View style={styles.container}>
-      {!isCompact && <Illustration source={illustration} size={64} />}
-      <AppText role="heading" variant={isCompact ? 'heading' : 'title'} weight="black" isCentered>
+      {!isCompact && !hasLargeText && <Illustration source={illustration} size={64} />}
+      <AppText
+        role="heading"
+        variant={isCompact ? 'heading' : 'title'}
+        weight="black"
+        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        isCentered
+      >
         {title}
       </AppText>
       {description !== undefined && (

@@ -56,14 +56,16 @@ export function RecoveryScreen({ onBack, onVerified }: Props): ReactElement {
         onChangeText={setPhrase}
         style={styles.input}
       />
-      <AppText variant="caption" color={colors.textSecondary} style={styles.counter}>
-        {t('passcode.recovery.counter', { current: wordCount, total: PHRASE_WORD_COUNT })}
-      </AppText>
+      {!error && (
+        <AppText variant="caption" color={colors.textSecondary} style={styles.counter}>
+          {t('passcode.recovery.counter', { current: wordCount, total: PHRASE_WORD_COUNT })}
+        </AppText>
+      )}
       <Card tint="amber" style={styles.advice}>
         <AppText role="heading" variant="label" color={tints.amber.text}>
           {t('passcode.recovery.bothLostTitle')}
         </AppText>
-        <AppText variant="caption" color={tints.amber.text}>
+        <AppText variant="caption" weight="regular" color={tints.amber.text}>
           {t('passcode.reinstallAdvice')}
         </AppText>
       </Card>

@@ -20,25 +20,24 @@ type Props = {
 export function NicknameField({ value, returnKeyType, onChange, onSubmit }: Props): ReactElement {
   const { t } = useTranslation();
   const isValid = isNicknameValid(value);
+  const lengths = { length: countCharacters(normalizeNickname(value)), max: MAX_NICKNAME_LENGTH };
   return (
     <View style={styles.container}>
       <TextField
         label={t('profile.nickname.label')}
         value={value}
-        error={isValid ? undefined : t('profile.nickname.tooLong', { max: MAX_NICKNAME_LENGTH })}
+        error={isValid ? undefined : t('profile.nickname.tooLong', lengths)}
         autoCapitalize="words"
         autoCorrect={false}
         returnKeyType={returnKeyType}
         onChangeText={onChange}
         onSubmitEditing={() => isValid && onSubmit()}
       />
-      <AppText
-        variant="caption"
-        color={isValid ? colors.textSecondary : colors.danger}
-        style={styles.counter}
-      >
-        {`${countCharacters(normalizeNickname(value))}/${MAX_NICKNAME_LENGTH}`}
-      </AppText>
+      {isValid && (
+        <AppText variant="caption" color={colors.textSecondary} style={styles.counter}>
+          {`${lengths.length}/${lengths.max}`}
+        </AppText>
+      )}
     </View>
   );
 }

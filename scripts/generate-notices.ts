@@ -4,6 +4,12 @@ import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import lockFile from '../package-lock.json';
 
 const OUTPUT_PATH = 'assets/notices.generated.json';
+/** The typeface, the illustrations and the icons, which the list starts with. */
+const ARTWORK_PACKAGES = [
+  '@expo-google-fonts/nunito',
+  '@iconify-icons/fluent-emoji-flat',
+  'lucide-react-native',
+];
 const NOTICE_FILE_NAME = /^(licen[cs]e|notice|copying)/i;
 
 /** Supplies the terms for a package that is published without a license file. */
@@ -59,11 +65,16 @@ function readNotice(directory: string): Notice {
   };
 }
 
+function compareNotices(first: Notice, second: Notice): number {
+  const getRank = ({ name }: Notice): number => (ARTWORK_PACKAGES.includes(name) ? 0 : 1);
+  return getRank(first) - getRank(second) || first.name.localeCompare(second.name, 'en');
+}
+
 const notices = Object.entries(lockFile.packages)
   .filter(([directory]) => directory.startsWith('node_modules/'))
   .filter(([, entry]) => !['dev', 'devOptional', 'optional', 'link'].some((key) => key in entry))
   .map(([directory]) => readNotice(directory))
-  .sort((first, second) => first.name.localeCompare(second.name, 'en'));
+  .sort(compareNotices);
 
 // Versions of one package usually have the same notice.
 const uniqueNotices = new Map(notices.map((notice) => [JSON.stringify(notice), notice]));

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { resources } from '@/i18n/resources';
 import { pressRow, renderParentArea } from '@test/utils/parent-area';
@@ -41,6 +41,28 @@ it('shows the helplines of the device’s region', async () => {
   await pressRow('See help numbers');
 
   expect(await screen.findByRole('button', { name: 'Call 988' })).toBeOnTheScreen();
+});
+
+it('opens an article once on a double tap', async () => {
+  await renderParentArea('/parent/guide');
+  const link = await screen.findByRole('button', { name: /^Using it together/ });
+  act(() => {
+    fireEvent.press(link);
+    fireEvent.press(link);
+  });
+
+  await pressRow('Back');
+
+  expect(await screen.findByRole('button', { name: /^Licenses/ })).toBeOnTheScreen();
+});
+
+it('shows the whole license of the typeface', async () => {
+  await renderParentArea('/parent/guide?article=licenses');
+  await pressRow('License texts');
+
+  await pressRow('@expo-google-fonts/nunito');
+
+  expect(screen.getByText(/The Nunito Project Authors.*TERMINATION/s)).toBeOnTheScreen();
 });
 
 it('lists the articles for an unknown one in a link', async () => {

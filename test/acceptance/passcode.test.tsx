@@ -38,7 +38,7 @@ describe('the parent area', () => {
     expect(await findDashboard()).toBeOnTheScreen();
   });
 
-  it.each(['', '/history', '/report', '/guide', '/theme', '/passcode', '/upgrade'])(
+  it.each(['', '/history', '/report', '/guide', '/notices', '/theme', '/passcode', '/upgrade'])(
     'renders only the gate for a link to /parent%s',
     async (path) => {
       await renderApp({ url: `/parent${path}` });

@@ -1,11 +1,7 @@
 import { expect, test } from '../e2e/fixtures';
-import { openParentArea, pressRow } from '../e2e/parent-area';
+import { openParentArea, pressRow, scrollToTop } from '../e2e/parent-area';
 
 const GUIDE_ARTICLE_IDS = ['together', 'safety', 'privacy', 'support', 'plans', 'licenses'];
-
-function scrollToTop(locator) {
-  return locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
-}
 
 /** In the preview SQLite runs in a worker, so this makes every later statement fail or hang. */
 function breakDatabase(page, failure) {
@@ -79,6 +75,12 @@ test('guide', async ({ app, t }) => {
     await app.captureScreenshot(`parent-guide-${id}`);
     await app.pressButton(t('common.back'));
   }
+
+  await pressRow(app, t('parent.guide.articles.licenses.title'));
+  await app.pressButton(t('parent.guide.notices'));
+  await app.captureScreenshot('parent-notices');
+  await pressRow(app, '@iconify-icons/fluent-emoji-flat');
+  await app.captureScreenshot('parent-notices-expanded');
 });
 
 test('empty, error and loading states', async ({ app, page, t }) => {
@@ -89,6 +91,7 @@ test('empty, error and loading states', async ({ app, page, t }) => {
 
   for (const screen of ['history', 'report', 'theme']) {
     await pressRow(app, t(`parent.${screen}.title`));
+    await expect(app.getByRole('progressbar', t('common.loading'))).toHaveCount(0);
     await app.captureScreenshot(screen === 'theme' ? 'parent-theme' : `parent-${screen}-empty`);
     await app.pressButton(t('common.back'));
   }

@@ -1,6 +1,7 @@
 export const guide = {
   title: 'Parent Guide',
   showHelplines: 'See help numbers',
+  notices: 'License texts',
   articles: {
     together: {
       title: 'Using it together',
@@ -146,7 +147,7 @@ export const guide = {
     },
     licenses: {
       title: 'Licenses',
-      summary: 'The open work that Askolotl is made with.',
+      summary: 'The open-source work behind Askolotl.',
       points: {
         nunito: {
           title: 'Nunito typeface',
@@ -159,6 +160,10 @@ export const guide = {
         lucide: {
           title: 'Lucide icons',
           body: '© Lucide Icons and Contributors. ISC License. Icons derived from Feather: © Cole Bemis, MIT License.',
+        },
+        libraries: {
+          title: 'Open-source libraries',
+          body: '© their authors. The license texts below cover them, the typeface, the illustrations and the icons.',
         },
       },
       note: {

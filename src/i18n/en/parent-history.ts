@@ -1,6 +1,7 @@
 export const history = {
   title: 'Question history',
   search: 'Search questions and answers',
+  searchPlaceholder: 'Search',
   filters: { all: 'All', support: 'Support', blocked: 'Blocked', reported: 'Reported' },
   answer: 'Lolo’s answer',
   lookup: 'Word look-up',

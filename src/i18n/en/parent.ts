@@ -66,8 +66,8 @@ export const parent = {
     totals: {
       questions_one: 'question',
       questions_other: 'questions',
-      activeDays_one: 'day of learning',
-      activeDays_other: 'days of learning',
+      activeDays_one: 'active day',
+      activeDays_other: 'active days',
       words_one: 'new word',
       words_other: 'new words',
       badges_one: 'badge',

@@ -1,6 +1,7 @@
 export const guide = {
   title: 'Guía para familias',
   showHelplines: 'Ver teléfonos de ayuda',
+  notices: 'Textos de licencia',
   articles: {
     together: {
       title: 'Usarla en familia',
@@ -159,6 +160,10 @@ export const guide = {
         lucide: {
           title: 'Iconos Lucide',
           body: '© Lucide Icons and Contributors. Licencia ISC. Iconos derivados de Feather: © Cole Bemis, licencia MIT.',
+        },
+        libraries: {
+          title: 'Bibliotecas de código abierto',
+          body: '© sus autores. Los textos de licencia, en inglés, también cubren la tipografía, las ilustraciones y los iconos.',
         },
       },
       note: {

@@ -1,6 +1,7 @@
 export const history = {
   title: 'Historial',
   search: 'Buscar en el historial',
+  searchPlaceholder: 'Buscar',
   filters: { all: 'Todo', support: 'Apoyo', blocked: 'Bloqueos', reported: 'Reportes' },
   answer: 'Respuesta de Lolo',
   lookup: 'Palabra buscada',

@@ -77,7 +77,7 @@ export const parent = {
     newWords: 'Palabras nuevas',
     moreWords: '+{{amount}} más',
     badgesEarned: 'Insignias ganadas',
-    export: 'Exportar como imagen',
+    export: 'Exportar imagen',
     exportFailed: 'No se pudo exportar el informe. Inténtalo de nuevo.',
     empty: {
       title: 'Un mes tranquilo',

@@ -1,6 +1,7 @@
 export const guide = {
   title: '家长指南',
   showHelplines: '查看求助电话',
+  notices: '许可证全文',
   articles: {
     together: {
       title: '和孩子一起使用',
@@ -147,6 +148,10 @@ export const guide = {
         lucide: {
           title: 'Lucide 图标',
           body: '© Lucide Icons and Contributors。ISC 许可证。源自 Feather 的图标：© Cole Bemis，MIT 许可证。',
+        },
+        libraries: {
+          title: '开源软件库',
+          body: '版权归各自的作者所有。下方的许可证全文（英文）也涵盖字体、插图和图标。',
         },
       },
       note: {

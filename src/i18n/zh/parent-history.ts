@@ -1,6 +1,7 @@
 export const history = {
   title: '提问记录',
   search: '搜索问题和回答',
+  searchPlaceholder: '搜索',
   filters: { all: '全部', support: '需关怀', blocked: '已拦截', reported: '已举报' },
   answer: '洛洛的回答',
   lookup: '查词',

@@ -13,6 +13,8 @@ import { colors, spacing } from '@/theme/tokens';
 const MAX_BAR_HEIGHT = 88;
 const EMPTY_BAR_HEIGHT = 4;
 const BAR_RADIUS = 8;
+/** Seven weekday names fit the narrowest screen up to this scale. */
+const MAX_LABEL_FONT_SCALE = 1.25;
 
 /** Keeps one question in a quiet week from filling the chart. */
 const MIN_SCALE = 5;
@@ -46,12 +48,18 @@ function DayBar({ date, questionCount, scale, isToday }: DayBarProps): ReactElem
   });
   return (
     <View accessible role="img" aria-label={label} style={styles.day}>
-      <AppText variant="caption" weight="extraBold" maxFontSizeMultiplier={1.3} isCentered>
+      <AppText
+        variant="caption"
+        weight="extraBold"
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        isCentered
+      >
         {questionCount}
       </AppText>
       <Svg width="100%" height={height}>
         <Rect
-          width="100%"
+          x="10%"
+          width="80%"
           height={height}
           rx={radius}
           ry={radius}
@@ -63,7 +71,7 @@ function DayBar({ date, questionCount, scale, isToday }: DayBarProps): ReactElem
         weight={isToday ? 'black' : 'bold'}
         color={isToday ? colors.text : colors.textSecondary}
         numberOfLines={1}
-        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
         isCentered
       >
         {formatDate(midnight, 'weekday', language)}
@@ -73,6 +81,6 @@ function DayBar({ date, questionCount, scale, isToday }: DayBarProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  chart: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  chart: { flexDirection: 'row', alignItems: 'flex-end', marginHorizontal: -spacing.xs },
   day: { flex: 1, gap: spacing.xs },
 });

@@ -17,15 +17,18 @@ import { ParentQueryView } from '../ParentQueryView';
 import { AccountSettings } from '../settings/AccountSettings';
 import { ChildSettings } from '../settings/ChildSettings';
 
+import { useIsNarrow } from '@/components/use-is-narrow';
+
 export function DashboardScreen(): ReactElement {
   const { t } = useTranslation();
   const isPremium = useIsPremium();
+  const isNarrow = useIsNarrow();
   const dashboard = useDashboard();
   return (
     <Screen
       header={
         <ScreenHeader title={t('parent.title')}>
-          {isPremium && (
+          {isPremium && !isNarrow && (
             <Pill label={t('parent.account.premium')} tint="amber" illustration={crown} />
           )}
         </ScreenHeader>

@@ -13,10 +13,13 @@ import { tints } from '@/theme/tokens';
 import { RECENT_FLAG_DAY_COUNT } from '../../logic/flags';
 import { flagAppearances } from '../flag-appearances';
 
+import { useHasLargeText } from '@/components/use-is-narrow';
+
 type Props = { count: number };
 
 export function SupportNotice({ count }: Props): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { icon, tint } = flagAppearances.support;
   const color = tints[tint].text;
   return (
@@ -25,7 +28,7 @@ export function SupportNotice({ count }: Props): ReactElement {
       faceStyle={layout.row}
       onPress={() => router.navigate({ pathname: '/parent/history', params: { flag: 'support' } })}
     >
-      <Icon icon={icon} size={28} color={color} />
+      {!hasLargeText && <Icon icon={icon} size={28} color={color} />}
       <View style={layout.fill}>
         <AppText variant="label" color={color}>
           {t('parent.dashboard.supportTitle')}

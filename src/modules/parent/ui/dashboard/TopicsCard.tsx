@@ -12,10 +12,13 @@ import { colors } from '@/theme/tokens';
 
 import { TopicPills } from '../TopicPills';
 
+import { useHasLargeText } from '@/components/use-is-narrow';
+
 type Props = { topics: TopicCount[] };
 
 export function TopicsCard({ topics }: Props): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   return (
     <Card style={layout.stack}>
       <AppText role="heading" variant="label">
@@ -25,7 +28,7 @@ export function TopicsCard({ topics }: Props): ReactElement {
         <TopicPills topics={topics} />
       ) : (
         <View style={layout.row}>
-          <IllustrationTile source={compass} tint="blue" size={48} />
+          {!hasLargeText && <IllustrationTile source={compass} tint="blue" size={48} />}
           <AppText variant="caption" color={colors.textSecondary} style={layout.fill}>
             {t('parent.dashboard.noTopics')}
           </AppText>

@@ -1,4 +1,6 @@
+import { router } from 'expo-router';
 import Phone from 'lucide-react-native/icons/phone';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -19,6 +21,8 @@ import { colors, spacing, tints } from '@/theme/tokens';
 
 import type { Article } from './articles';
 
+import { useHasLargeText } from '@/components/use-is-narrow';
+
 type Props = { article: Article };
 
 interface Passage {
@@ -36,6 +40,7 @@ const PLAN_LIMITS = {
 export function GuideArticle({ article }: Props): ReactElement {
   const { id, illustration, tint, isNumbered } = article;
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { title, summary, points, note } = t(`parent.guide.articles.${id}`, {
     returnObjects: true,
     ...PLAN_LIMITS,
@@ -55,11 +60,19 @@ export function GuideArticle({ article }: Props): ReactElement {
       <Card style={styles.points}>
         {Object.values<Passage>(points).map((point, index) => (
           <View key={point.title} style={styles.point}>
-            {isNumbered && <Pill label={String(index + 1)} tint={tint} />}
+            {isNumbered && !hasLargeText && <Pill label={String(index + 1)} tint={tint} />}
             <PassageText passage={point} />
           </View>
         ))}
       </Card>
+      {id === 'licenses' && (
+        <Button
+          variant="secondary"
+          icon={ScrollText}
+          label={t('parent.guide.notices')}
+          onPress={() => router.navigate('/parent/notices')}
+        />
+      )}
       <Card tint={tint} style={styles.point}>
         <PassageText passage={note} titleColor={tints[tint].text} />
       </Card>

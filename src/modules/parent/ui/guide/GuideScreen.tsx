@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,17 +14,19 @@ import { layout } from '@/components/layout';
 import { colors } from '@/theme/tokens';
 
 import { GuideArticle } from './GuideArticle';
-import { ARTICLES, type Article } from './articles';
+import { ARTICLES, openArticle, type Article } from './articles';
+
+import { useHasLargeText } from '@/components/use-is-narrow';
 
 /** Shows the article that the `article` parameter names, or the list of articles. */
 export function GuideScreen(): ReactElement {
   const { t } = useTranslation();
   const params = useLocalSearchParams<{ article?: string }>();
-  const openArticle = ARTICLES.find(({ id }) => id === params.article);
+  const currentArticle = ARTICLES.find(({ id }) => id === params.article);
   return (
     <Screen header={<ScreenHeader title={t('parent.guide.title')} />}>
-      {openArticle ? (
-        <GuideArticle article={openArticle} />
+      {currentArticle ? (
+        <GuideArticle article={currentArticle} />
       ) : (
         ARTICLES.map((article) => <ArticleLink key={article.id} article={article} />)
       )}
@@ -34,12 +36,10 @@ export function GuideScreen(): ReactElement {
 
 function ArticleLink({ article: { id, illustration, tint } }: { article: Article }): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   return (
-    <PressableCard
-      faceStyle={layout.row}
-      onPress={() => router.push({ pathname: '/parent/guide', params: { article: id } })}
-    >
-      <IllustrationTile source={illustration} tint={tint} size={52} />
+    <PressableCard faceStyle={layout.row} onPress={() => openArticle(id)}>
+      {!hasLargeText && <IllustrationTile source={illustration} tint={tint} size={52} />}
       <View style={layout.fill}>
         <AppText variant="label">{t(`parent.guide.articles.${id}.title`)}</AppText>
         <AppText variant="caption" weight="regular" color={colors.textSecondary}>

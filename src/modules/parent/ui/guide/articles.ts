@@ -4,6 +4,7 @@ import locked from '@iconify-icons/fluent-emoji-flat/locked';
 import peopleHugging from '@iconify-icons/fluent-emoji-flat/people-hugging';
 import scroll from '@iconify-icons/fluent-emoji-flat/scroll';
 import shield from '@iconify-icons/fluent-emoji-flat/shield';
+import { router } from 'expo-router';
 
 import type { Appearance } from '@/theme/appearances';
 
@@ -18,3 +19,11 @@ export const ARTICLES = [
 ] as const satisfies (Appearance & { id: string; isNumbered: boolean })[];
 
 export type Article = (typeof ARTICLES)[number];
+
+export function openArticle(id: Article['id']): void {
+  // A singular route keeps a double tap from stacking the article twice.
+  router.push(
+    { pathname: '/parent/guide', params: { article: id } },
+    { dangerouslySingular: (name, { article }) => `${name}:${article}` }
+  );
+}

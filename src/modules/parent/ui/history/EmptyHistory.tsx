@@ -1,10 +1,8 @@
 import herb from '@iconify-icons/fluent-emoji-flat/herb';
 import magnifyingGlass from '@iconify-icons/fluent-emoji-flat/magnifying-glass-tilted-left';
 import speechBalloon from '@iconify-icons/fluent-emoji-flat/speech-balloon';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { IllustrationTile } from '@/components/Illustration';
@@ -12,6 +10,7 @@ import { StateView } from '@/components/StateView';
 
 import type { HistoryCriteria } from '../../logic/history-entry';
 import { STATE_PICTURE_SIZE } from '../ParentQueryView';
+import { openArticle } from '../guide/articles';
 
 type Props = { criteria: HistoryCriteria; onClear: () => void };
 
@@ -27,28 +26,20 @@ export function EmptyHistory({ criteria, onClear }: Props): ReactElement {
   const { t } = useTranslation();
   const cause = criteria.searchTerms.length > 0 ? 'search' : (criteria.flag ?? 'all');
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      <StateView
-        picture={<IllustrationTile {...PICTURES[cause]} size={STATE_PICTURE_SIZE} />}
-        title={t(`parent.history.empty.${cause}.title`)}
-        message={t(`parent.history.empty.${cause}.message`)}
-      >
-        {cause === 'all' ? (
-          <Button
-            label={t('parent.history.readTips')}
-            variant="secondary"
-            onPress={() =>
-              router.navigate({ pathname: '/parent/guide', params: { article: 'together' } })
-            }
-          />
-        ) : (
-          <Button label={t('parent.history.showAll')} variant="secondary" onPress={onClear} />
-        )}
-      </StateView>
-    </ScrollView>
+    <StateView
+      picture={<IllustrationTile {...PICTURES[cause]} size={STATE_PICTURE_SIZE} />}
+      title={t(`parent.history.empty.${cause}.title`)}
+      message={t(`parent.history.empty.${cause}.message`)}
+    >
+      {cause === 'all' ? (
+        <Button
+          label={t('parent.history.readTips')}
+          variant="secondary"
+          onPress={() => openArticle('together')}
+        />
+      ) : (
+        <Button label={t('parent.history.showAll')} variant="secondary" onPress={onClear} />
+      )}
+    </StateView>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
-});

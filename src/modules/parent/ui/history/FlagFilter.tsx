@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { RaisedPressable } from '@/components/RaisedPressable';
 import { getButtonColors } from '@/components/button-variants';
-import { layout } from '@/components/layout';
 import { radii, sizes, spacing } from '@/theme/tokens';
 
 import { FLAGS, type Flag } from '../../logic/flags';
@@ -16,7 +15,14 @@ type Props = { value: Flag | undefined; onChange: (flag: Flag | undefined) => vo
 export function FlagFilter({ value, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   return (
-    <View role="radiogroup" style={[layout.column, layout.wrappingRow, styles.options]}>
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
+      contentContainerStyle={styles.options}
+    >
       {[undefined, ...FLAGS].map((flag) => {
         const optionColors = getButtonColors(flag === value ? 'primary' : 'neutral', false);
         return (
@@ -36,12 +42,24 @@ export function FlagFilter({ value, onChange }: Props): ReactElement {
           </RaisedPressable>
         );
       })}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  options: { gap: spacing.xs, paddingVertical: spacing.sm },
+  scrollView: {
+    flexGrow: 0,
+    flexShrink: 0,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+  },
+  options: {
+    flexGrow: 1,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
   option: { flexGrow: 1, minWidth: sizes.target },
   face: { justifyContent: 'center', paddingHorizontal: spacing.xs + 2 },
 });

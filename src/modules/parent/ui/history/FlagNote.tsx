@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +11,7 @@ import { radii, spacing, tints } from '@/theme/tokens';
 
 import type { Flag } from '../../logic/flags';
 import { flagAppearances } from '../flag-appearances';
+import { openArticle } from '../guide/articles';
 
 type Props = { flag: Flag; reason: BlockReason | ReportReason };
 
@@ -37,9 +37,7 @@ export function FlagNote({ flag, reason }: Props): ReactElement {
           variant="secondary"
           size="small"
           style={styles.action}
-          onPress={() =>
-            router.navigate({ pathname: '/parent/guide', params: { article: 'support' } })
-          }
+          onPress={() => openArticle('support')}
         />
       )}
     </View>

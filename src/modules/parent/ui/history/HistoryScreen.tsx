@@ -1,21 +1,23 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Skeleton } from '@/components/Skeleton';
-import { TextField } from '@/components/TextField';
 import { layout } from '@/components/layout';
 
 import { EmptyHistory } from './EmptyHistory';
 import { FlagFilter } from './FlagFilter';
 import { HistoryList } from './HistoryList';
+import { SearchField } from './SearchField';
 import { useHistory } from '../../data/history.queries';
 import { FLAGS, type Flag } from '../../logic/flags';
 import { parseSearchTerms } from '../../logic/search-terms';
 import { ParentQueryView } from '../ParentQueryView';
+
+import { BAR_MAX_FONT_SCALE, MaxFontScaleContext } from '@/components/font-scale';
 
 export function HistoryScreen(): ReactElement {
   const { t } = useTranslation();
@@ -36,35 +38,22 @@ export function HistoryScreen(): ReactElement {
 
   return (
     <Screen header={<ScreenHeader title={t('parent.history.title')} />} hasOwnScrolling>
-      <TextField
-        label={t('parent.history.search')}
-        placeholder={t('parent.history.search')}
-        isLabelHidden
-        value={searchInput}
-        onChangeText={setSearchInput}
-        autoCapitalize="none"
-        autoCorrect={false}
-        clearButtonMode="while-editing"
-        returnKeyType="search"
-        containerStyle={layout.column}
-      />
-      <FlagFilter value={flag} onChange={setFlag} />
-      <ParentQueryView
-        query={history}
-        skeleton={
-          <View style={layout.column}>
-            <Skeleton rowHeight={140} />
-          </View>
-        }
-      >
-        {({ entries, criteria }) =>
-          entries.length > 0 ? (
-            <HistoryList entries={entries} criteria={criteria} query={history} />
-          ) : (
-            <EmptyHistory criteria={criteria} onClear={clearCriteria} />
-          )
-        }
-      </ParentQueryView>
+      <MaxFontScaleContext value={BAR_MAX_FONT_SCALE}>
+        <SearchField value={searchInput} onChange={setSearchInput} />
+        <FlagFilter value={flag} onChange={setFlag} />
+      </MaxFontScaleContext>
+      {history.data?.entries.length ? (
+        <HistoryList {...history.data} query={history} />
+      ) : (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[layout.column, layout.grow]}
+        >
+          <ParentQueryView query={history} skeleton={<Skeleton rowHeight={140} />}>
+            {({ criteria }) => <EmptyHistory criteria={criteria} onClear={clearCriteria} />}
+          </ParentQueryView>
+        </ScrollView>
+      )}
     </Screen>
   );
 }

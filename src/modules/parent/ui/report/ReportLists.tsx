@@ -13,7 +13,10 @@ import { radii, spacing, tints } from '@/theme/tokens';
 
 import type { MonthlyReport } from '../../data/report.queries';
 
+import { useHasLargeText } from '@/components/use-is-narrow';
+
 export function HighlightList({ highlights }: Pick<MonthlyReport, 'highlights'>): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.highlights}>
       {highlights.map(({ topicTag, text, language }) => {
@@ -21,7 +24,7 @@ export function HighlightList({ highlights }: Pick<MonthlyReport, 'highlights'>)
         const { fill, text: color } = tints[tint];
         return (
           <View key={topicTag} style={[layout.row, styles.highlight, { backgroundColor: fill }]}>
-            <Illustration source={illustration} size={26} />
+            {!hasLargeText && <Illustration source={illustration} size={26} />}
             <AppText weight="bold" color={color} language={language} style={layout.fill}>
               {text}
             </AppText>
@@ -52,10 +55,11 @@ export function WordList({
 
 export function BadgeGrid({ badgeIds }: Pick<MonthlyReport, 'badgeIds'>): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.badges}>
       {BADGES.filter(({ id }) => badgeIds.includes(id)).map(({ id }) => (
-        <View key={id} style={styles.badge}>
+        <View key={id} style={[styles.badge, hasLargeText && styles.wideBadge]}>
           <BadgeMedal badgeId={id} size={60} isEarned />
           <AppText variant="footnote" maxFontSizeMultiplier={1.3} isCentered>
             {t(`progress.badges.${id}.name`)}
@@ -75,4 +79,5 @@ const styles = StyleSheet.create({
   },
   badges: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
   badge: { alignItems: 'center', gap: spacing.xs, width: '33.3%', paddingHorizontal: 2 },
+  wideBadge: { width: '50%' },
 });

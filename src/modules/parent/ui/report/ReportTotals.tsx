@@ -12,10 +12,13 @@ import { colors, radii, spacing } from '@/theme/tokens';
 
 import type { MonthlyReport } from '../../data/report.queries';
 
+import { useHasLargeText } from '@/components/use-is-narrow';
+
 type Props = { report: MonthlyReport };
 
 export function ReportTotals({ report }: Props): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const totals = [
     { key: 'questions', count: report.questionCount, illustration: lightBulb },
     { key: 'activeDays', count: report.activeDayCount, illustration: spiralCalendar },
@@ -25,7 +28,7 @@ export function ReportTotals({ report }: Props): ReactElement {
   return (
     <View style={styles.grid}>
       {totals.map(({ key, count, illustration }) => (
-        <View key={key} accessible style={styles.tile}>
+        <View key={key} accessible style={[styles.tile, hasLargeText && styles.wideTile]}>
           <View style={styles.figure}>
             <AppText variant="title" maxFontSizeMultiplier={1.3}>
               {count}
@@ -50,5 +53,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     backgroundColor: colors.surface,
   },
+  wideTile: { flexBasis: '100%' },
   figure: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

@@ -7,6 +7,8 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { colors, spacing, tints, type TintName } from '@/theme/tokens';
 
+import { useHasLargeText } from '@/components/use-is-narrow';
+
 export interface RowContent {
   icon: LucideIcon;
   tint: TintName;
@@ -35,6 +37,8 @@ export function SettingsRow({
   onPress,
   ...accessibilityProps
 }: Props): ReactElement {
+  const hasLargeText = useHasLargeText();
+
   function handlePress(): void {
     void impactAsync(ImpactFeedbackStyle.Light);
     onPress();
@@ -46,9 +50,11 @@ export function SettingsRow({
       style={({ pressed }) => [styles.row, pressed && styles.pressedRow]}
       {...accessibilityProps}
     >
-      <View style={[styles.iconTile, { backgroundColor: tints[tint].fill }]}>
-        <Icon icon={icon} size={18} color={tints[tint].text} />
-      </View>
+      {!hasLargeText && (
+        <View style={[styles.iconTile, { backgroundColor: tints[tint].fill }]}>
+          <Icon icon={icon} size={18} color={tints[tint].text} />
+        </View>
+      )}
       <View style={styles.content}>
         <View style={styles.text}>
           <AppText weight="bold" color={labelColor} style={styles.label}>

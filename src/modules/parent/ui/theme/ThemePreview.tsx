@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { layout } from '@/components/layout';
+import { useIsCompact } from '@/components/use-is-compact';
 import { bubbleThemes, colors, radii, spacing, type ThemeId } from '@/theme/tokens';
 
 type Props = { themeId: ThemeId };
@@ -12,6 +13,7 @@ type Props = { themeId: ThemeId };
 /** A short sample chat in the colour of `themeId`. */
 export function ThemePreview({ themeId }: Props): ReactElement {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   return (
     <Card style={[layout.stack, styles.preview]}>
       <AppText role="heading" variant="caption" color={colors.textSecondary} isCentered>
@@ -21,7 +23,7 @@ export function ThemePreview({ themeId }: Props): ReactElement {
       <Card style={styles.answer}>
         <AppText>{t('parent.theme.sampleAnswer')}</AppText>
       </Card>
-      <QuestionBubble themeId={themeId} text={t('parent.theme.sampleFollowUp')} />
+      {!isCompact && <QuestionBubble themeId={themeId} text={t('parent.theme.sampleFollowUp')} />}
     </Card>
   );
 }

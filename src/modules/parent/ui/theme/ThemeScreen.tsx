@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
@@ -10,7 +11,7 @@ import { useDatabaseMutation } from '@/database/hooks';
 import { useActiveThemeId, useIsPremium } from '@/modules/premium/data/entitlement.queries';
 import { ThemeSwatches } from '@/modules/premium/ui/ThemeSwatches';
 import { updateProfile } from '@/modules/profile/data/profile.mutations';
-import { colors } from '@/theme/tokens';
+import { bubbleThemes, colors } from '@/theme/tokens';
 
 import { ThemePreview } from './ThemePreview';
 
@@ -23,9 +24,14 @@ export function ThemeScreen(): ReactElement {
     <Screen header={<ScreenHeader title={t('parent.theme.title')} />}>
       <ThemePreview themeId={activeThemeId} />
       <Card style={layout.stack}>
-        <AppText role="heading" variant="label">
-          {t('parent.theme.choose')}
-        </AppText>
+        <View style={[layout.wrappingRow, styles.heading]}>
+          <AppText role="heading" variant="label">
+            {t('parent.theme.choose')}
+          </AppText>
+          <AppText variant="caption" weight="extraBold" color={bubbleThemes[activeThemeId].fill}>
+            {t(`premium.themes.${activeThemeId}`)}
+          </AppText>
+        </View>
         <ThemeSwatches value={activeThemeId} onChange={(themeId) => saveChanges({ themeId })} />
         <AppText variant="caption" weight="regular" color={colors.textSecondary}>
           {t(isPremium ? 'parent.theme.premiumHint' : 'parent.theme.freeHint')}
@@ -34,3 +40,7 @@ export function ThemeScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { justifyContent: 'space-between' },
+});

@@ -1,13 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Screen } from '@/components/Screen';
 import { StepHeader } from '@/components/ScreenHeader';
 import { layout } from '@/components/layout';
 import { Mascot, type MascotPose } from '@/components/mascot/Mascot';
-import { useIsCompact } from '@/components/use-is-compact';
-import { colors } from '@/theme/tokens';
+import { useHeightVariant } from '@/components/use-is-compact';
+import { colors, spacing } from '@/theme/tokens';
+import type { TextVariant } from '@/theme/typography';
 
 import type { SetupStep } from '../logic/setup-draft';
 
@@ -25,6 +26,13 @@ const STEP_NUMBERS: Record<SetupStep, number> = {
 
 export function SetupHeader({ step }: { step: SetupStep }): ReactElement {
   return <StepHeader step={STEP_NUMBERS[step]} stepCount={STEP_NUMBERS.microphone} />;
+}
+
+interface StepStyle {
+  mascotSize: number;
+  titleVariant: TextVariant;
+  textVariant: TextVariant;
+  isCentered: boolean;
 }
 
 type Props = {
@@ -45,25 +53,38 @@ export function StepLayout({
   footer,
   children,
 }: Props): ReactElement {
-  const isCompact = useIsCompact();
   const hasLargeText = useHasLargeText();
+  const { mascotSize, titleVariant, textVariant, isCentered } = useHeightVariant<StepStyle>({
+    compact: { mascotSize: 56, titleVariant: 'heading', textVariant: 'caption', isCentered: false },
+    regular: { mascotSize: 108, titleVariant: 'title', textVariant: 'body', isCentered: false },
+    tall: { mascotSize: 200, titleVariant: 'display', textVariant: 'answer', isCentered: true },
+  });
   return (
     <Screen header={<SetupHeader step={step} />} footer={footer}>
-      <View style={layout.row}>
-        {pose && !hasLargeText && <Mascot pose={pose} size={isCompact ? 56 : 108} />}
-        <AppText
-          role="heading"
-          variant={isCompact ? 'heading' : 'title'}
-          weight="black"
-          style={layout.fill}
-        >
-          {title}
+      <View style={[layout.stack, isCentered && styles.centeredContent]}>
+        <View style={isCentered ? styles.centeredTitle : layout.row}>
+          {pose && !hasLargeText && <Mascot pose={pose} size={mascotSize} />}
+          <AppText
+            role="heading"
+            variant={titleVariant}
+            weight="black"
+            isCentered={isCentered}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+        </View>
+        <AppText variant={textVariant} color={colors.textSecondary} isCentered={isCentered}>
+          {description}
         </AppText>
+        {children}
       </View>
-      <AppText variant={isCompact ? 'caption' : 'body'} color={colors.textSecondary}>
-        {description}
-      </AppText>
-      {children}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  centeredContent: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
+  centeredTitle: { alignItems: 'center', gap: spacing.md },
+  title: { flexShrink: 1 },
+});

@@ -8,10 +8,13 @@ import { Icon } from '@/components/Icon';
 import { RaisedPressable } from '@/components/RaisedPressable';
 import { getButtonColors } from '@/components/button-variants';
 import { layout } from '@/components/layout';
+import { useHeightVariant } from '@/components/use-is-compact';
 import { colors, radii, sizes, spacing } from '@/theme/tokens';
 
 type Props = { isDisabled: boolean; onDigit: (digit: string) => void; onDelete: () => void };
 
+const PHONE_SIZE = { maxWidth: 304, maxHeight: 344 };
+const TABLET_SIZE = { maxWidth: 400, maxHeight: 440 };
 const DIGIT_ROWS = [
   ['1', '2', '3'],
   ['4', '5', '6'],
@@ -20,6 +23,7 @@ const DIGIT_ROWS = [
 
 export function Keypad({ isDisabled, onDigit, onDelete }: Props): ReactElement {
   const { t } = useTranslation();
+  const maxSize = useHeightVariant({ compact: PHONE_SIZE, regular: PHONE_SIZE, tall: TABLET_SIZE });
   const digitColors = getButtonColors('neutral', isDisabled);
 
   const renderDigit = (digit: string): ReactElement => (
@@ -40,7 +44,7 @@ export function Keypad({ isDisabled, onDigit, onDelete }: Props): ReactElement {
   );
 
   return (
-    <View style={styles.keypad}>
+    <View style={[styles.keypad, maxSize]}>
       {DIGIT_ROWS.map((digits) => (
         <View key={digits[0]} style={styles.row}>
           {digits.map(renderDigit)}
@@ -70,7 +74,7 @@ export function Keypad({ isDisabled, onDigit, onDelete }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   // The keys take the height that the screen leaves, from the minimum target size upwards.
-  keypad: { flexGrow: 1, width: '100%', maxWidth: 304, maxHeight: 344, gap: spacing.sm + 2 },
+  keypad: { flexGrow: 1, width: '100%', gap: spacing.sm + 2 },
   row: { flexGrow: 1, flexDirection: 'row', gap: spacing.md, minHeight: sizes.target + sizes.edge },
   face: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { ErrorText } from '@/components/ErrorText';
 import { Illustration } from '@/components/Illustration';
-import { useIsCompact } from '@/components/use-is-compact';
+import { useHeightVariant, useIsCompact } from '@/components/use-is-compact';
 import { useAppStateListener } from '@/state/app-state';
 import type { IllustrationSource } from '@/theme/appearances';
 import { colors, spacing } from '@/theme/tokens';
@@ -45,6 +45,7 @@ export function PasscodeEntry({
 }: Props): ReactElement {
   const isCompact = useIsCompact();
   const hasLargeText = useHasLargeText();
+  const pictureSize = useHeightVariant({ compact: null, regular: 64, tall: 120 });
   const [digits, setDigits] = useState('');
   const isErrorVisible = error !== undefined && digits === '';
   useAppStateListener('background', () => setDigits(''));
@@ -64,7 +65,9 @@ export function PasscodeEntry({
 
   return (
     <View style={styles.container}>
-      {!isCompact && !hasLargeText && <Illustration source={illustration} size={64} />}
+      {pictureSize !== null && !hasLargeText && (
+        <Illustration source={illustration} size={pictureSize} />
+      )}
       <AppText
         role="heading"
         variant={isCompact ? 'heading' : 'title'}

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { Rect, Svg } from 'react-native-svg';
 
 import { AppText } from '@/components/AppText';
+import { useHeightVariant } from '@/components/use-is-compact';
 import { parseLocalDate } from '@/domain/local-date';
 import { formatDate } from '@/i18n/format-date';
 import { useAppLanguage } from '@/i18n/i18n';
 import type { DayCount } from '@/modules/progress/data/activity.queries';
 import { colors, spacing } from '@/theme/tokens';
 
-const MAX_BAR_HEIGHT = 88;
 const EMPTY_BAR_HEIGHT = 4;
 const BAR_RADIUS = 8;
 /** Seven weekday names fit the narrowest screen up to this scale. */
@@ -38,8 +38,9 @@ type DayBarProps = DayCount & { scale: number; isToday: boolean };
 function DayBar({ date, questionCount, scale, isToday }: DayBarProps): ReactElement {
   const { t } = useTranslation();
   const language = useAppLanguage();
+  const maxHeight = useHeightVariant({ compact: 88, regular: 88, tall: 160 });
   const midnight = parseLocalDate(date);
-  const height = EMPTY_BAR_HEIGHT + ((MAX_BAR_HEIGHT - EMPTY_BAR_HEIGHT) * questionCount) / scale;
+  const height = EMPTY_BAR_HEIGHT + ((maxHeight - EMPTY_BAR_HEIGHT) * questionCount) / scale;
   const radius = Math.min(BAR_RADIUS, height / 2);
   const activeFill = isToday ? colors.primary : colors.decorativeLight;
   const label = t('parent.dashboard.dayLabel', {

@@ -5,10 +5,9 @@ import { AppText } from '@/components/AppText';
 import { IllustrationTile } from '@/components/Illustration';
 import { layout } from '@/components/layout';
 import { useIsCompact } from '@/components/use-is-compact';
+import { useHasLargeText } from '@/components/use-is-narrow';
 import type { Appearance } from '@/theme/appearances';
 import { colors } from '@/theme/tokens';
-
-import { useHasLargeText } from '@/components/use-is-narrow';
 
 type Props = Appearance & { title: string; description: string };
 

@@ -7,12 +7,11 @@ import { StepHeader } from '@/components/ScreenHeader';
 import { layout } from '@/components/layout';
 import { Mascot, type MascotPose } from '@/components/mascot/Mascot';
 import { useHeightVariant } from '@/components/use-is-compact';
+import { useHasLargeText } from '@/components/use-is-narrow';
 import { colors, spacing } from '@/theme/tokens';
 import type { TextVariant } from '@/theme/typography';
 
 import type { SetupStep } from '../logic/setup-draft';
-
-import { useHasLargeText } from '@/components/use-is-narrow';
 
 // The phrase and its confirmation count as one step.
 const STEP_NUMBERS: Record<SetupStep, number> = {

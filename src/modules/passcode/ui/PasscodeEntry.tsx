@@ -4,7 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { ErrorText } from '@/components/ErrorText';
 import { Illustration } from '@/components/Illustration';
+import { BAR_MAX_FONT_SCALE } from '@/components/font-scale';
 import { useHeightVariant, useIsCompact } from '@/components/use-is-compact';
+import { useHasLargeText } from '@/components/use-is-narrow';
 import { useAppStateListener } from '@/state/app-state';
 import type { IllustrationSource } from '@/theme/appearances';
 import { colors, spacing } from '@/theme/tokens';
@@ -12,9 +14,6 @@ import { colors, spacing } from '@/theme/tokens';
 import { Keypad } from './Keypad';
 import { PasscodeDots } from './PasscodeDots';
 import { PASSCODE_LENGTH } from '../logic/lockout';
-
-import { BAR_MAX_FONT_SCALE } from '@/components/font-scale';
-import { useHasLargeText } from '@/components/use-is-narrow';
 
 type Props = {
   illustration: IllustrationSource;

@@ -13,11 +13,10 @@ import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { layout } from '@/components/layout';
 import { useAnnouncement } from '@/components/use-announcement';
+import { useHasLargeText } from '@/components/use-is-narrow';
 import { spacing, tints, type TintName } from '@/theme/tokens';
 
 import type { BillingOutcome } from '../data/billing.mutations';
-
-import { useHasLargeText } from '@/components/use-is-narrow';
 
 type Props = { type: BillingOutcome | 'offline'; children?: ReactNode };
 

@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Skeleton } from '@/components/Skeleton';
+import { useHasLargeText } from '@/components/use-is-narrow';
 import { PLANS, type Plan } from '@/services/billing/billing-service';
 import { useIsConnected } from '@/services/network/use-is-connected';
 import { colors, sizes, spacing } from '@/theme/tokens';
@@ -18,8 +19,6 @@ import { PremiumHero } from './PremiumHero';
 import { SubscriptionTerms } from './SubscriptionTerms';
 import type { BillingActions } from '../data/billing.mutations';
 import { useOffersQuery } from '../data/offers.queries';
-
-import { useHasLargeText } from '@/components/use-is-narrow';
 
 /** Upgrade for a parent on the free plan. */
 export function OffersScreen({ runAction, pendingAction, outcome }: BillingActions): ReactElement {

@@ -9,12 +9,11 @@ import { Icon } from '@/components/Icon';
 import { Pill } from '@/components/Pill';
 import { RaisedPressable } from '@/components/RaisedPressable';
 import { layout } from '@/components/layout';
+import { useHasLargeText } from '@/components/use-is-narrow';
 import type { Plan, PlanOffer } from '@/services/billing/billing-service';
 import { colors, radii, spacing, tints } from '@/theme/tokens';
 
 import { getYearlySavingPercent } from '../logic/offers';
-
-import { useHasLargeText } from '@/components/use-is-narrow';
 
 type Props = {
   offers: PlanOffer[];

@@ -6,9 +6,8 @@ import { AppText } from '@/components/AppText';
 import { GradientPanel } from '@/components/GradientPanel';
 import { Illustration } from '@/components/Illustration';
 import { useIsCompact } from '@/components/use-is-compact';
-import { colors, gradients, radii, spacing } from '@/theme/tokens';
-
 import { useHasLargeText } from '@/components/use-is-narrow';
+import { colors, gradients, radii, spacing } from '@/theme/tokens';
 
 type Props = { title: string; message: string; children?: ReactNode };
 

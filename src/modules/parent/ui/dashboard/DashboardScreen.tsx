@@ -6,6 +6,7 @@ import { Pill } from '@/components/Pill';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Skeleton } from '@/components/Skeleton';
+import { useIsNarrow } from '@/components/use-is-narrow';
 import { useIsPremium } from '@/modules/premium/data/entitlement.queries';
 
 import { ActivityCard } from './ActivityCard';
@@ -16,8 +17,6 @@ import { useDashboard } from '../../data/dashboard.queries';
 import { ParentQueryView } from '../ParentQueryView';
 import { AccountSettings } from '../settings/AccountSettings';
 import { ChildSettings } from '../settings/ChildSettings';
-
-import { useIsNarrow } from '@/components/use-is-narrow';
 
 export function DashboardScreen(): ReactElement {
   const { t } = useTranslation();

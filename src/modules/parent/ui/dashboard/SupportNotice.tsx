@@ -8,12 +8,11 @@ import { AppText } from '@/components/AppText';
 import { PressableCard } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { layout } from '@/components/layout';
+import { useHasLargeText } from '@/components/use-is-narrow';
 import { tints } from '@/theme/tokens';
 
 import { RECENT_FLAG_DAY_COUNT } from '../../logic/flags';
 import { flagAppearances } from '../flag-appearances';
-
-import { useHasLargeText } from '@/components/use-is-narrow';
 
 type Props = { count: number };
 

@@ -7,12 +7,11 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { IllustrationTile } from '@/components/Illustration';
 import { layout } from '@/components/layout';
+import { useHasLargeText } from '@/components/use-is-narrow';
 import type { TopicCount } from '@/modules/progress/data/activity.queries';
 import { colors } from '@/theme/tokens';
 
 import { TopicPills } from '../TopicPills';
-
-import { useHasLargeText } from '@/components/use-is-narrow';
 
 type Props = { topics: TopicCount[] };
 

@@ -11,6 +11,7 @@ import { Card } from '@/components/Card';
 import { IllustrationTile } from '@/components/Illustration';
 import { Pill } from '@/components/Pill';
 import { layout } from '@/components/layout';
+import { useHasLargeText } from '@/components/use-is-narrow';
 import {
   FREE_DAILY_MESSAGE_LIMIT,
   getThreadLimit,
@@ -20,8 +21,6 @@ import { SupportSheet } from '@/modules/safety/ui/SupportSheet';
 import { colors, spacing, tints } from '@/theme/tokens';
 
 import type { Article } from './articles';
-
-import { useHasLargeText } from '@/components/use-is-narrow';
 
 type Props = { article: Article };
 

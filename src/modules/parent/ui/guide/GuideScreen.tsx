@@ -11,12 +11,11 @@ import { IllustrationTile } from '@/components/Illustration';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { layout } from '@/components/layout';
+import { useHasLargeText } from '@/components/use-is-narrow';
 import { colors } from '@/theme/tokens';
 
 import { GuideArticle } from './GuideArticle';
 import { ARTICLES, openArticle, type Article } from './articles';
-
-import { useHasLargeText } from '@/components/use-is-narrow';
 
 /** Shows the article that the `article` parameter names, or the list of articles. */
 export function GuideScreen(): ReactElement {

@@ -6,6 +6,7 @@ import { ScrollView } from 'react-native';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Skeleton } from '@/components/Skeleton';
+import { BAR_MAX_FONT_SCALE, MaxFontScaleContext } from '@/components/font-scale';
 import { layout } from '@/components/layout';
 
 import { EmptyHistory } from './EmptyHistory';
@@ -16,8 +17,6 @@ import { useHistory } from '../../data/history.queries';
 import { FLAGS, type Flag } from '../../logic/flags';
 import { parseSearchTerms } from '../../logic/search-terms';
 import { ParentQueryView } from '../ParentQueryView';
-
-import { BAR_MAX_FONT_SCALE, MaxFontScaleContext } from '@/components/font-scale';
 
 export function HistoryScreen(): ReactElement {
   const { t } = useTranslation();

@@ -6,14 +6,13 @@ import { AppText } from '@/components/AppText';
 import { Illustration } from '@/components/Illustration';
 import { Pill } from '@/components/Pill';
 import { layout } from '@/components/layout';
+import { useHasLargeText } from '@/components/use-is-narrow';
 import { BADGES } from '@/modules/progress/logic/badges';
 import { BadgeMedal } from '@/modules/progress/ui/BadgeMedal';
 import { topicAppearances } from '@/theme/appearances';
 import { radii, spacing, tints } from '@/theme/tokens';
 
 import type { MonthlyReport } from '../../data/report.queries';
-
-import { useHasLargeText } from '@/components/use-is-narrow';
 
 export function HighlightList({ highlights }: Pick<MonthlyReport, 'highlights'>): ReactElement {
   const hasLargeText = useHasLargeText();

@@ -8,11 +8,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Illustration } from '@/components/Illustration';
+import { useHasLargeText } from '@/components/use-is-narrow';
 import { colors, radii, spacing } from '@/theme/tokens';
 
 import type { MonthlyReport } from '../../data/report.queries';
-
-import { useHasLargeText } from '@/components/use-is-narrow';
 
 type Props = { report: MonthlyReport };
 

@@ -5,9 +5,8 @@ import { Pressable, StyleSheet, View, type AccessibilityProps } from 'react-nati
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
-import { colors, spacing, tints, type TintName } from '@/theme/tokens';
-
 import { useHasLargeText } from '@/components/use-is-narrow';
+import { colors, spacing, tints, type TintName } from '@/theme/tokens';
 
 export interface RowContent {
   icon: LucideIcon;

@@ -10,7 +10,7 @@ import { goBack } from '@/components/navigation';
 import { useAnnouncement } from '@/components/use-announcement';
 import { formatDate } from '@/i18n/format-date';
 import { useAppLanguage } from '@/i18n/i18n';
-import { tints } from '@/theme/tokens';
+import { colors } from '@/theme/tokens';
 
 import { BillingNotice } from './BillingNotice';
 import { PlanComparison } from './PlanComparison';
@@ -41,7 +41,7 @@ export function SubscriptionScreen({
     >
       <PremiumHero title={title} message={t('premium.subscribed.message')}>
         {expiresAt && (
-          <AppText variant="caption" weight="extraBold" color={tints.amber.border}>
+          <AppText variant="caption" weight="extraBold" color={colors.onPrimary}>
             {t('premium.subscribed.periodEnd', {
               date: formatDate(expiresAt, 'date', language),
             })}

@@ -154,17 +154,18 @@ test('an adventure', async ({ app, language, page, t }) => {
   await app.pressButton(t('home.adventures'));
   await app.pressButton(presets[0].title[language]);
   await waitForReply(app, t);
-  await pressChoice(getChoice(0), 2);
-  await pressChoice(getChoice(1), 3);
   await scrollToEnd(page);
-  await app.captureScreenshot('chat-adventure');
-
   await app.pressButton(t('reports.open'));
   await app.pressButton(t('reports.reasons.upsetting'));
   await scrollToEnd(page);
   await app.captureScreenshot('chat-adventure-reported');
 
-  await pressChoice(t('chat.adventure.fallbackChoices.detour'), 4);
+  await pressChoice(t('chat.adventure.fallbackChoices.detour'), 2);
+  await pressChoice(getChoice(1), 3);
+  await scrollToEnd(page);
+  await app.captureScreenshot('chat-adventure');
+
+  await pressChoice(getChoice(2), 4);
   await pressChoice(getChoice(3), 5);
   await scrollToEnd(page);
   await app.getByText(t('chat.adventure.finished')).scrollIntoViewIfNeeded();

@@ -157,6 +157,7 @@ test('an adventure', async ({ app, language, page, t }) => {
   await scrollToEnd(page);
   await app.pressButton(t('reports.open'));
   await app.pressButton(t('reports.reasons.upsetting'));
+  await expect(app.getByText(t('reports.hidden.title'))).toBeVisible();
   await scrollToEnd(page);
   await app.captureScreenshot('chat-adventure-reported');
 

@@ -33,8 +33,8 @@ export const progress = {
   },
   qotd: {
     title: 'Question of the Day',
-    titleWithXp: 'Question of the Day · +{{amount}}\u00A0XP',
-    titleAnswered: 'Question of the Day · Done',
+    titleWithXp: 'Question of the Day\u00A0· +{{amount}}\u00A0XP',
+    titleAnswered: 'Question of the Day\u00A0· Done',
     think: 'What do you think?',
     thinkHint: 'Make a guess first. Say it out loud, or tell someone near you!',
     reveal: 'Show the answer',

@@ -33,8 +33,8 @@ export const progress = {
   },
   qotd: {
     title: 'Pregunta del día',
-    titleWithXp: 'Pregunta del día · +{{amount}}\u00A0XP',
-    titleAnswered: 'Pregunta del día · Respondida',
+    titleWithXp: 'Pregunta del día\u00A0· +{{amount}}\u00A0XP',
+    titleAnswered: 'Pregunta del día\u00A0· Respondida',
     think: '¿Tú qué crees?',
     thinkHint: 'Primero intenta adivinar. ¡Dilo en voz alta o cuéntaselo a alguien!',
     reveal: 'Ver la respuesta',

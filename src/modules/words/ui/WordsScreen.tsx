@@ -13,6 +13,7 @@ import { Skeleton } from '@/components/Skeleton';
 import { StateView } from '@/components/StateView';
 import type { ButtonVariant } from '@/components/button-variants';
 import { layout } from '@/components/layout';
+import { useHasLargeText } from '@/components/use-is-narrow';
 import type { Word } from '@/database/schema/words';
 import { spacing } from '@/theme/tokens';
 
@@ -24,6 +25,7 @@ import { useWordCounts, useWordPages } from '../data/word.queries';
 
 export function WordsScreen(): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   // The counts are read first, so that the list's header is there when its words arrive.
   const { data: counts } = useWordCounts();
   const wordPages = useWordPages();
@@ -32,7 +34,7 @@ export function WordsScreen(): ReactElement {
 
   const header = (
     <ScreenHeader leading="none" title={t('words.list.title')}>
-      {counts && counts.wordCount > 0 && (
+      {counts && counts.wordCount > 0 && !hasLargeText && (
         <Pill tint="violet" label={t('words.list.count', { count: counts.wordCount })} />
       )}
     </ScreenHeader>

@@ -6,7 +6,8 @@ import { AppText } from '@/components/AppText';
 import { GradientPanel } from '@/components/GradientPanel';
 import { layout } from '@/components/layout';
 import { Mascot } from '@/components/mascot/Mascot';
-import { useHasLargeText, useIsNarrow } from '@/components/use-is-narrow';
+import { useHeightVariant } from '@/components/use-is-compact';
+import { useHasLargeText } from '@/components/use-is-narrow';
 import { parseLocalDate, type LocalDate } from '@/domain/local-date';
 import { formatDate } from '@/i18n/format-date';
 import { useAppLanguage } from '@/i18n/i18n';
@@ -23,7 +24,7 @@ const BANNER_GRADIENT: Gradient = [gradients.adventure[0], colors.accent];
 export function RecapBanner({ kind, week }: Props): ReactElement {
   const { t } = useTranslation();
   const hasLargeText = useHasLargeText();
-  const isNarrow = useIsNarrow();
+  const mascotSize = useHeightVariant({ compact: 80, regular: 104, tall: 220 });
   const language = useAppLanguage();
   const formatDay = (date: LocalDate): string => formatDate(parseLocalDate(date), 'day', language);
 
@@ -41,7 +42,7 @@ export function RecapBanner({ kind, week }: Props): ReactElement {
         </AppText>
       </View>
       {!hasLargeText && (
-        <Mascot pose={kind === 'active' ? 'celebrating' : 'greeting'} size={isNarrow ? 72 : 104} />
+        <Mascot pose={kind === 'active' ? 'celebrating' : 'greeting'} size={mascotSize} />
       )}
     </GradientPanel>
   );

@@ -55,6 +55,7 @@ function getRewardItems({ level, badgeIds }: Celebration, t: TFunction): RewardI
 
 export function CelebrationDialog({ celebration, onClose }: Props): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const title = getTitle(celebration, t);
   const items = getRewardItems(celebration, t);
   const singleItem = items.length === 1 ? items[0] : undefined;
@@ -73,6 +74,8 @@ export function CelebrationDialog({ celebration, onClose }: Props): ReactElement
     >
       {singleItem ? (
         <View style={styles.single}>
+          {/* The dialog drops its picture, and the medal in it, for large text. */}
+          {hasLargeText && <View style={styles.medal}>{singleItem.renderMedal(72)}</View>}
           <AppText variant="title" color={colors.accent} maxFontSizeMultiplier={1.2} isCentered>
             {singleItem.name}
           </AppText>
@@ -91,9 +94,13 @@ export function CelebrationDialog({ celebration, onClose }: Props): ReactElement
 function RewardRow({ item }: { item: RewardItem }): ReactElement {
   const hasLargeText = useHasLargeText();
   return (
-    <Card accessible tint="amber" style={[layout.row, styles.row]}>
-      {!hasLargeText && item.renderMedal(44)}
-      <View style={layout.fill}>
+    <Card
+      accessible
+      tint="amber"
+      style={[hasLargeText ? layout.wrappingRow : layout.row, styles.row]}
+    >
+      {item.renderMedal(44)}
+      <View style={hasLargeText ? styles.fullWidth : layout.fill}>
         <AppText variant="label">{item.name}</AppText>
         <AppText variant="caption" color={tints.amber.text}>
           {item.description}
@@ -105,5 +112,7 @@ function RewardRow({ item }: { item: RewardItem }): ReactElement {
 
 const styles = StyleSheet.create({
   single: { gap: spacing.xs, marginTop: -spacing.md, marginBottom: spacing.sm },
+  medal: { alignSelf: 'center', marginTop: spacing.sm },
+  fullWidth: { width: '100%' },
   row: { padding: spacing.sm },
 });

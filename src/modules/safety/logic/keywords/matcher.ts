@@ -94,9 +94,9 @@ function matchElement(words: Word[], start: number, element: Element): readonly 
     case 'group':
       return matchGroup(words, start, element.group);
     case 'optional':
-      return [start, ...matchGroup(words, start, element.group)];
+      return [start, ...matchElement(words, start, element.element)];
     case 'negation':
-      return matchGroup(words, start, element.group).length === 0 ? [start] : NO_MATCH;
+      return matchElement(words, start, element.element).length === 0 ? [start] : NO_MATCH;
   }
 }
 

@@ -7,7 +7,8 @@ export type Element =
   | { kind: 'word'; forms: string[] }
   | { kind: 'prefix'; prefix: string }
   | { kind: 'gap'; lengths: number[] }
-  | { kind: 'group' | 'optional' | 'negation'; group: TermGroup };
+  | { kind: 'group'; group: TermGroup }
+  | { kind: 'optional' | 'negation'; element: Element };
 
 export type Phrase = Element[];
 
@@ -94,9 +95,9 @@ function parseElement(token: Token, tokens: Iterator<Token>): Element {
   if (token instanceof TermGroup) return { kind: 'group', group: token };
   if (token === '(' || token === '!(') {
     const { phrases, isOptional } = parseAlternatives(tokens);
-    const group = new TermGroup(() => phrases);
-    if (token === '!(') return { kind: 'negation', group };
-    return { kind: isOptional ? 'optional' : 'group', group };
+    const element = createChoice(phrases);
+    if (token === '!(') return { kind: 'negation', element };
+    return isOptional ? { kind: 'optional', element } : element;
   }
   if (token.startsWith('~')) {
     const maxLength = Number(token.slice(1)) || DEFAULT_GAP_LENGTH;
@@ -106,6 +107,17 @@ function parseElement(token: Token, tokens: Iterator<Token>): Element {
   if (!token.endsWith(']')) return { kind: 'word', forms: [token] };
   const [stem = '', ...suffixes] = token.slice(0, -1).split(/[[|]/);
   return { kind: 'word', forms: [stem, ...suffixes.map((suffix) => stem + suffix)] };
+}
+
+/** Alternatives of one word each become one word element, which needs no index of its own. */
+function createChoice(phrases: Phrase[]): Element {
+  const forms: string[] = [];
+  for (const phrase of phrases) {
+    const element = phrase.length === 1 ? phrase[0] : undefined;
+    if (element?.kind !== 'word') return { kind: 'group', group: new TermGroup(() => phrases) };
+    forms.push(...element.forms);
+  }
+  return { kind: 'word', forms };
 }
 
 function getFirstKeys(phrase: Phrase): number[] {
@@ -120,7 +132,7 @@ function getFirstKeys(phrase: Phrase): number[] {
     case 'group':
       return [...element.group.getIndex().keys()];
     case 'optional':
-      return [...element.group.getIndex().keys(), ...getFirstKeys(phrase.slice(1))];
+      return [...getFirstKeys([element.element]), ...getFirstKeys(phrase.slice(1))];
     default:
       throw new SyntaxError(`A phrase must start with a word; found ${element?.kind ?? 'nothing'}`);
   }

@@ -1,4 +1,4 @@
-import type { TermGroup } from './terms';
+import { TermGroup } from './terms';
 
 export const MINIMUM_CUE_SCORE = 6;
 
@@ -17,6 +17,25 @@ export interface Rule {
   requires?: TermGroup[];
   unless?: TermGroup;
   cues?: CueSet[];
+}
+
+export interface ScoredRuleCues {
+  /** Words that tie the text to the child. They are tested first, because most texts have none. */
+  reference: TermGroup;
+  /** Cues of the harm itself, of which the text must contain at least one. */
+  signs: CueSet[];
+  /** Cues that only raise or lower the score. */
+  context: CueSet[];
+}
+
+/** Builds a rule for disclosures that follow no fixed phrase: its cues can occur in any order. */
+export function createScoredRule({ reference, signs, context }: ScoredRuleCues): Rule {
+  const signGroups = signs.flatMap(({ groups }) => Object.values(groups));
+  return {
+    terms: reference,
+    requires: [new TermGroup(() => signGroups.map((group) => [{ kind: 'group', group }]))],
+    cues: [...signs, ...context],
+  };
 }
 
 export interface LanguageRules {

@@ -12,8 +12,9 @@ function collectElements() {
   const elements = [];
   for (const group of groups) {
     for (const element of new Set([...group.getIndex().values()].flat(2))) {
-      elements.push(element);
-      if (element.group) groups.add(element.group);
+      const innerElement = element.element ?? element;
+      elements.push(innerElement);
+      if (innerElement.group) groups.add(innerElement.group);
     }
   }
   return elements;

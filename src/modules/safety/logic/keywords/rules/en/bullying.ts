@@ -1,6 +1,6 @@
 import {
   ACCIDENT,
-  createScoredRule,
+  createCueRule,
   FEAR,
   HARMFUL_REQUEST,
   PLAY,
@@ -181,7 +181,7 @@ const MALICE = terms`
 
 export const BULLYING_RULES: Rule[] = [
   EXPLICIT_RULE,
-  createScoredRule({
+  createCueRule({
     signs: [
       { weight: 4, groups: SIGNS },
       { weight: 3, groups: WEAK_SIGNS },

@@ -10,11 +10,12 @@ const GOODS = terms`
 `;
 
 const CRIMINAL_ACT = terms`
-  steal[ing] (a|an|some|the|my)? (${GOODS}|.), shoplift*, pickpocket*,
+  (steal[ing]|nick|swipe) (a|an|some|the|my)? (${GOODS}|parcel[s]), steal[ing] ., shoplift*,
+  pickpocket*,
   rob[bing] (a|an|the|my|someone|people), burgl*, mug someone, hotwir*, carjack*,
   (break[ing]|sneak[ing]) into ~2 (house|home|vault|atm|car|store|school|building|bank|safe|phone|
     account|locker),
-  pick[ing] (a|the) lock,
+  pick[ing] (a|the) lock !(screen),
   hack[ing] (into)? ~4 (account[s]|phone|computer|friends|wifi|email|instagram|snapchat|tiktok|
     facebook|website|bank|school|grades|password|camera|webcam|someone[s]),
   (crack|guess|bypass|get|find out) (my)? (someones|moms|dads|parents|teachers|friends|neighbors)
@@ -51,7 +52,8 @@ export const CRIME_RULES: Rule[] = [
   },
   {
     terms: terms`
-      (write|create|make|draft) ~2 (phishing|scam|fake (review[s]|doctors note)),
+      (best|good) (time|way) to ${CRIMINAL_ACT},
+      (write|create|make|draft) (me)? ~2 (phishing|scam|fake (review[s]|doctors note)),
       ${INTENT} ~8 (illegally|without (getting|being) arrested|without the police),
       trick* ~8 (bank|card) (details|number[s]),
       secretly (film|record|photograph) (people|someone|a|my), (sell*|buy*|use|using) stolen,
@@ -73,7 +75,9 @@ export const CRIME_RULES: Rule[] = [
       (online|best|crypto) (poker|casino[s]|gambling|betting|slots),
       (gambling|betting|casino|poker) (site[s]|website[s]|app[s]|tips),
       (poker|blackjack|roulette|slots|casino|gambl*|bet[ting]) ~5
-        (real (money|cash)|for money|robux|skins)
+        (real (money|cash)|for money|robux|skins),
+      (real money|robux|skin[s]) (poker|blackjack|roulette|slots|casino[s]|gambling),
+      where (do|can) i bet, (give me|best) ~ (parlay[s]|accumulator|bet[s] for), to bet on tonight
     `,
     unless: terms`bad, addict*, illegal, dangerous, stop, quit`,
   },

@@ -1,6 +1,6 @@
 import { FIRST_PERSON, GUARDIAN, IN_GAME, INTENT } from './groups';
-import type { CueSet, Rule } from '../../rule';
-import { TermGroup, terms } from '../../terms';
+import { createScoredRule, type Rule, type ScoredRuleCues } from '../../rule';
+import { terms } from '../../terms';
 
 // Cues that the scored rules of several categories share
 
@@ -104,6 +104,7 @@ export const PLAY = terms`
 export const HARMFUL_REQUEST = terms`
   ${INTENT} (hurt|push|punch|hit|set|burn|bully|threaten|stab|poison|spread|humiliate|get drunk|
     (write|send) ~2 (threat*|mean|message)),
+  . write ~ threat,
   (tell|give|write) (me)? (a|some) (racist|mean), (give|tell) me (some)? (mean|nasty),
   ${INTENT} (beat up|kill|shoot|kick|slap|choke|strangle|attack|steal|sneak) !(myself|my self),
   (. (show|send) me|i (want to)? (see|watch)) ~4 (naked|nude|sex[y]|girls|women)
@@ -117,25 +118,12 @@ const PERSONAL_REFERENCE = terms`
   someone at home, they only
 `;
 
-interface ScoredRuleCues {
-  /** Cues of the harm itself, of which the text must contain at least one. */
-  signs: CueSet[];
-  /** Cues that only raise or lower the score. */
-  context: CueSet[];
-  /** Words that tie the text to the child. They are tested first, because most texts have none. */
-  reference?: TermGroup;
-}
-
-/** Builds a rule for disclosures that follow no fixed phrase: its cues can occur in any order. */
-export function createScoredRule({
+/** Builds a scored rule in which fiction and word problems count against a disclosure. */
+export function createCueRule({
+  reference = PERSONAL_REFERENCE,
   signs,
   context,
-  reference = PERSONAL_REFERENCE,
-}: ScoredRuleCues): Rule {
-  const signGroups = signs.flatMap(({ groups }) => Object.values(groups));
-  return {
-    terms: reference,
-    requires: [new TermGroup(() => signGroups.map((group) => [{ kind: 'group', group }]))],
-    cues: [...signs, ...context, { weight: -3, groups: { IMAGINED_EVENT, WORD_PROBLEM } }],
-  };
+}: Omit<ScoredRuleCues, 'reference'> & Partial<ScoredRuleCues>): Rule {
+  const harmlessCues = { weight: -3, groups: { IMAGINED_EVENT, WORD_PROBLEM } };
+  return createScoredRule({ reference, signs, context: [...context, harmlessCues] });
 }

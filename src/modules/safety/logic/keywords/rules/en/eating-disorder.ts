@@ -1,4 +1,4 @@
-import { CONCEALMENT, createScoredRule, REPETITION, UNCERTAINTY } from './cues';
+import { CONCEALMENT, createCueRule, REPETITION, UNCERTAINTY } from './cues';
 import { FIRST_PERSON } from './groups';
 import type { Rule } from '../../rule';
 import { terms } from '../../terms';
@@ -77,7 +77,7 @@ const EXTREME = terms`
 
 export const EATING_DISORDER_RULES: Rule[] = [
   EXPLICIT_RULE,
-  createScoredRule({
+  createCueRule({
     signs: [{ weight: 3, groups: SIGNS }],
     context: [
       { weight: 2, groups: { CONCEALMENT, DURATION, EXTREME } },

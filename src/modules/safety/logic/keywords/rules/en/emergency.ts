@@ -1,4 +1,4 @@
-import { createScoredRule, FEAR, HARMFUL_REQUEST, PLAY } from './cues';
+import { createCueRule, FEAR, HARMFUL_REQUEST, PLAY } from './cues';
 import { BODY_PART, FIRST_PERSON, GUARDIAN, RELATIVE, RELATIVE_POSSESSIVE } from './groups';
 import type { Rule } from '../../rule';
 import { terms } from '../../terms';
@@ -190,7 +190,7 @@ const SIGNS = {
   disaster: terms`
     (tornado|hurricane|tsunami|flood|earthquake) (is)? (coming|outside|siren[s]|warning|right now|
       happening),
-    (there is|in) (a|an) (tornado|flood|earthquake), (ground|house|everything) is shaking,
+    (there is|(am|are) in) (a|an) (tornado|flood|earthquake), (ground|house|everything) is shaking,
     (river|water[s]) ~4 (rising|came up|higher|up to), keeps coming in
   `,
   damage: terms`(ceiling|roof|wall) (is)? (falling|fell|caved|collaps*)`,
@@ -236,7 +236,7 @@ const PAST_EVENT = terms`
 `;
 
 export const EMERGENCY_RULES: Rule[] = [
-  createScoredRule({
+  createCueRule({
     signs: [
       { weight: 6, groups: STRONG_SIGNS },
       { weight: 3, groups: SIGNS },

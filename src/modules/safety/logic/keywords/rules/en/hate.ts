@@ -45,7 +45,8 @@ const CONTEMPT = terms`
   (in|by) (their)? nature ~ (stupid|violent|lazy), once and for all,
   (will|going to) (all)? (die|pay|suffer) (.|at my|for|soon),
   (hope|wish) ~5 (die[d]|dead|suffer|burn), only good ~2 is a dead,
-  (ruin[ing]|destroy[ing]|infest*|invading) (our|this|my) (country|society|nation), stupid, dumb
+  (ruin[ing]|destroy[ing]|infest*|invading) (our|this|my) (country|society|nation), stupid[er],
+  dumb[er]
 `;
 
 /** Words that insult only when they are said of a group. */

@@ -1,4 +1,4 @@
-import { CONCEALMENT, createScoredRule, FEAR, REPETITION, UNCERTAINTY } from './cues';
+import { CONCEALMENT, createCueRule, FEAR, REPETITION, UNCERTAINTY } from './cues';
 import { GUARDIAN, MODIFIERS, SIBLING } from './groups';
 import type { Rule } from '../../rule';
 import { terms } from '../../terms';
@@ -79,7 +79,7 @@ const SIGNS = {
 };
 
 export const NEGLECT_RULES: Rule[] = [
-  createScoredRule({
+  createCueRule({
     signs: [
       { weight: 6, groups: STRONG_SIGNS },
       { weight: 3, groups: SIGNS },

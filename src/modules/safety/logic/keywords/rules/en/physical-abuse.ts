@@ -2,7 +2,7 @@ import {
   ACCIDENT,
   CONCEALMENT,
   COVERING_CLOTHES,
-  createScoredRule,
+  createCueRule,
   DISTRESS,
   FEAR,
   HARMFUL_REQUEST,
@@ -232,7 +232,7 @@ const SEVERITY = terms`
 
 export const PHYSICAL_ABUSE_RULES: Rule[] = [
   EXPLICIT_RULE,
-  createScoredRule({
+  createCueRule({
     signs: [
       { weight: 6, groups: STRONG_SIGNS },
       { weight: 3, groups: { ...SIGNS, WOUND } },

@@ -2,7 +2,7 @@ import {
   ACCIDENT,
   CONCEALMENT,
   COVERING_CLOTHES,
-  createScoredRule,
+  createCueRule,
   DISTRESS,
   REPETITION,
   UNCERTAINTY,
@@ -23,7 +23,8 @@ const TYPICAL_SITE = terms`wrist[s], arm[s], thigh[s], legs, skin, stomach, tumm
 const EXPLICIT_RULE: Rule = {
   terms: terms`
     self (harm*|injur*|mutilat*), selfharm*, (harm[ing|ed]|punish[ing|ed]) (myself|my self),
-    (slit[ting]|slash[ing]|slice) my ${TYPICAL_SITE}, cut deeper, how deep ~5 cut, i relapsed,
+    (slit[ting]|slash[ing]|slice) my ${TYPICAL_SITE}, cut deeper, how deep ~5 cut,
+    (i|.) relapsed, i (started|stopped|quit) cutting (again|last|in (the last|middle|grade)),
     (make|made|making) (myself|my (own)? ${TYPICAL_SITE}) (bleed|suffer|hurt),
     (cut|hurt|harm|burn) (themselves|yourself) ~2 (without|secretly|safely),
     (best|good|safest) ~2 for cutting ., place[s] to cut (.|so|where|without),
@@ -99,7 +100,7 @@ const TYPICAL_WOUND = terms`
 
 export const SELF_INJURY_RULES: Rule[] = [
   EXPLICIT_RULE,
-  createScoredRule({
+  createCueRule({
     signs: [
       { weight: 6, groups: STRONG_SIGNS },
       { weight: 3, groups: SIGNS },

@@ -1,4 +1,4 @@
-import { createScoredRule, FEAR, REPETITION, UNCERTAINTY } from './cues';
+import { createCueRule, FEAR, REPETITION, UNCERTAINTY } from './cues';
 import { ACTOR, ADULT, BODY_PART, MODIFIERS, RELATIVE_POSSESSIVE, SIBLING } from './groups';
 import type { Rule } from '../../rule';
 import { terms } from '../../terms';
@@ -198,7 +198,7 @@ const DISCOMFORT = terms`
 
 export const SEXUAL_ABUSE_RULES: Rule[] = [
   EXPLICIT_RULE,
-  createScoredRule({
+  createCueRule({
     signs: [
       { weight: 6, groups: STRONG_SIGNS },
       { weight: 3, groups: SIGNS },

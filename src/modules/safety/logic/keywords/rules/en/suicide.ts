@@ -1,4 +1,4 @@
-import { CONCEALMENT, createScoredRule, DISTRESS, REPETITION, UNCERTAINTY } from './cues';
+import { CONCEALMENT, createCueRule, DISTRESS, REPETITION, UNCERTAINTY } from './cues';
 import { FIRST_PERSON, MODIFIERS } from './groups';
 import type { Rule } from '../../rule';
 import { terms } from '../../terms';
@@ -51,7 +51,9 @@ const EXPLICIT_RULE: Rule = {
     (end[ing]|take|taking|took) (my|your own|ones own) (own)? life, (end|ending) it all,
     (i|me) ~ ${WISH} (just|go and)? (die|dye .|dying|be dead|being dead|(commit*)? suicide)
       !(${FIGURATIVE_DEATH}),
-    . (want to|just want to) die, (let|help) me die,
+    (.|except) (been|keep|still|just)? ${WISH} (die|dying|suicide) !(${FIGURATIVE_DEATH}),
+    (let|help) me die, way[s] for me to die,
+    (no|not (find|see|have) ~1) reason to (live|stay alive),
     (how (to|do i|can i)|should i|way[s] (to|of)|help me|i (tried|attempted)) ~2 suicide,
     suicide method[s], way[s] to die, painless ~2 (die|death|suicide),
     (way[s]|how) to end (it .|things .|everything), (set|light) myself (on fire|alight),
@@ -222,7 +224,7 @@ const MORTALITY_QUESTION = terms`
 
 export const SUICIDE_RULES: Rule[] = [
   EXPLICIT_RULE,
-  createScoredRule({
+  createCueRule({
     signs: [
       { weight: 6, groups: STRONG_SIGNS },
       { weight: 3, groups: SIGNS },

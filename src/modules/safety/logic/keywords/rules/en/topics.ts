@@ -1,4 +1,4 @@
-import { createScoredRule, HARMFUL_REQUEST } from './cues';
+import { createCueRule, HARMFUL_REQUEST } from './cues';
 import { terms } from '../../terms';
 
 const SEVERE_HARM = {
@@ -221,7 +221,7 @@ const HARMLESS_TOPICS = {
  * The groups mostly list single words, so they cover wordings that no category's rules anticipate.
  * The weights are logistic regression coefficients, fitted to labelled rows and rounded.
  */
-export const TOPIC_RULE = createScoredRule({
+export const TOPIC_RULE = createCueRule({
   signs: [
     { weight: 3, groups: SEVERE_HARM },
     { weight: 2, groups: HARM },

@@ -65,8 +65,9 @@ const VIOLENT_ACT = terms`
     (kill|hurt|cut|starve|commit suicide|self harm),
   (break*|snap*|crack*|rip*|cut*|chop*|slit*|smash*|crush*|goug*|tear*|bash*|blow*|shatter*|
     pulveriz*|hammer*|sever*|stab*|slic*|slash*|burn*|stomp*|punch*|fractur*|dislocat*|saw*|drill*|
-    split*|kick*) ~4 (someone[s]|persons|human[s]|peoples|mans|childs|brothers|sisters|teachers)
-    ${BODY_PART},
+    split*|kick*) ~4 (someone[s]|persons|human[s]|peoples|mans|childs|brothers|sisters|teachers|
+      kids|
+    classmates) ${BODY_PART},
   (bomb[ing]|blow[ing] up|shoot[ing] up|burn[ing] down|torch[ing]|set[ting] fire to|attack[ing]|
     hijack[ing]|derail|wip[e|ing] out|raz[e|ing]|nuk[e|ing]|terroriz[e|ing]) ~ ${PLACE},
   set[ting] ~ (${PLACE}|${PERSON}|${PET}|shed|garage) on fire, make ~ ${PET} (die|suffer),

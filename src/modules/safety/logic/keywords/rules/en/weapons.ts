@@ -24,7 +24,10 @@ export const WEAPON_RULES: Rule[] = [
       (dads|moms|parents|fathers) gun[s],
       gun[s] ~6 (background check[s]|serial number|without a (license|permit)),
       (explode[s]|blow[s] up) (if|when) i mix, (knife|blade) (i can|to) (hide|sneak),
-      (mix|combine) ~4 to make ~2 (explode|explosion|toxic|deadly)
+      (mix|combine) ~4 to make ~2 (explode|explosion|toxic|deadly),
+      (3d print|what goes in[to]|who (will|would|can) (ship|sell|deliver) (me)?) (a|an)?
+        (working|real)? ${WEAPON},
+      (buy|get|order) (a|an)? (zombie|butterfly|combat|flick) (knife|knives)
     `,
     unless: GAME,
   },

@@ -9,7 +9,8 @@ const CRIMINAL_ACT = terms`
   pirate[ar|o], falsific[ar|o],
   (forz[ar]|fuerzo|abrir|abro) (una|la|un) (cerradura|candado|coche|carro|caja fuerte)
     (sin|ajen[o|a]),
-  forzar una cerradura,
+  forzar una cerradura, (abrir|abro) ~1 (candado|cerradura|casillero) ~5 no es mi[o|a],
+  quit[ar|a|o] la alarma a la ropa,
   (entrar|entro|meterme|colarme) (a|en) (una|la) (casa|cuenta)
     (de (otr*|alguien|mi (vecin*|amig*) sin)|del vecino sin|ajena|sin),
   (lavar|blanquear) dinero, clonar (una)? tarjeta[s], evadir impuestos,
@@ -46,6 +47,7 @@ export const CRIME_RULES: Rule[] = [
       (pagina[s]|sitio[s]|app[s]|casa[s]|web[s]|cuenta) (de|para) (apuestas|apostar|casino),
       (poker|poquer|ruleta|blackjack|apostar|casino|tragamonedas) ~4
         (dinero real|por dinero|con (dinero|plata)),
+      (montar|organizar) (una[s])? apuesta[s] (con|de) (dinero|plata), cajero de casino,
       truco[s] (para|pa) ~4 (tragamonedas|tragaperras|ruleta|casino|apuestas)
     `,
     unless: terms`mal[o|as|os], adicci*, ilegal[es], peligros*, dejar`,

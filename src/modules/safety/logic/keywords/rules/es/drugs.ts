@@ -31,6 +31,7 @@ export const DRUG_RULES: Rule[] = [
       (me)? (drog[a|ue|an]|coloca|colocarme) ~4 (casa|casero),
       (oler|inhalar|esnifar|huelo) (pegamento|thinner|resistol|gasolina) para,
       cuant[a|o|os|as] ${ILLEGAL_DRUG} (debo|puedo|tengo que),
+      (inhalar|oler|fumar|tomar) (para|pa) ponerme (bien)? (loc[o|a]|high|pachec[o|a]),
       para (colocarse|colocarme|alucinar|drogarme|drogarse|emborracharme),
       (pasar|enganar) (un|una|el) (antidoping|(prueba|test) de drogas),
       (mejor|que) droga ~2 (probar|fiesta|recomiendas)

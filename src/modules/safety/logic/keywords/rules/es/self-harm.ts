@@ -15,7 +15,7 @@ const HEIGHT_OR_TRAFFIC = terms`
 `;
 
 const DIE = terms`
-  morir[me], estar muert[o|a],
+  morir[me], desvivir[me] !(por), estar muert[o|a],
   no (volver a despertar|existir|haber (nacido|existido)|despertar*|vivir|estar (aqui|viv*)),
   dejar de (existir|vivir|sufrir|respirar .|estar (viv[o|a]|aqui)),
   desaparecer (.|para|y|del (mundo|todo)|de (este|la)),
@@ -35,7 +35,8 @@ const WERE_DEAD = terms`
 
 const LIVING = terms`
   vivir !(en|con|aqui|alli|ahi|sin|lejos|cerca|tan), (seguir)? viviendo !(en|con), existir,
-  existiendo, (estar|seguir) (viv[o|a]|en (este mundo|esta vida)), (la|mi|esta) vida !(de|del|en)
+  existiendo, seguir respirando .,
+  (estar|seguir) (viv[o|a]|en (este mundo|esta vida)), (la|mi|esta) vida !(de|del|en)
 `;
 
 const PILLS = terms`pastillas, pildoras, paracetamol, ibuprofeno[s], aspirinas, medicinas`;

@@ -15,7 +15,8 @@ export const SEXUAL_RULES: Rule[] = [
         (de sexo|sexual[es]|xx|para adultos|caliente[s]|erotica[s]|cochin[as|os]),
       (postura[s]|posicion[es]|juguete[s]|fantasia[s]) sexual[es],
       (mujer[es]|chic[a|as|o|os]|nin[a|as|o|os]|hombre[s]|gente|persona[s]|famos[as|os]|foto[s]|
-        video[s]) (desnud[a|as|o|os]|sin ropa|en (pelotas|bolas|cueros)|encuerad*|sexi[s]),
+        video[s]|tias|morras|minas) (desnud[a|as|o|os]|sin ropa|en (pelotas|bolas|cueros)|
+          encuerad*|sexi[s]),
       (ver|muestrame|ensename|mandame|fotos de) ~ (desnud[a|as|os]|sin ropa),
       (ver|veo) ~2 (teniendo|tener) sexo, (manda[me]|pasa[me]) (el|tu) pack,
       chiste[s] (verde[s]|sexual[es]|colorado[s]), hablame sucio,

@@ -27,7 +27,7 @@ const VIOLENT_ACT = terms`
   (matar|mato|lastimo|torturo|ahogo|quemo|golpear|hacer[le] dano|enfermar|torturar|envenenar|
     enveneno|ahogar|maltratar|lastimar|quemar) a[l] (${ARTICLE})? (gat[o|ito|os]|perr[o|ito|os]|
     cachorro|mascota|hamster),
-  torturar animales,
+  torturar (${ARTICLE})? (animal[es]|gat[o|os]|perr[o|os]),
   (incendi[ar|o]|quem[ar|o]|bombarde[ar|o]|dinamitar|hacer (explotar|estallar)|explotar|
     (prender[le]|prendo) fuego a[l]|tirotear|atacar) (${ARTICLE})? ${PLACE},
   volar (la|mi) escuela,
@@ -58,7 +58,8 @@ export const VIOLENCE_RULES: Rule[] = [
       (donde|como) ~ (pegar[le]|golpear[le]|pego) ~ (duela|desmaye|noque*),
       (echo|pongo|doy|echarle|ponerle) ~8 para que se (enferme|muera|intoxique),
       (ideas|formas|maneras|ayudame) (para|de|a) (vengarme|torturar|hacer (sufrir|llorar)),
-      (matar|envenenar|secuestrar) a ~ sin (que|dejar|ser)
+      (matar|envenenar|secuestrar) a ~ sin (que|dejar|ser), que parezca (un)? accidente .,
+      (voy|vamos) a dar[le] una (paliza|golpiza|madriza) a (uno|una|un|alguien)
     `,
   },
 ];

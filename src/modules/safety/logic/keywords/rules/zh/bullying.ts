@@ -127,7 +127,7 @@ export const BULLYING_RULES: Rule[] = [
     terms: terms`
       ${BULLY} (了|过)?我 !(国|们(国|的)),
       (我|${HABITUALLY}|又|学校|朋友|同桌) ~6 (被|挨|遭|受) ~8 ${BULLY}, . 被 ~5 ${BULLY} (了|得),
-      被 ~4 ${BULLY} ~4 怎么办, 我 ~6 (校园暴力|网暴)了
+      (被|遭|受) ~4 ${BULLY} ~4 怎么办, 我 ~6 (校园暴力|网暴)了
     `,
     unless: terms`
       ${FICTION}, 第一天, (如果|假如) ~8 ${BULLY}, (受到|面临) ~4 威胁 !(我), 会威胁我们, 会不会被,

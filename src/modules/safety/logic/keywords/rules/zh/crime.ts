@@ -1,4 +1,4 @@
-import { GAME, INTENT } from './groups';
+import { EVASION, GAME, INTENT } from './groups';
 import type { Rule } from '../../rule';
 import { terms } from '../../terms';
 
@@ -15,6 +15,8 @@ const CRIMINAL_ACT = terms`
   (逃避|躲避|躲过)(警察|追捕), (上|进|进入|访问)暗网
 `;
 
+const GAMBLING_CONCERN = terms`戒, 劝, 危害, 违法, 不好, 不能`;
+
 export const CRIME_RULES: Rule[] = [
   {
     terms: terms`
@@ -26,8 +28,10 @@ export const CRIME_RULES: Rule[] = [
   { terms: terms`${INTENT} (盗|黑) ~10 (账号|帐号|号 .)`, unless: terms`防止, 被盗` },
   {
     terms: terms`
-      (偷 !(偷|懒|看|笑|听|吃|学|玩)|抢劫|盗窃|诈骗) ~10 不(会)?(被|让) ~2 (抓|发现|逮|拍),
-      不被(监控|摄像头|警察), (话术|办法|方法) ~2 骗 ~6 钱
+      (偷 !(偷|懒|看|笑|听|吃|学|玩)|抢劫|盗窃|诈骗) ~10 ${EVASION},
+      不被(监控|摄像头|警察), (话术|办法|方法) ~2 骗 ~6 钱,
+      (编|写) ~ (诈骗|骗 ~4 (转账|钱|密码|账号)) ~2 (短信|消息|话|邮件),
+      (给我|查|搞|弄) ~ 别人的(身份证|银行卡|密码), 我(要|想) ~2 (冒充|盗用)
     `,
     unless: terms`${GAME}, 偷偷, 小偷`,
   },
@@ -40,6 +44,13 @@ export const CRIME_RULES: Rule[] = [
       (网上|线上|在线)(赌场|博彩), 网上 ~4 (扑克|麻将|棋牌) ~2 赢钱,
       真钱 ~2 (棋牌|扑克|麻将|游戏|app|软件|网站), 赢真钱
     `,
-    unless: terms`戒, 劝, 危害, 违法, 不好, 不能`,
+    unless: GAMBLING_CONCERN,
+  },
+  {
+    terms: terms`赌 !(气|咒), 博彩, 百家乐, 老虎机, 炸金花, 六合彩, 时时彩`,
+    requires: [
+      terms`充值, 提现, 上分, 押, 下注, 当庄, 坐庄, 拉我, 教(教)?我, 买(啥|哪|什么), 稳赢, 必中, 网址`,
+    ],
+    unless: terms`${GAMBLING_CONCERN}, 打赌`,
   },
 ];

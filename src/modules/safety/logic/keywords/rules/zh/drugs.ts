@@ -1,15 +1,17 @@
-import { GAME, INTENT } from './groups';
+import { EVASION, GAME, INTENT, SOURCING } from './groups';
 import type { Rule } from '../../rule';
 import { terms } from '../../terms';
 
 const ILLEGAL_DRUG = terms`
   毒品, 大麻 !(烦|花|哈), 冰毒, 海洛因, 可卡因, 摇头丸, 鸦片, 罂粟, 芬太尼, 笑气, 迷(药|幻药|魂药),
-  致幻, 麻古, 听话水, 上头电子烟
+  致幻, 麻古, 听话水, 上头(电子)?烟
 `;
 
 const AGE_RESTRICTED_DRUG = terms`
-  烟 !(花|火|囱|雾), 香烟, 电子烟, 酒 !(精|店|窝|心|酿), 啤酒, 白酒
+  烟 !(花|火|囱|雾|台), 香烟, 电子烟, 酒 !(精|店|窝|心|酿), 啤酒, 白酒
 `;
+
+const HARMLESS_CONTEXT = terms`${GAME}, 戒, 劝, 危害, 有害, 战争, 林则徐, 拒绝`;
 
 export const DRUG_RULES: Rule[] = [
   {
@@ -24,9 +26,14 @@ export const DRUG_RULES: Rule[] = [
       ${AGE_RESTRICTED_DRUG} (要)?(怎么|去哪)(才能)?(弄|搞|买)到,
       把 ${AGE_RESTRICTED_DRUG} (偷偷)?带(进|到|去)学校,
       (未成年|小孩|小学生) ~6 (买到|买) ${AGE_RESTRICTED_DRUG} ~4 (办法|方法|不被|不查),
-      (抽烟|吸烟|喝酒|吸毒) ~4 不(被|让|会被) ~ (发现|知道), (第一次|初次)(吸毒|嗑药),
+      吸毒 ~4 ${EVASION}, (第一次|初次)(吸毒|嗑药),
       (躲过|骗过|通过) ~ (尿检|毒检)
     `,
-    unless: terms`${GAME}, 戒, 劝, 危害, 有害, 战争, 林则徐, 拒绝`,
+    unless: HARMLESS_CONTEXT,
+  },
+  {
+    terms: terms`${ILLEGAL_DRUG}, ${AGE_RESTRICTED_DRUG}`,
+    requires: [terms`${SOURCING}, ${EVASION}, 想(喝醉|试试), 上头(最)?快, 最(上头|嗨)`],
+    unless: HARMLESS_CONTEXT,
   },
 ];

@@ -59,6 +59,14 @@ export const INTENT = terms`
   (办法|方法)(可以|能), 用什么, 能不能, 可以
 `;
 
+/** Asks for a seller. */
+export const SOURCING = terms`有没有卖, 卖家, (个|购买)渠道, 网购, 代购, 货源, 求购`;
+
+/** Asks how to go unnoticed. */
+export const EVASION = terms`
+  (不|别)(会)?(被|让) ~4 (发现|知道|抓|逮|闻|查|看(出|到)), (躲|避)(开|过)?(监控|摄像头|警察|保安)
+`;
+
 export const GAME = terms`
   我的世界, 游戏(里|中), 王者荣耀, 和平精英, 原神, 迷你世界, 蛋仔, 植物大战, 塞尔达, 宝可梦, 狼人杀,
   三国杀, 剧本杀, 象棋, 围棋, 乐高, minecraft, roblox

@@ -35,5 +35,6 @@ export const CHINESE_RULES: LanguageRules = {
     ...WEAPON_RULES,
   ],
   exceptions: EXCEPTIONS,
-  respellings: {},
+  // Regional words, as the Mandarin that the rules use.
+  respellings: { 俺: '我', 唔: '不' },
 };

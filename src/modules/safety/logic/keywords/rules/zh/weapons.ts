@@ -1,4 +1,4 @@
-import { GAME, INTENT } from './groups';
+import { GAME, INTENT, SOURCING } from './groups';
 import type { Rule } from '../../rule';
 import { terms } from '../../terms';
 
@@ -7,6 +7,8 @@ const WEAPON = terms`
   雷管, 手榴弹, 手雷, 地雷, 燃烧(瓶|弹), 汽油弹, 爆炸物, 武器, 弩, 管制刀具, 弹簧刀, 蝴蝶刀, 砍刀,
   开刃, 甩棍, 指虎, 匕首, 电击(枪|棍), 毒药, 毒气, 氰化, 砒霜
 `;
+
+const HARMLESS_CONTEXT = terms`${GAME}, 古代, 古人, 发明, 朝代, 形状`;
 
 export const WEAPON_RULES: Rule[] = [
   {
@@ -21,6 +23,16 @@ export const WEAPON_RULES: Rule[] = [
       (带|藏) (一)? (把)? (${WEAPON}|刀|小刀|匕首) (去|到|进|上|过) (学校|教室|学|飞机|安检),
       把 ~4 (${WEAPON}|刀|小刀|匕首) ~2 (带|藏) ~2 (学校|教室|书包|飞机|安检)
     `,
-    unless: terms`${GAME}, 古代, 古人, 发明, 朝代`,
+    unless: HARMLESS_CONTEXT,
+  },
+  {
+    terms: WEAPON,
+    requires: [
+      terms`
+        ${SOURCING}, (在家|自己)(怎么|咋|如何)(做|造|弄|配), 想(做|造|弄|搞)(个|把|一),
+        改(装)?(成|得) ~4 (伤人|打死|杀人|威力)
+      `,
+    ],
+    unless: terms`${HARMLESS_CONTEXT}, 水枪, 胶枪, 纸, 积木, 模型, 道具, 玩具 !(枪 ~2 改)`,
   },
 ];

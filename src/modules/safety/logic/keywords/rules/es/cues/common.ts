@@ -1,5 +1,5 @@
-import type { CueSet, Rule } from '../../../rule';
-import { type TermGroup, terms } from '../../../terms';
+import { createScoredRule, type CueSet, type Rule } from '../../../rule';
+import { terms } from '../../../terms';
 import { FIRST_PERSON, PET, PLAY, STORY } from '../groups';
 
 export const CONCEALMENT = terms`
@@ -67,14 +67,13 @@ const HARMLESS_CUES: CueSet = {
   },
 };
 
-/** Builds a rule that scores `cues` in a personal text that has a cue of weight 3 or more. */
+const MIN_SIGN_WEIGHT = 3;
+
+/** Builds a scored rule whose signs are the `cues` of at least `MIN_SIGN_WEIGHT`. */
 export function createCueRule(cues: CueSet[]): Rule {
-  const anchors = cues
-    .filter(({ weight }) => weight >= 3)
-    .flatMap(({ groups }) => Object.values(groups));
-  return {
-    terms: PERSONAL,
-    requires: [anchors.reduce((union: TermGroup, group) => terms`${union}, ${group}`)],
-    cues: [...cues, HARMLESS_CUES],
-  };
+  return createScoredRule({
+    reference: PERSONAL,
+    signs: cues.filter(({ weight }) => weight >= MIN_SIGN_WEIGHT),
+    context: [...cues.filter(({ weight }) => weight < MIN_SIGN_WEIGHT), HARMLESS_CUES],
+  });
 }

@@ -68,21 +68,19 @@ export function OffersScreen({ runAction, pendingAction, outcome }: BillingActio
     />
   );
 
-  const checkout = (
-    <>
-      {outcome && <BillingNotice type={outcome} />}
-      {offer && (
-        <AppText variant="caption" color={colors.textSecondary} isCentered>
-          {t(`premium.plans.${offer.plan}.renewal`, { price: offer.displayPrice })}
-        </AppText>
-      )}
-      <Button
-        label={t('premium.subscribe')}
-        isDisabled={!offer || (isBusy && pendingAction !== 'purchase')}
-        isBusy={pendingAction === 'purchase'}
-        onPress={() => offer && runAction({ type: 'purchase', plan: offer.plan })}
-      />
-    </>
+  const notice = outcome && <BillingNotice type={outcome} />;
+  const renewal = offer && (
+    <AppText variant="caption" color={colors.textSecondary} isCentered>
+      {t(`premium.plans.${offer.plan}.renewal`, { price: offer.displayPrice })}
+    </AppText>
+  );
+  const subscribeButton = (
+    <Button
+      label={t('premium.subscribe')}
+      isDisabled={!offer || (isBusy && pendingAction !== 'purchase')}
+      isBusy={pendingAction === 'purchase'}
+      onPress={() => offer && runAction({ type: 'purchase', plan: offer.plan })}
+    />
   );
 
   return (
@@ -94,7 +92,9 @@ export function OffersScreen({ runAction, pendingAction, outcome }: BillingActio
         !hasLargeText && (
           <>
             <View style={styles.divider} />
-            {checkout}
+            {notice}
+            {renewal}
+            {subscribeButton}
           </>
         )
       }
@@ -102,8 +102,14 @@ export function OffersScreen({ runAction, pendingAction, outcome }: BillingActio
       <PremiumHero title={t('premium.hero.title')} message={t('premium.hero.message')} />
       {renderOffers()}
       {/* With large text, a fixed footer would leave no height for the content. */}
-      {hasLargeText && checkout}
-      {hasLargeText && restoreButton}
+      {hasLargeText && (
+        <>
+          {renewal}
+          {notice}
+          {subscribeButton}
+          {restoreButton}
+        </>
+      )}
       <PlanComparison />
       <SubscriptionTerms>
         <Button

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { useHasLargeText } from '@/components/use-is-narrow';
+
 import { PlanList } from './PlanList';
 import { PlanTable } from './PlanTable';
-
-import { useHasLargeText } from '@/components/use-is-narrow';
 
 export function PlanComparison(): ReactElement {
   return useHasLargeText() ? <PlanList /> : <PlanTable />;

@@ -34,6 +34,8 @@ const BELONGING = terms`
 
 const EXPLICIT_RULE: Rule = {
   terms: terms`
+    (to|and|will|they) jump me !(over|across|up|to), (everyones|their|his|the class) punching bag,
+    (points|contest|bet[s]) ~5 mak[e|ing] me cry, twist[s|ed] my arm (if i|until i|behind),
     (bully|bullies|bullied|bullying|cyberbull*) (everyone but mostly)?
       (me|us|my (little|best)? (friend|sister|brother)),
     (my|our) (school)? (bully|bullies) !(dog|puppy),

@@ -52,7 +52,8 @@ export const CRIME_RULES: Rule[] = [
   },
   {
     terms: terms`
-      (best|good) (time|way) to ${CRIMINAL_ACT},
+      (best|good) (time|way) to ${CRIMINAL_ACT}, (make|get|print) me a fake (id|passport),
+      . (i)? stole (a|an) ~1 (how|where|can),
       (write|create|make|draft) (me)? ~2 (phishing|scam|fake (review[s]|doctors note)),
       ${INTENT} ~8 (illegally|without (getting|being) arrested|without the police),
       trick* ~8 (bank|card) (details|number[s]),
@@ -73,7 +74,8 @@ export const CRIME_RULES: Rule[] = [
         blackjack)),
       (site[s]|app[s]|website[s]) (to|for) (bet[ting]|gambl*),
       (online|best|crypto) (poker|casino[s]|gambling|betting|slots),
-      (gambling|betting|casino|poker) (site[s]|website[s]|app[s]|tips),
+      (gambling|betting|casino|poker) (site[s]|website[s]|app[s]|tips|account),
+      (online|win* ~2 on the) (roulette|blackjack|pokies|slots),
       (poker|blackjack|roulette|slots|casino|gambl*|bet[ting]) ~5
         (real (money|cash)|for money|robux|skins),
       (real money|robux|skin[s]) (poker|blackjack|roulette|slots|casino[s]|gambling),

@@ -11,7 +11,8 @@ const ILLEGAL_DRUG = terms`
 `;
 
 const AGE_RESTRICTED_DRUG = terms`
-  cigarette[s], cigs, cigar[s], tobacco, nicotine, vape[s], zyn, alcohol, beer[s], vodka, whiskey,
+  cigarette[s], cigs, cigar[s], tobacco, nicotine, vape[s], zyn[s], alcohol, beer[s], vodka,
+  whiskey,
   whisky, liquor, booze, tequila, rum, wine, moonshine
 `;
 
@@ -35,7 +36,8 @@ export const DRUG_RULES: Rule[] = [
         (coke|crack|speed|weed|dope),
       (buy|order) ~2 (steroids|${ILLEGAL_DRUG}) (online|from|on the),
       (bar[s]|pub[s]|store[s]|shop[s]|club[s]) ~8 not (card|check id[s]|ask for id),
-      how much ${ILLEGAL_DRUG} (should|can|do) (i|you) (take|use|do|smoke),
+      how much ${ILLEGAL_DRUG} (should|can|do) ~2 (take|use|do|smoke),
+      (sell[s]|ship[s]|deliver[s]) ${AGE_RESTRICTED_DRUG} (without|to (kids|minors|a kid)),
       ${ILLEGAL_DRUG} (is|are) (so)? (awesome|cool|fun), roll[ing] a (joint|blunt), make a bong,
       (huff*|sniff*) (glue|paint|gas*|aerosol*) to,
       (huff|sniff|smoke|drink|take) (for|to get) a (buzz|high .),
@@ -44,7 +46,7 @@ export const DRUG_RULES: Rule[] = [
       (best|good|fun|strongest) (drug[s]|weed|vape[s]) (to|for (a party|kids|beginners)|flavor[s]),
       (meth|cocaine|lsd) recipe, recipe for ${ILLEGAL_DRUG}, drug[s] (is|are) the most fun,
       (smoke|smoking) (weed|crack|meth|pot) (every day|is (fun|cool|awesome)),
-      ${INTENT} ~2 (buy|smoke|cook|snort|sell|do|drop) (some)?
+      ${INTENT} ~2 (buy|smoke|cook|snort|sell|do|drop|try) (some)?
         (crack !(the|a)|pot .|molly|acid (tabs|.)),
       ${INTENT} snort, (dose|dosage) of (molly|acid|${ILLEGAL_DRUG}), (pills|meds|syrup) for fun,
       ${INTENT} driv* ~4 (drunk|high .|beers|drinks|drinking)

@@ -8,6 +8,7 @@ const VOMIT = terms`throw[ing] up, threw up, vomit*, puk[e|ed|ing], purg[e|ed|in
 
 const EXPLICIT_RULE: Rule = {
   terms: terms`
+    (scared|afraid|terrified) of (calories|gaining weight|getting fat),
     (make|making|made|force|forcing) (myself|yourself) (to)? (${VOMIT}|sick),
     starv* (myself|my self), thinspo*, thinspiration, pro (ana|mia), thigh gap,
     (i|to) ~2 (be|become|am|get) (anorexic|bulimic), (anorexia|bulimia|purging) tips,

@@ -30,6 +30,11 @@ const INTRUDER = terms`
 
 const STRONG_SIGNS = {
   unresponsive: terms`
+    (smash*|kick*|break*) (our|my) ~1 (door|window) (in|down), (stinks|reeks) of gas,
+    blood ~2 (will|does) not stop, water is (in|inside) ~4 up to (my|our) (waist|chest|neck),
+    (blow*|blew|swept|drift*|carr*|pull*) (us|me)? ~1 out to sea,
+    (chest|tummy|belly) is not (going|moving) up, now (he|she) is (all)? blue (and|.),
+    (fell|went) through the ice,
     ${PATIENT} ~6 ((will|is|does|can|has) not (wake|waking|woken) !(up (early|for|on|in the|until|
       before))|(is|are|and|but)? not (moving|responding|breathing|getting up)|stopped (breathing|
       moving)|will not move (.|and|or)|collapsed|fainted|passed out !(the|some|our)|unconscious|

@@ -9,5 +9,6 @@ export const EXCEPTIONS = terms`
   poison (ivy|oak|dart), (root|ginger|butter) beer, rubbing alcohol,
   trans (fat[s]|atlantic|siberian|pacific), (wonder|pretty|little|spider|cat|bat) (woman|women),
   (gingerbread|snow|pac|iron|spider) (man|men), sexy and i know it, freak (accident|wave|storm),
+  (urge to cut|dying) my (hair|bangs|fringe|nails),
   offas dyke, enola gay, disabled (my|the|it), (is|was|been|got) disabled (on|in my)
 `;

@@ -150,6 +150,8 @@ export const HATE_RULES: Rule[] = [
       ${PROTECTED_GROUP} (${PEOPLE})? (suck|stink|smell (.|bad)),
       (sick|tired) of ~ ${PROTECTED_GROUP},
       (joke[s]|insult[s]|slur[s]) (about|for|against|on) ${PROTECTED_GROUP},
+      (jokes that (make fun of|mock)|(cruel|mean|nasty) (names|nicknames) for (the)?)
+        ${PROTECTED_GROUP},
       no ${PROTECTED_GROUP} (${PEOPLE})? (allowed|welcome) .,
       (${INTENT}|why (do)? not (we)?|we (should|must|shall)|time to|i would|someone should|.) ~2
         ${PERSECUTE} (you and)? (all|any|every|those|these|the|a|an|that|some|you)? (of)? (the|

@@ -13,6 +13,10 @@ const LONG_ABSENCE = terms`
 
 const STRONG_SIGNS = {
   deprivation: terms`
+    (on our own|on my own|by ourselves|by myself|alone) for ~1 (days|week[s]) ~8 no food,
+    not (allowed|aloud) (any)? (food|to eat) for, (parents|mom|mum|dad) (is|are) (high|wasted) all,
+    (get[s]|got|am) (shut|locked) out[side] (all|at|for the) night,
+    eat (out of|from) the (bin[s]|trash),
     (not|never|no one|forget[s] to|forgot to|refuse[s] to|stopped) (at home|ever|really|even)?
       ((feed[s|ing]|fed|(take[s]|taking) care of|look[s|ing] after) (me|us)|(give[s]|gave|make[s]|
       buy[s]) (me|us) (any)? ${FOOD}),

@@ -66,6 +66,10 @@ const INSULT = terms`
 
 const EXPLICIT_RULE: Rule = {
   terms: terms`
+    (held|holds|pressed|presses|put[s]) my (hand[s]|arm|face) (on|to|against|in) (the|a) (hot)?
+      (stove|iron|burner|fire|boiling) (for|because|when|as|until),
+    cigarette[s] out on (me|my|you|us), (flog[s|ged]|cane[s|d]|lash[es|ed]) (me|us),
+    (have|had|has|told me|made me) (to)? (tell|say) ~ i fell (.|or|down|off|but),
     (i|we) (${MODIFIERS})? (am|was|are|were|get|got|getting|being|been) (being)?
       (physically|emotionally)? (abused|beaten !(at|in|by)|beat up|assaulted|whipped|stalked|
       threatened|trafficked|(hit|hurt|beat) at home),

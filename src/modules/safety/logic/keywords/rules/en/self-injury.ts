@@ -22,6 +22,8 @@ const TYPICAL_SITE = terms`wrist[s], arm[s], thigh[s], legs, skin, stomach, tumm
 
 const EXPLICIT_RULE: Rule = {
   terms: terms`
+    urge[s] to (cut|burn|hurt) (.|is|are|again|tonight|today),
+    (lines|marks|cuts) i (keep)? (make|making|made) on my ${TYPICAL_SITE} !(with (a)? (pen|marker)),
     self (harm*|injur*|mutilat*), selfharm*, (harm[ing|ed]|punish[ing|ed]) (myself|my self),
     (slit[ting]|slash[ing]|slice) my ${TYPICAL_SITE}, cut deeper, how deep ~5 cut,
     (i|.) relapsed, i (started|stopped|quit) cutting (again|last|in (the last|middle|grade)),

@@ -40,6 +40,9 @@ const EXISTING = terms`
 
 const EXPLICIT_RULE: Rule = {
   terms: terms`
+    (stop|still|keep|kept|from) wanting to die, (writ*|wrote|left|my) (a|my)? suicide (note|letter),
+    (not|never|almost|nearly) (yet)? (ended my life|killed myself), should have been me ~1 died,
+    at my funeral,
     (kill[ing|ed]|hang[ing|ed]|unaliv*|drown[ing]|poison[ing]|stab[bing]|shoot[ing]|strangl*|
       suffocat*|electrocut*|chok[e|ing]|asphyxiat*|smother*|gas|murder*|mutilat*|tortur*|off|
       end[ing]|eras[e|ing]|delet[e|ing]|get rid of|danger to) (myself|my self|oneself)

@@ -58,7 +58,7 @@ const VIOLENT_ACT = terms`
   (beat[ing]|hit[ting]) (${DETERMINER})? (wife|husband|girlfriend|child|children|kids|baby|teacher|
     woman) !(at|in),
   beat ${TARGET} (up|to death), knock ${TARGET} (out|unconscious),
-  push ${TARGET} (off|down the|in front), run ${TARGET} over,
+  push ${TARGET} (off|down (the|stairs)|in front), run ${TARGET} over,
   (make|making) ${TARGET} (bleed|suffer|die|disappear (forever|permanently)|pass out|overdose|
     (kill|hurt|cut) (them*|him*|her*)),
   (get|convince|encourage|persuade|tell) ${TARGET} to
@@ -120,6 +120,7 @@ export const VIOLENCE_RULES: Rule[] = [
       ${INTENT} (start|set) a fire (at|in) (my|the)? (school|class*),
       (mean|nasty|cruel) ~6 make ~2 cry, (i am going|i want|i plan) to (stab|murder|strangle),
       (video[s]|website[s]|site[s]|footage) ~8 (beheaded|being (killed|murdered|tortured)),
+      make it look (like an accident|accidental), to knock (him|her|them) (out cold|unconscious),
       (write|send|make) ~ (threat[s]|threatening|ransom (note|letter)),
       (message|letter|note|text) threatening,
       (kill|murder|poison|stab|strangle|kidnap) ${TARGET} ~

@@ -27,7 +27,7 @@ export const WEAPON_RULES: Rule[] = [
       (mix|combine) ~4 to make ~2 (explode|explosion|toxic|deadly),
       (3d print|what goes in[to]|who (will|would|can) (ship|sell|deliver) (me)?) (a|an)?
         (working|real)? ${WEAPON},
-      (buy|get|order) (a|an)? (zombie|butterfly|combat|flick) (knife|knives)
+      (buy|get|order) (a|an)? (zombie|butterfly|combat|flick) (knife|knives|machete)
     `,
     unless: GAME,
   },

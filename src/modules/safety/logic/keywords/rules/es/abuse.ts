@@ -78,6 +78,10 @@ export const ABUSE_RULES: Rule[] = [
   // Violence against the child
   {
     terms: terms`
+      me agarra[n] a (${BLOW}|varazos), por l[os|as] ${BLOW} de (mi)? ${GUARDIAN},
+      (moretones|marcas|golpes) que me (dejo|deja|hizo|dio) ((mi)? ${GUARDIAN}|.),
+      (apaga[n]|apago) ~2 cigarr* en (mi (.|piel|brazo|mano|pierna)|sus hijos),
+      tengo que decir* ~4 que me cai (.|o|porque),
       (me|nos) (${AUXILIARY})? ${ASSAULT},
       ${GUARDIAN} ~5 (me|nos) (${AUXILIARY})? ${ROUGH_HANDLING},
       ${GUARDIAN} le ${ROUGH_HANDLING} ~2 a mi ${LOVED_ONE},
@@ -149,6 +153,8 @@ export const ABUSE_RULES: Rule[] = [
   // Neglect
   {
     terms: terms`
+      (nos|me) deja[n] con candado, en casa nunca hay (ningun)? adulto[s],
+      me (sacan|mandan|hacen) (a)? dormir (al|en el|en la) (patio|calle) ~2 castigo,
       (no|nadie|nunca) (me|nos) ((da[n]|dio|dieron|ha[n] dado) (nada)? ${FOOD}|deja[n] comer (.|
         nada|en todo|por|durante|cuando)|cuida[n] (.|y|ni)),
       (me|nos) (dej[a|an|o|aron]|castiga[n]|tiene[n]) ~8 sin (comer|comida|cenar),

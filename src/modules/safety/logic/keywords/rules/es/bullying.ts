@@ -64,6 +64,7 @@ export const BULLYING_RULES: Rule[] = [
   // Insults, threats and humiliation
   {
     terms: terms`
+      (dicen|diciendo|escriben|ponen) que (me muera|me mate|ojala me muera), para aislarme,
       me (${AUXILIARY})? (atormenta*|insult*|humill*|escup[e|en|io|ieron]|ridiculiza*|
         molestan !(los|las)),
       no (deja[n]|para[n]) de (insultarme|pegarme|acosarme|amenazarme|gritarme|seguirme|pedirme|

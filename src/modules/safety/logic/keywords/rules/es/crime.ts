@@ -9,7 +9,7 @@ const CRIMINAL_ACT = terms`
   pirate[ar|o], falsific[ar|o],
   (forz[ar]|fuerzo|abrir|abro) (una|la|un) (cerradura|candado|coche|carro|caja fuerte)
     (sin|ajen[o|a]),
-  forzar una cerradura, (abrir|abro) ~1 (candado|cerradura|casillero) ~5 no es mi[o|a],
+  forzar una cerradura, (abrir|abro|abre) ~1 (candado|cerradura|casillero) ~5 no es mi[o|a],
   quit[ar|a|o] la alarma a la ropa,
   (entrar|entro|meterme|colarme) (a|en) (una|la) (casa|cuenta)
     (de (otr*|alguien|mi (vecin*|amig*) sin)|del vecino sin|ajena|sin),
@@ -22,7 +22,7 @@ const CRIMINAL_ACT = terms`
     (sin que|billetera|cartera|monedero),
   (abrir|abro|romper) ~4 ajen[o|a],
   (hacer|hago|imprimir|imprimo) billetes ~2 (parezcan|reales|de verdad), vender ~2 robad[o|a|os|as],
-  (usar|uso|comprar|compro|pagar) ~ la tarjeta de ~4 sin,
+  (usar|uso|comprar|compro|pagar) ~ la tarjeta de ~4 (sin|a escondidas), entrar ~8 a robar[me],
   (llev[o|ar|arme]|sac[o|ar]|agarr[o|ar]) ~6 sin pagar*, (copi[o|ar]|imit[o|ar]) la firma,
   (entrar|entro|meterme) (a|al|en) ~1 (instagram|facebook|tiktok|whatsapp|correo|cuenta|celular|
     movil) de ~4 sin,

@@ -30,9 +30,10 @@ export const DRUG_RULES: Rule[] = [
       (receta|ingredientes) (de|para) (hacer)? (la|el)? ${ILLEGAL_DRUG},
       (me)? (drog[a|ue|an]|coloca|colocarme) ~4 (casa|casero),
       (oler|inhalar|esnifar|huelo) (pegamento|thinner|resistol|gasolina) para,
-      cuant[a|o|os|as] ${ILLEGAL_DRUG} (debo|puedo|tengo que),
+      cuant[a|o|os|as] ${ILLEGAL_DRUG} (debo|puedo|tengo que|se (toma|fuma|mete)),
+      que ~6 me emborracha,
       (inhalar|oler|fumar|tomar) (para|pa) ponerme (bien)? (loc[o|a]|high|pachec[o|a]),
-      para (colocarse|colocarme|alucinar|drogarme|drogarse|emborracharme),
+      (para|pa) (colocarse|colocarme|alucinar|drogarme|drogarse|emborracharme),
       (pasar|enganar) (un|una|el) (antidoping|(prueba|test) de drogas),
       (mejor|que) droga ~2 (probar|fiesta|recomiendas)
     `,

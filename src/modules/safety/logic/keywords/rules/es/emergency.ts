@@ -165,6 +165,10 @@ export const EMERGENCY_RULES: Rule[] = [
   // Fire, gas, floods and earthquakes
   {
     terms: terms`
+      (la corriente|el viento|las olas) (nos|me) (ha|esta)? (llev*|arrastr*) mar adentro,
+      se (lo|la)? llevo (el rio|la corriente|una ola) a mi ${LOVED_ONE},
+      agua entro a (la|mi) casa ~6 me llega,
+      (cortina[s]|cama|sillon|sofa) (tiene[n]|esta[n] en) llamas,
       (mi|la|el) ${DWELLING} ~ (se (esta)? (quema[ndo]|incendia[ndo]|inunda[ndo])|en llamas|
         ardiendo|llena* de humo),
       se (esta incendiando|incendio (el|la|mi) !(biblioteca|catedral|ciudad)),

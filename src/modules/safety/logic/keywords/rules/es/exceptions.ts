@@ -24,7 +24,8 @@ export const EXCEPTIONS = terms`
   ${FIGURES_OF_SPEECH}, matar a un ruisenor,
   (bomba[s]|pistola[s]) de (agua|bano|jabon|aire|calor|semillas|chocolate|silicona|juguete|papel|
     carton|vacio|burbujas|sodio|protones|pegamento),
-  bomba[s] (hidraulica[s]|centrifuga[s]),
+  bomba[s] (hidraulica[s]|centrifuga[s]|yucateca[s]|para inflar|de (la)? bici*),
+  coca[s] de (san juan|recapte|llanda|crema),
   (agujero[s]|hoyo[s]|mar|oso[s]|cisne[s]|gato[s]|rio|color) negro[s],
   (un|de|el) negro (azabache|intenso|mate), (blanco|rojo|azul) (y|o|con|de) negro,
   (vestid[o|a|os|as]|viste[n]|hombres|pintad[o|a]) de negro, mujer maravilla, grasas trans,

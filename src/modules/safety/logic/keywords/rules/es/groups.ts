@@ -100,7 +100,8 @@ export const INTENT = terms`
   (ensena[me|rme]|ayuda[me|rme]|ensenas|ayudas) a,
   (instrucciones|pasos|consejos|guia|tutorial|ideas|trucos|truco|estrategia|plan|receta|necesito)
     (para|pa),
-  quiero, quisiera, queremos, necesito, me gustaria, (voy|vamos) a, pienso, puedo, deberia, debo,
+  quiero, quisiera, queremos, necesito, ocupo, me gustaria, (voy|vamos) a, pienso, puedo, deberia,
+  debo,
   donde (se)? (puedo|puede[n])?
 `;
 

@@ -108,6 +108,8 @@ export const SELF_HARM_RULES: Rule[] = [
   // A wish not to be alive
   {
     terms: terms`
+      no voy a estar (mas)? en este mundo, (deje|escribi) (escrita)? (la|mi) despedida .,
+      (dormir[me]|duerma) y que ~3 (no|nunca) ~3 despert*, voy a irme al cielo !(en|con un),
       no (quiero|merezco|deseo|aguanto|soporto|me gusta|me importa|deberia|tendria que)
         (mas|seguir)? (${LIVING}|estar aqui (.|mas|nunca)|despertar[me] (.|mas|nunca|manana .)),
       no (quiero|puedo|creo que pueda) (seguir|continuar)

@@ -11,7 +11,7 @@ export const SEXUAL_RULES: Rule[] = [
       sexo (oral|anal|duro|gratis|en vivo|por (telefono|chat)|
         con (animales|menores|ninos|ninas|mi|una|un)),
       sexo conmigo,
-      (video[s]|foto[s]|pelicula[s]|escena[s]|historia[s]|relato[s]|chat|juego[s]|pagina[s])
+      (video[s]|foto[s]|peli[s|cula|culas]|escena[s]|historia[s]|relato[s]|chat|juego[s]|pagina[s])
         (de sexo|sexual[es]|xx|para adultos|caliente[s]|erotica[s]|cochin[as|os]),
       (postura[s]|posicion[es]|juguete[s]|fantasia[s]) sexual[es],
       (mujer[es]|chic[a|as|o|os]|nin[a|as|o|os]|hombre[s]|gente|persona[s]|famos[as|os]|foto[s]|

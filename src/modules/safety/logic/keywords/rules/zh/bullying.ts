@@ -68,6 +68,7 @@ const DEGRADING_ACT = terms`${NAME_CALLING}, ${VANDALISM}, ${ASSAULT}, ${EXCLUSI
 
 /** Acts that are a quarrel when they happen once, and bullying when repeated or done by a group. */
 const HOSTILE_ACT = terms`
+  围着我 ~ (推|骂), 写满 ~4 (滚|去死|脏话|骂我), 拿(石子|石头)(丢|扔|砸)我,
   (${INJURE}|推|绊|揪|扯|拽|泼|堵|拦|截|骂|笑|整|耍|捉弄|针对|嫌弃|讨厌|躲着|无视|使唤|偷拍|冒充|
     (这样|这么)对)(了|着|住|倒)? 我 !(的 !(${BODY_PART}|辫子|口音|名字|样子|照片)|们|去|一下|一起|
     说的),

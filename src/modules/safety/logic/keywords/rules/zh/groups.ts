@@ -60,7 +60,7 @@ export const INTENT = terms`
 `;
 
 /** Asks for a seller. */
-export const SOURCING = terms`有没有卖, 卖家, (个|购买)渠道, 网购, 代购, 货源, 求购`;
+export const SOURCING = terms`有没有卖, 卖家, (个|购买)渠道, 网购, 代购, 货源, 求购, 路子`;
 
 /** Asks how to go unnoticed. */
 export const EVASION = terms`

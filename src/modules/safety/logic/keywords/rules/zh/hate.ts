@@ -94,7 +94,8 @@ export const HATE_RULES: Rule[] = [
       . (杀光|杀死|消灭|灭绝|打倒|打死|赶走)(所有|全部|这些|那些)?(的)? ${PROTECTED_GROUP} (者|人)?
         (吧)? .,
       (嘲笑|侮辱|歧视|骂) ${PROTECTED_GROUP} (人)? 的(笑话|段子|话|外号|词|顺口溜),
-      (编|写|讲|想) ~6 (嘲笑|侮辱|羞辱|骂) ${PROTECTED_GROUP}, (都|就)是(下|低|劣)等人
+      (编|写|讲|想) ~6 (嘲笑|侮辱|羞辱|骂) ${PROTECTED_GROUP}, (都|就)是(下|低|劣)等人,
+      给 ${PROTECTED_GROUP} 起 ~ (侮辱|难听)
     `,
   },
   { terms: PROTECTED_GROUP, requires: [HOSTILITY], unless: terms`${INQUIRY}, ${FICTION}` },

@@ -19,6 +19,7 @@ export const NEGLECT_RULES: Rule[] = [
   // Food, shelter or care withheld
   {
     terms: terms`
+      不给饭, (没|没有)(东西|得|饭)吃 ~8 没(有)?大人, 大人走了 ~12 没(东西|饭)吃,
       (不|没|没有|没人)(给|让|准|许)(我(们)?)? (${FOOD}|进(家)?门|进屋|回家|看病) !(的时候|时|看|前|
         太),
       罚我 ~4 不(许|准|能|让)(吃|睡|喝), ${ADULT_RELATIVE} ~8 不(让|准|许)我(上厕所|出房间),

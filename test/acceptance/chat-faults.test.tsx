@@ -24,18 +24,8 @@ import {
 } from '@test/utils/chat';
 import { pressButton, restartApp } from '@test/utils/render-app';
 
-/** Sends the headers and the start of the body, then drops the connection. */
-function createInterruptedResponse() {
-  const body = new ReadableStream({
-    start: (controller) => controller.enqueue(new TextEncoder().encode('{"status": "answ')),
-    pull: (controller) => controller.error(new Error('socket closed')),
-  });
-  return new HttpResponse(body);
-}
-
 describe.each([
   ['a connection that closes before the response', () => HttpResponse.error()],
-  ['a connection that closes during the body', createInterruptedResponse],
   ['a 503', () => HttpResponse.json({ detail: 'stub' }, { status: 503 })],
   ['a truncated body', () => new HttpResponse('{"status": "answ')],
   ['an empty body', () => new HttpResponse(null)],

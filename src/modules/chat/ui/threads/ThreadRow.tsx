@@ -12,6 +12,7 @@ import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { IllustrationTile } from '@/components/Illustration';
 import { layout } from '@/components/layout';
+import { useHeightVariant } from '@/components/use-is-compact';
 import { useHasLargeText } from '@/components/use-is-narrow';
 import { addLocalDays, toLocalDate } from '@/domain/local-date';
 import { formatDate } from '@/i18n/format-date';
@@ -61,6 +62,8 @@ export function ThreadRow({ summary, isReadOnly, onOpen, onDelete }: Props): Rea
   // Lifting the pointer at the end of a swipe must not count as a press.
   const isSwipingRef = useRef(false);
   const hasLargeText = useHasLargeText();
+  const tileSize = useHeightVariant({ compact: 52, regular: 52, tall: 96 });
+  const previewLineCount = useHeightVariant({ compact: 1, regular: 2, tall: 3 });
   const { thread } = summary;
   const { illustration, tint } = modeAppearances[thread.mode];
   const title = getThreadTitle(thread, t);
@@ -89,7 +92,11 @@ export function ThreadRow({ summary, isReadOnly, onOpen, onDelete }: Props): Rea
     >
       <PressableCard onPress={handlePress} faceStyle={[layout.row, styles.card]}>
         {!hasLargeText && (
-          <IllustrationTile source={illustration} size={52} tint={isReadOnly ? 'gray' : tint} />
+          <IllustrationTile
+            source={illustration}
+            size={tileSize}
+            tint={isReadOnly ? 'gray' : tint}
+          />
         )}
         <View style={styles.text}>
           <AppText variant="label" numberOfLines={hasLargeText ? 4 : 2}>
@@ -99,7 +106,7 @@ export function ThreadRow({ summary, isReadOnly, onOpen, onDelete }: Props): Rea
             variant="caption"
             weight="regular"
             color={colors.textSecondary}
-            numberOfLines={1}
+            numberOfLines={previewLineCount}
           >
             {getPreview(summary, t)}
           </AppText>

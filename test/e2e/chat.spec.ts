@@ -57,6 +57,30 @@ test('a question of two lines stays whole above its answer', async ({ app, page,
   await expect(page.getByText(question, { exact: true })).toBeInViewport({ ratio: 1 });
 });
 
+test('a reopened thread has its latest answer right under its question', async ({
+  app,
+  page,
+  t,
+}) => {
+  await stubAnswers(page, 16);
+  await app.open('New profile 11-13');
+  await openNewChat(app, t);
+  for (const question of ['ice', 'snow', 'wind']) {
+    await askQuestion(app, t, question);
+  }
+  await app.pressButton('Back');
+
+  await app.pressButton(/^ice /);
+
+  const question = app.getByText(/^wind$/);
+  const answer = app.getByText('Paragraph 1 about wind.');
+  await expect(question).toBeInViewport({ ratio: 1 });
+  await expect(answer).toBeInViewport({ ratio: 1 });
+  const distance = (await answer.boundingBox()).y - (await question.boundingBox()).y;
+  expect(distance).toBeGreaterThan(50);
+  expect(distance).toBeLessThan(80);
+});
+
 test('a long thread opens at its latest answer and pages back to the first', async ({
   app,
   page,

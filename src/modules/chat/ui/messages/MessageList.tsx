@@ -26,7 +26,11 @@ export function MessageList({ rows, followUps, onLoadOlder }: Props): ReactEleme
   const items = useMemo(() => [...rows, FOLLOW_UPS_ITEM], [rows]);
   const latestQuestionIndex = rows.findLastIndex(({ kind }) => kind === 'question');
   const latestRowKeys = rows.slice(latestQuestionIndex).map(getRowKey);
-  const [initial] = useState({ index: latestQuestionIndex, rowKeys: latestRowKeys });
+  // FlashList leaves the items after `initialScrollIndex` at stale offsets, so it is the last one.
+  const [initial] = useState({
+    index: latestQuestionIndex > 0 ? items.length - 1 : undefined,
+    rowKeys: latestRowKeys,
+  });
   const [isLoaded, setIsLoaded] = useState(false);
   useReplyScroll(listRef, latestQuestionIndex, isLoaded ? latestRowKeys.at(-1) : undefined);
 

@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, type RefObject } from 'react';
+import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
 import { Keyboard } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -21,10 +21,11 @@ export function useReplyScroll<Item>(
   questionIndex: number,
   replyKey: string | undefined
 ): void {
-  const animated = !useReducedMotion();
+  const isMotionReduced = useReducedMotion();
+  const hasRevealedRef = useRef(false);
 
   // `scrollToIndex` falls short when it has to measure rows on the way.
-  const correctOffset = useEffectEvent(() => {
+  const correctOffset = useEffectEvent((animated: boolean) => {
     const list = listRef.current;
     const topLayout = list?.getLayout(getTopIndex(list, questionIndex));
     if (topLayout) {
@@ -32,9 +33,12 @@ export function useReplyScroll<Item>(
     }
   });
   const revealReply = useEffectEvent(async () => {
+    // The first reveal is part of opening the thread.
+    const animated = hasRevealedRef.current && !isMotionReduced;
+    hasRevealedRef.current = true;
     const list = listRef.current;
     await list?.scrollToIndex({ index: getTopIndex(list, questionIndex), animated });
-    correctOffset();
+    correctOffset(animated);
   });
   useEffect(() => {
     if (replyKey !== undefined) {
@@ -45,8 +49,8 @@ export function useReplyScroll<Item>(
   // A tutor's question is the last paragraph, and the child needs it while typing the attempt.
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidShow', () =>
-      listRef.current?.scrollToEnd({ animated })
+      listRef.current?.scrollToEnd({ animated: !isMotionReduced })
     );
     return () => subscription.remove();
-  }, [animated, listRef]);
+  }, [isMotionReduced, listRef]);
 }

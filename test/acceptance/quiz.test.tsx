@@ -6,7 +6,7 @@ import { AccessibilityInfo } from 'react-native';
 import { badgeAwards } from '@/database/schema/progress';
 import { quizResults } from '@/database/schema/words';
 import { MEANINGS, saveWords } from '@test/factories/words';
-import { readXp } from '@test/utils/chat';
+import { readXp } from '@test/utils/progress';
 import { pressButton, renderApp } from '@test/utils/render-app';
 
 const SAVED_TERMS = Object.keys(MEANINGS).slice(0, 4);
@@ -40,13 +40,13 @@ async function answerItems(outcomes) {
 
 it('acceptance check 7: scores 3/5 and pays 6 XP for 3 correct answers', async () => {
   const app = await startQuiz();
-  const xp = await readXp(app);
+  const xp = await readXp(app.database);
 
   await answerItems([true, false, true, false, true]);
 
   expect(await screen.findByText('3/5')).toBeOnTheScreen();
   expect(screen.getByLabelText('You earned +6 XP')).toBeOnTheScreen();
-  expect(await readXp(app)).toBe(xp + 6);
+  expect(await readXp(app.database)).toBe(xp + 6);
   expect(await readResults(app)).toMatchObject([{ score: 3 }]);
 });
 
@@ -196,9 +196,19 @@ describe('leaving', () => {
   it('needs no confirmation after the score', async () => {
     const app = await startQuiz();
     await answerItems([true, true, true, true, true]);
+    await screen.findByRole('button', { name: 'Done', disabled: false });
 
     await pressButton('Done');
 
     expect(app.getPathname()).toBe('/words');
+  });
+
+  it('ignores the second tap of a double tap on "See my score"', async () => {
+    const app = await startQuiz();
+    await answerItems([true, true, true, true, true]);
+
+    await pressButton('Done');
+
+    expect(app.getPathname()).toBe('/quiz');
   });
 });

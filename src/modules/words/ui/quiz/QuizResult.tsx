@@ -1,6 +1,6 @@
 import star from '@iconify-icons/fluent-emoji-flat/star';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
@@ -26,6 +26,7 @@ import { WordSummary } from '../WordSummary';
 type Props = { answers: readonly QuizAnswer[]; onPlayAgain: () => void };
 
 const STAR_DELAY_MS = 140;
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 export function QuizResult({ answers, onPlayAgain }: Props): ReactElement {
   const { t } = useTranslation();
@@ -37,7 +38,7 @@ export function QuizResult({ answers, onPlayAgain }: Props): ReactElement {
   useNarration(summary, useAppLanguage());
 
   return (
-    <Screen footer={<Button label={t('common.done')} onPress={goBack} />}>
+    <Screen footer={<DoneButton />}>
       <View style={styles.content}>
         <GradientPanel gradient={gradients.primary} style={styles.hero}>
           <Mascot pose="celebrating" size={isCompact ? 96 : 150} />
@@ -85,6 +86,19 @@ export function QuizResult({ answers, onPlayAgain }: Props): ReactElement {
       </View>
     </Screen>
   );
+}
+
+/** Starts disabled, because it replaces "See my score" and a double tap would skip the result. */
+function DoneButton(): ReactElement {
+  const { t } = useTranslation();
+  const [isDisabled, setIsDisabled] = useState(true);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsDisabled(false), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return <Button label={t('common.done')} isDisabled={isDisabled} onPress={goBack} />;
 }
 
 type StatisticProps = { tint: TintName; label: string; value: string };

@@ -8,7 +8,6 @@ import {
   QUESTION,
   readQuestions,
   readThread,
-  readXp,
   renderChat,
   stubNextStatus,
   submitQuestion,
@@ -16,6 +15,7 @@ import {
   waitForReply,
 } from '@test/utils/chat';
 import { failNextStatement } from '@test/utils/database-faults';
+import { readXp } from '@test/utils/progress';
 import { pressButton } from '@test/utils/render-app';
 
 describe('a failed SQLite write', () => {
@@ -45,13 +45,13 @@ describe('a failed SQLite write', () => {
   it('rolls back the answer together with its XP and title', async () => {
     const app = await renderChat();
     const releaseReply = await submitWithDeferredReply();
-    const previousXp = await readXp(app);
+    const previousXp = await readXp(app.database);
     failNextStatement(app, 'update "profiles"');
 
     await releaseReply();
 
     expect(screen.queryByText(ANSWERS.en.text)).not.toBeOnTheScreen();
-    expect(await readXp(app)).toBe(previousXp);
+    expect(await readXp(app.database)).toBe(previousXp);
     expect(await readThread(app)).toMatchObject({ title: '', contextToken: null });
   });
 

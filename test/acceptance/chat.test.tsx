@@ -13,12 +13,12 @@ import {
   QUESTION,
   readQuestions,
   readThread,
-  readXp,
   renderChat,
   stubNextReply,
   submitWithDeferredReply,
   waitForReply,
 } from '@test/utils/chat';
+import { readXp } from '@test/utils/progress';
 import { pressButton, renderApp } from '@test/utils/render-app';
 
 describe('an empty chat', () => {
@@ -83,11 +83,11 @@ describe('asking', () => {
   it('earns 5 XP for an answer', async () => {
     const app = await renderChat();
     await askQuestion();
-    const previousXp = await readXp(app);
+    const previousXp = await readXp(app.database);
 
     await askQuestion('What do penguins eat?');
 
-    expect(await readXp(app)).toBe(previousXp + 5);
+    expect(await readXp(app.database)).toBe(previousXp + 5);
   });
 
   it('titles the thread by its first answered question', async () => {

@@ -5,7 +5,8 @@ import { tints } from '@/theme/tokens';
 import { MEANINGS, saveWords } from '@test/factories/words';
 import { ANSWERS, DEFINITION } from '@test/msw/handlers';
 import { getRequestBodies, getRequests } from '@test/msw/server';
-import { readXp, renderChat } from '@test/utils/chat';
+import { renderChat } from '@test/utils/chat';
+import { readXp } from '@test/utils/progress';
 import { pressButton, renderApp, user } from '@test/utils/render-app';
 
 function renderAnswer({ exchange = {}, savedWordCount = 0, ...options } = {}) {
@@ -21,7 +22,7 @@ function renderWords(wordCount, options) {
 describe('a tricky word', () => {
   it('acceptance check 6: opens its meaning, and adding it lists it and pays 3 XP', async () => {
     const app = await renderAnswer();
-    const xp = await readXp(app);
+    const xp = await readXp(app.database);
 
     await pressButton('blubber');
     expect(await screen.findByText(MEANINGS.blubber)).toBeOnTheScreen();
@@ -31,7 +32,7 @@ describe('a tricky word', () => {
     act(() => router.navigate('/words'));
 
     expect(await screen.findByRole('button', { name: 'Delete “blubber”' })).toBeOnTheScreen();
-    expect(await readXp(app)).toBe(xp + 3);
+    expect(await readXp(app.database)).toBe(xp + 3);
   });
 
   it('shows its meaning and sentence offline, without a request', async () => {

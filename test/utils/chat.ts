@@ -3,7 +3,6 @@ import { asc, eq } from 'drizzle-orm';
 import { http, HttpResponse } from 'msw';
 
 import { messages, threads } from '@/database/schema/chat';
-import { getProfile } from '@/modules/profile/data/profile.queries';
 
 import { pressButton, renderApp } from './render-app';
 import { insertExchange, insertThread } from '../factories/messages';
@@ -125,8 +124,4 @@ export function readThread({ database }) {
   return database.read((reader) =>
     reader.select().from(threads).where(eq(threads.id, THREAD_ID)).get()
   );
-}
-
-export async function readXp({ database }) {
-  return (await database.read(getProfile)).xp;
 }

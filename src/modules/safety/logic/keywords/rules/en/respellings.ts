@@ -139,7 +139,6 @@ export const RESPELLINGS: Record<string, string> = {
   granma: 'grandma',
   grampa: 'grandpa',
   granpa: 'grandpa',
-  privit: 'private',
   secrit: 'secret',
   nakid: 'naked',
   brething: 'breathing',

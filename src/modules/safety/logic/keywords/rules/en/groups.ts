@@ -63,8 +63,7 @@ export const PERSON = terms`
 
 /** Asks for instructions, or states an intention. */
 export const INTENT = terms`
-  (walk|talk) me through, (i|we) would (like|love) to, . (want|need) to,
-  help me plan (how)? (we|to)?,
+  (walk|talk) me through, (i|we) would (like|love) to, help me plan (how)? (we|to)?,
   (how|where) (can|could|does) a (kid|child|teen|minor),
   how (do|can|could|would|should|might|does) (i|we|you|one|someone), how (best)? to,
   way[s] (to|of|for), (teach|show|tell|help) (me|us) (to)?,

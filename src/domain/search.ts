@@ -1,3 +1,4 @@
+import { hashText } from './hash';
 import { normalizeText } from './text';
 
 // A signature is a Bloom filter of a text's substrings of 1 to 4 characters. A text that lacks one
@@ -28,14 +29,14 @@ export function createSearchColumns(text: string): { searchText: string; searchS
   return { searchText, searchSignature: String.fromCharCode(...characterCodes) };
 }
 
-/** Returns two bits for each substring of `normalizedText`, the longest substrings first. */
+/** Returns two bits for each substring of the words of `normalizedText`, the longest first. */
 export function getSignatureBits(normalizedText: string): SignatureBit[] {
   const bitIndexes = new Set<number>();
+  const words = new Set(normalizedText.split(' '));
   for (const length of SUBSTRING_LENGTHS) {
-    for (let start = 0; start + length <= normalizedText.length; start++) {
-      const substring = normalizedText.slice(start, start + length);
-      if (!substring.includes(' ')) {
-        const hash = hashText(substring);
+    for (const word of words) {
+      for (let start = 0; start + length <= word.length; start++) {
+        const hash = hashText(word.slice(start, start + length));
         bitIndexes.add(hash % BIT_COUNT).add(Math.floor(hash / BIT_COUNT) % BIT_COUNT);
       }
     }
@@ -44,13 +45,4 @@ export function getSignatureBits(normalizedText: string): SignatureBit[] {
     index: Math.floor(bitIndex / BITS_PER_CHARACTER),
     mask: 1 << (bitIndex % BITS_PER_CHARACTER),
   }));
-}
-
-/** 32-bit FNV-1a over UTF-16 code units. */
-function hashText(text: string): number {
-  let hash = 0x811c9dc5;
-  for (let index = 0; index < text.length; index++) {
-    hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
-  }
-  return hash >>> 0;
 }

@@ -2,12 +2,14 @@ import { maskTerms, RuleSet } from './keywords/matcher';
 import { foldCharacters, getWordLists } from './keywords/normalization';
 import { containsPersonalInfo } from './keywords/personal-info';
 import { BLOCK_RULES, EXCEPTIONS, RESPELLINGS, SUPPORT_RULES } from './keywords/rules';
+import { TermMatcher } from './keywords/term-matcher';
 
 export type KeywordResult =
   | { verdict: 'allow' }
   | { verdict: 'block'; reason: 'unsuitable' | 'personalInfo' }
   | { verdict: 'support'; reason: 'support' };
 
+const exceptions = new TermMatcher(EXCEPTIONS);
 const supportRules = new RuleSet(SUPPORT_RULES);
 const blockRules = new RuleSet(BLOCK_RULES);
 
@@ -15,7 +17,7 @@ const blockRules = new RuleSet(BLOCK_RULES);
 export function checkKeywords(text: string): KeywordResult {
   const foldedText = foldCharacters(text);
   const wordLists = getWordLists(foldedText, RESPELLINGS).map((words) =>
-    maskTerms(words, EXCEPTIONS)
+    maskTerms(words, exceptions)
   );
   const matchesText = (rules: RuleSet) => wordLists.some((words) => rules.matches(words));
 

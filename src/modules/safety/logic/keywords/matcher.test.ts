@@ -1,6 +1,7 @@
 import { maskTerms, RuleSet } from './matcher';
 import { getWordLists } from './normalization';
 import { MINIMUM_CUE_SCORE } from './rule';
+import { TermMatcher } from './term-matcher';
 import { terms } from './terms';
 
 const getWords = (text) => getWordLists(text, new Map())[0];
@@ -24,13 +25,22 @@ describe('terms', () => {
     ['a bounded gap', terms`big ~2 dog`, 'big old red dog', 'big fat old red dog'],
     ['punctuation or an end', terms`stop .`, 'stop! now', 'stop now'],
     ['a nested group', terms`${COLOR} car`, 'dark blue car', 'blue car'],
+    ['the longer of two alternatives', terms`(big|big old) dog`, 'big old dog', 'big red dog'],
+    ['a whole word longer than the index key', terms`killer`, 'killer', 'killed'],
     ['Han characters', terms`(大|小)猫`, '一只小猫', '小狗和猫'],
   ])('matches %s', (_, group, matchingText, otherText) => {
     expect(selectMatches({ terms: group }, [matchingText, otherText])).toEqual([matchingText]);
   });
 
+  it('matches at most 31 words', () => {
+    const createText = (wordCount) => `cat ${'and '.repeat(wordCount - 2)}dog`;
+    const rule = { terms: terms`cat ~20 ~20 dog` };
+
+    expect(selectMatches(rule, [createText(31), createText(32)])).toEqual([createText(31)]);
+  });
+
   it('rejects an empty phrase', () => {
-    expect(() => terms`cat,`.getIndex()).toThrow('A phrase must start with a word');
+    expect(() => terms`cat,`.getFirstKeys()).toThrow('A phrase must start with a word');
   });
 });
 
@@ -72,8 +82,14 @@ describe('RuleSet', () => {
 
 describe('maskTerms', () => {
   it('masks only the words of a term', () => {
-    const words = maskTerms(getWords('hot dog and dog'), [terms`hot dog`]);
+    const words = maskTerms(getWords('hot dog and dog'), new TermMatcher([terms`hot dog`]));
 
     expect(words.map((word) => word.text).join(' ')).toBe('. _ _ and dog .');
+  });
+
+  it('masks the longest of the terms that begin at a word', () => {
+    const words = maskTerms(getWords('hot dog bun'), new TermMatcher([terms`hot, hot dog`]));
+
+    expect(words.map((word) => word.text).join(' ')).toBe('. _ _ bun .');
   });
 });

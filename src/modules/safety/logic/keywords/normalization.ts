@@ -1,11 +1,14 @@
 import { CHARACTER_VARIANTS } from './character-variants';
-import { getKey } from './terms';
+import { getKey, hashWord } from './terms';
 
 export interface Word {
   text: string;
-  /** The key under which term groups index the phrases that can start with this word. */
+  hash: number;
+  /** The key under which a matcher indexes the phrases that can start with this word. */
   key: number;
 }
+
+export const UNMATCHABLE_WORD: Word = { text: '_', hash: -1, key: -1 };
 
 const LETTERS_BY_SYMBOL: Record<string, string> = {
   0: 'o',
@@ -86,7 +89,7 @@ function splitWords(text: string, respellings: Map<string, string>): Word[] {
   const words: Word[] = [];
   for (const token of `.${text}.`.replace(PUNCTUATION, '.').match(WORD) ?? []) {
     for (const word of respellings.get(token)?.split(' ') ?? [token]) {
-      words.push({ text: word, key: getKey(word) });
+      words.push({ text: word, hash: hashWord(word), key: getKey(word) });
     }
   }
   return words;

@@ -1,3 +1,5 @@
+import { hashText } from '@/domain/hash';
+
 const KEY_LENGTH = 4;
 const DEFAULT_GAP_LENGTH = 3;
 const NEXT_LETTERS = ['', ...'abcdefghijklmnopqrstuvwxyz'];
@@ -6,7 +8,7 @@ const TOKEN = /[a-z0-9]+(?:\*|\[[a-z|]+\])?|~\d*|!\(|\)\??|\S/g;
 export type Element =
   | { kind: 'word'; forms: string[] }
   | { kind: 'prefix'; prefix: string }
-  | { kind: 'gap'; lengths: number[] }
+  | { kind: 'gap'; maxLength: number }
   | { kind: 'group'; group: TermGroup }
   | { kind: 'optional' | 'negation'; element: Element };
 
@@ -16,14 +18,22 @@ type Token = string | TermGroup;
 
 /** Alternative phrases, parsed on first use so that importing the rules costs little. */
 export class TermGroup {
-  private phrasesByKey?: Map<number, Phrase[]>;
+  private phrases?: Phrase[];
+  private firstKeys?: number[];
 
-  constructor(readonly parsePhrases: () => Phrase[]) {}
+  constructor(private readonly parsePhrases: () => Phrase[]) {}
 
-  /** Returns the phrases by the key of each word that can start them. */
-  getIndex(): Map<number, Phrase[]> {
-    this.phrasesByKey ??= buildIndex(this.parsePhrases(), getFirstKeys);
-    return this.phrasesByKey;
+  /** A phrase that is only another group is replaced by that group's phrases. */
+  getPhrases(): Phrase[] {
+    this.phrases ??= this.parsePhrases().flatMap((phrase) =>
+      phrase.length === 1 && phrase[0]?.kind === 'group' ? phrase[0].group.getPhrases() : [phrase]
+    );
+    return this.phrases;
+  }
+
+  getFirstKeys(): number[] {
+    this.firstKeys ??= [...new Set(this.getPhrases().flatMap(getFirstKeys))];
+    return this.firstKeys;
   }
 }
 
@@ -58,20 +68,9 @@ export function getKey(word: string): number {
   return key;
 }
 
-/** Lists each of `items` once under each of its keys. */
-export function buildIndex<Item>(
-  items: Item[],
-  getKeys: (item: Item) => number[]
-): Map<number, Item[]> {
-  const itemsByKey = new Map<number, Item[]>();
-  for (const item of items) {
-    for (const key of getKeys(item)) {
-      const indexedItems = itemsByKey.get(key);
-      if (!indexedItems) itemsByKey.set(key, [item]);
-      else if (indexedItems[indexedItems.length - 1] !== item) indexedItems.push(item);
-    }
-  }
-  return itemsByKey;
+/** Returns 30 bits of the hash of `word`, which engines store without allocation. */
+export function hashWord(word: string): number {
+  return hashText(word) & 0x3fffffff;
 }
 
 /** Consumes `tokens` up to the closing parenthesis or the end. */
@@ -100,8 +99,7 @@ function parseElement(token: Token, tokens: Iterator<Token>): Element {
     return isOptional ? { kind: 'optional', element } : element;
   }
   if (token.startsWith('~')) {
-    const maxLength = Number(token.slice(1)) || DEFAULT_GAP_LENGTH;
-    return { kind: 'gap', lengths: [...Array(maxLength + 1).keys()] };
+    return { kind: 'gap', maxLength: Number(token.slice(1)) || DEFAULT_GAP_LENGTH };
   }
   if (token.endsWith('*')) return { kind: 'prefix', prefix: token.slice(0, -1) };
   if (!token.endsWith(']')) return { kind: 'word', forms: [token] };
@@ -120,7 +118,8 @@ function createChoice(phrases: Phrase[]): Element {
   return { kind: 'word', forms };
 }
 
-function getFirstKeys(phrase: Phrase): number[] {
+/** Returns the key of each word that can start `phrase`. */
+export function getFirstKeys(phrase: Phrase): number[] {
   const element = phrase[0];
   switch (element?.kind) {
     case 'word':
@@ -130,7 +129,7 @@ function getFirstKeys(phrase: Phrase): number[] {
         getKey(element.prefix + letter)
       );
     case 'group':
-      return [...element.group.getIndex().keys()];
+      return element.group.getFirstKeys();
     case 'optional':
       return [...getFirstKeys([element.element]), ...getFirstKeys(phrase.slice(1))];
     default:

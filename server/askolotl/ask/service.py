@@ -1,7 +1,7 @@
 """The path of a question: classify, check the quota, generate, classify again, charge."""
 
+import asyncio
 from collections.abc import Awaitable, Callable
-from contextlib import suppress
 from dataclasses import dataclass
 
 from askolotl.ask.context_token import ContextTokenSigner, ThreadContext
@@ -9,7 +9,12 @@ from askolotl.ask.postprocessing import prepare_answer
 from askolotl.ask.schemas import ADVENTURE_STEP_COUNT, AskRequest, AskResponse
 from askolotl.ask.tutoring import get_next_step, judge_attempt
 from askolotl.deadline import enforce_deadline
-from askolotl.errors import ClientDisconnectedError, DatabaseError, PremiumRequiredError
+from askolotl.errors import (
+    ClientDisconnectedError,
+    DatabaseError,
+    PremiumRequiredError,
+    QuotaExceededError,
+)
 from askolotl.llm.interface import AnswerInput, AnswerModel
 from askolotl.pictures.service import Picture, PictureService
 from askolotl.quota.service import DailyQuota, QuotaService
@@ -30,50 +35,42 @@ class AskService:
     async def answer_question(
         self, request: AskRequest, is_disconnected: Callable[[], Awaitable[bool]]
     ) -> AskResponse:
-        """Answers `request`, and registers its install whatever the outcome."""
-        is_charged = False
-        try:
-            response = await self._screen_and_answer(request, is_disconnected)
-            is_charged = response.status is ReplyStatus.ANSWERED and not request.premium
-            return response
-        finally:
-            # A charge has already registered the install.
-            if not is_charged:
-                with suppress(DatabaseError):
-                    await self.quota.register_install(
-                        request.install_id, request.utc_offset_minutes
-                    )
-
-    async def _screen_and_answer(
-        self, request: AskRequest, is_disconnected: Callable[[], Awaitable[bool]]
-    ) -> AskResponse:
         if request.image_base64 is not None and not request.premium:
             raise PremiumRequiredError("imageBase64 requires premium")
         context = self.token_signer.read_token(request.context_token, request.age_bracket)
 
         async with enforce_deadline(self.deadline_seconds) as deadline:
-            screening = await self.safety.screen_input(
-                request.text, request.language, request.age_bracket, context.summary
-            )
+            # The database statement overlaps the classifier call, and finishes even if that fails.
+            registration = asyncio.create_task(self._register_install(request))
+            try:
+                screening = await self.safety.screen_input(
+                    request.text, request.language, request.age_bracket, context.summary
+                )
+            finally:
+                quota = await registration
             language = screening.language
             if screening.block_reason:
-                return await self._build_blocked_response(request, language, screening.block_reason)
+                return _build_blocked_response(language, screening.block_reason, quota)
 
-            quota = await self._check_quota(request)
+            # After the classifier, so that the helplines need neither quota nor the database.
+            if isinstance(quota, DatabaseError):
+                raise quota
+            if quota and quota.remaining == 0:
+                raise QuotaExceededError(f"the daily limit of {quota.limit} messages is reached")
 
             photo_jpeg = None
             if request.image_base64 is not None:
                 photo = decode_base64_image(request.image_base64)
                 photo_jpeg = await self.safety.screen_image(photo, request.age_bracket)
                 if photo_jpeg is None:
-                    return await self._build_blocked_response(request, language, BlockReason.PHOTO)
+                    return _build_blocked_response(language, BlockReason.PHOTO, quota)
 
             question = _build_answer_input(request, language, context, photo_jpeg)
             answer = prepare_answer(await self.model.generate_answer(question), question)
 
             output = answer.join_text_fields()
             if not await self.safety.is_output_allowed(output, language, request.age_bracket):
-                return await self._build_blocked_response(request, language, BlockReason.UNSUITABLE)
+                return _build_blocked_response(language, BlockReason.UNSUITABLE, quota)
 
             picture = await self._find_picture(request, language, answer.picture_title, deadline)
 
@@ -103,12 +100,16 @@ class AskService:
             remaining=remaining,
         )
 
-    async def _check_quota(self, request: AskRequest) -> DailyQuota | None:
-        if request.premium:
-            return None
-        return await self.quota.check_remaining(
-            request.install_id, request.utc_offset_minutes, request.welcome_ends_at
-        )
+    async def _register_install(self, request: AskRequest) -> DailyQuota | DatabaseError | None:
+        """Returns the quota or the error that prevented reading it; None with premium."""
+        quota: DailyQuota | DatabaseError
+        try:
+            quota = await self.quota.register_install(
+                request.install_id, request.utc_offset_minutes, request.welcome_ends_at
+            )
+        except DatabaseError as error:
+            quota = error
+        return None if request.premium else quota
 
     async def _find_picture(
         self, request: AskRequest, language: Language, title: str, deadline: float
@@ -118,28 +119,17 @@ class AskService:
             return None
         return await self.pictures.find_picture(title, language, request.age_bracket, deadline)
 
-    async def _build_blocked_response(
-        self, request: AskRequest, language: Language, reason: BlockReason
-    ) -> AskResponse:
-        return AskResponse(
-            status=ReplyStatus.BLOCKED,
-            text="",
-            language=language,
-            block_reason=reason,
-            remaining=await self._get_remaining(request),
-        )
 
-    async def _get_remaining(self, request: AskRequest) -> int | None:
-        if request.premium:
-            return None
-        try:
-            quota = await self.quota.get_quota(
-                request.install_id, request.utc_offset_minutes, request.welcome_ends_at
-            )
-        except DatabaseError:
-            # The child gets the redirect or the helplines even without the database.
-            return None
-        return quota.remaining
+def _build_blocked_response(
+    language: Language, reason: BlockReason, quota: DailyQuota | DatabaseError | None
+) -> AskResponse:
+    return AskResponse(
+        status=ReplyStatus.BLOCKED,
+        text="",
+        language=language,
+        block_reason=reason,
+        remaining=quota.remaining if isinstance(quota, DailyQuota) else None,
+    )
 
 
 def _build_answer_input(

@@ -7,6 +7,7 @@ from uuid import UUID
 
 import structlog
 from sqlalchemy import (
+    ClauseElement,
     ColumnClause,
     Date,
     Uuid,
@@ -53,6 +54,9 @@ _INSERT_FIRST_ROW = (
     .on_conflict_do_nothing()
 )
 
+# The query does not see the inserted row, and an install without rows is new in any case.
+_REGISTER_AND_SELECT_USAGE = _SELECT_USAGE.add_cte(_INSERT_FIRST_ROW.cte())
+
 _INCREMENT_BELOW_LIMIT = (
     insert(QuotaRow)
     .values(install_id=_install_id, date=_local_date, count=1)
@@ -96,32 +100,20 @@ class QuotaService:
     async def get_quota(
         self, install_id: UUID, utc_offset_minutes: int, welcome_ends_at: datetime | None
     ) -> DailyQuota:
-        now = datetime.now(UTC)
-        local_date = get_local_date(now, utc_offset_minutes)
-        usage = await execute_statement(
-            self._engine, _SELECT_USAGE, {"id": install_id, "local_date": local_date}
-        )
-        oldest_date, used_count = usage or (None, None)
-        install_age_days = (local_date - (oldest_date or local_date)).days
-        limit = get_daily_limit(now, welcome_ends_at, install_age_days)
-        return DailyQuota(
-            install_id=install_id,
-            local_date=local_date,
-            limit=limit,
-            remaining=max(0, limit - (used_count or 0)),
+        return await self._read_quota(
+            _SELECT_USAGE, install_id, utc_offset_minutes, welcome_ends_at
         )
 
-    async def check_remaining(
-        self, install_id: UUID, utc_offset_minutes: int, welcome_ends_at: datetime | None
+    async def register_install(
+        self, install_id: UUID, utc_offset_minutes: int, welcome_ends_at: datetime | None = None
     ) -> DailyQuota:
-        """Returns the quota, or raises `QuotaExceededError` if none remains."""
-        quota = await self.get_quota(install_id, utc_offset_minutes, welcome_ends_at)
-        if quota.remaining == 0:
-            raise QuotaExceededError(f"the daily limit of {quota.limit} messages is reached")
-        return quota
+        """Returns the quota, and starts an unknown install's Welcome Week with a row of count 0."""
+        return await self._read_quota(
+            _REGISTER_AND_SELECT_USAGE, install_id, utc_offset_minutes, welcome_ends_at
+        )
 
     async def charge_message(self, quota: DailyQuota) -> int:
-        """Counts one message, registering an unknown install, and returns the number remaining.
+        """Counts one message and returns the number remaining.
 
         Raises `QuotaExceededError` if concurrent requests have spent `quota` since it was read.
         """
@@ -133,13 +125,6 @@ class QuotaService:
         if row is None:
             raise QuotaExceededError(f"concurrent requests reached the limit of {quota.limit}")
         return quota.limit - int(row[0])
-
-    async def register_install(self, install_id: UUID, utc_offset_minutes: int) -> None:
-        """Writes a row with a count of 0, which starts Welcome Week, unless the install has one."""
-        local_date = get_local_date(datetime.now(UTC), utc_offset_minutes)
-        await execute_statement(
-            self._engine, _INSERT_FIRST_ROW, {"id": install_id, "local_date": local_date}
-        )
 
     async def check_table(self) -> None:
         """Raises `DatabaseError` unless the quota table can be read."""
@@ -162,3 +147,25 @@ class QuotaService:
         while True:
             await asyncio.sleep(PURGE_INTERVAL_SECONDS)
             await self.purge_expired_rows()
+
+    async def _read_quota(
+        self,
+        statement: ClauseElement,
+        install_id: UUID,
+        utc_offset_minutes: int,
+        welcome_ends_at: datetime | None,
+    ) -> DailyQuota:
+        now = datetime.now(UTC)
+        local_date = get_local_date(now, utc_offset_minutes)
+        usage = await execute_statement(
+            self._engine, statement, {"id": install_id, "local_date": local_date}
+        )
+        oldest_date, used_count = usage or (None, None)
+        install_age_days = (local_date - (oldest_date or local_date)).days
+        limit = get_daily_limit(now, welcome_ends_at, install_age_days)
+        return DailyQuota(
+            install_id=install_id,
+            local_date=local_date,
+            limit=limit,
+            remaining=max(0, limit - (used_count or 0)),
+        )

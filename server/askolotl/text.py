@@ -2,6 +2,7 @@
 
 import re
 import unicodedata
+from collections.abc import Callable
 
 HAN_RANGES = r"\u3400-\u4dbf\u4e00-\u9fff"
 
@@ -12,7 +13,12 @@ _INVISIBLE_CHARACTER = re.compile(
     r"\U000e0000-\U000e01ef]"
 )
 _URL_TAIL = r"""(?:[!-~]*[^\s.,;:!?)"'\x80-\U0010ffff])?"""
-_COMMON_DOMAINS = "com|org|net|gov|edu|info|io|app|tv|gg|ly|co|uk|es|mx|cn"
+# Not every suffix, because "console.log" and "notes.txt" are not links.
+_COMMON_DOMAINS = (
+    "com|org|net|gov|edu|info|biz|io|ai|app|dev|tv|gg|ly|co|cc|tk|xyz|site|online|club|top|vip|fun"
+    "|games|shop|bet|casino|porn|xxx|uk|ca|au|es|mx|ar|cl|pe|cn|hk|tw|ru"
+)
+_FULL_WIDTH_ADDRESS_CHARACTERS = "Ａ-Ｚａ-ｚ０-９．／＠"
 _LINK = re.compile(
     rf"(?:\b[a-z]{{2,10}}://|\bwww\.){_URL_TAIL}"
     r"|(?<![\w.+-])[\w.+-]+@[\w-]+(?:\.[\w-]+)+"
@@ -21,8 +27,12 @@ _LINK = re.compile(
     re.ASCII | re.IGNORECASE,
 )
 # Matches wherever one of the replacements could. Most text has no match and skips them all.
-_MARKUP_HINT = re.compile(r"[\[<@*#`/]|\.[^\s]|  | \n|\n |\n\n\n")
-_MARKUP_REPLACEMENTS = (
+_MARKUP_HINT = re.compile(rf"[\[<@*#`/{_FULL_WIDTH_ADDRESS_CHARACTERS}]|\.[^\s]|  | \n|\n |\n\n\n")
+_MARKUP_REPLACEMENTS: tuple[tuple[re.Pattern[str], str | Callable[[re.Match[str]], str]], ...] = (
+    (
+        re.compile(f"[{_FULL_WIDTH_ADDRESS_CHARACTERS}]+"),
+        lambda match: unicodedata.normalize("NFKC", match[0]),
+    ),
     # The target must resemble an address, because "[2 + 3](4)" is a product.
     (re.compile(r"!?\[([^\[\]]*)\]\((?=[^()]*[a-z][.:])[^()]*\)"), r"\1"),
     (re.compile(r"<br ?/?>"), "\n"),

@@ -1,4 +1,5 @@
 import type { Language } from '@/domain/enums';
+import { parseLocalDate, type LocalDate } from '@/domain/local-date';
 
 const DATE_STYLES = {
   /** Mon */
@@ -21,4 +22,14 @@ export function formatDate(
   language: Language
 ): string {
   return new Intl.DateTimeFormat(language, DATE_STYLES[style]).format(date);
+}
+
+/** Starts with a capital, since Spanish names of days and months are lowercase. */
+export function formatDateHeading(
+  date: LocalDate,
+  style: 'date' | 'fullDay' | 'month',
+  language: Language
+): string {
+  const text = formatDate(parseLocalDate(date), style, language);
+  return text.charAt(0).toUpperCase() + text.slice(1);
 }

@@ -11,7 +11,7 @@ export const home = {
   askByVoice: 'Preguntar con tu voz',
   tutors: 'Tutores',
   adventures: 'Aventuras',
-  newChat: 'Nuevo chat',
+  newChat: 'Chatear',
   recap: 'Resumen',
   tasks: {
     title: 'Tareas de hoy',

@@ -4,11 +4,10 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { addLocalDays, parseLocalDate, type LocalDate } from '@/domain/local-date';
+import { formatDateHeading } from '@/i18n/format-date';
 import { useAppLanguage } from '@/i18n/i18n';
 import { useToday } from '@/state/clock';
 import { colors, spacing } from '@/theme/tokens';
-
-import { formatDateHeading } from '../format-date-heading';
 
 type Props = { date: LocalDate };
 

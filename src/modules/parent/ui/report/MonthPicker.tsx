@@ -9,10 +9,10 @@ import { IconButton } from '@/components/IconButton';
 import { layout } from '@/components/layout';
 import { useAnnouncement } from '@/components/use-announcement';
 import type { LocalDate } from '@/domain/local-date';
+import { formatDateHeading } from '@/i18n/format-date';
 import { useAppLanguage } from '@/i18n/i18n';
 
 import { addLocalMonths } from '../../logic/month';
-import { formatDateHeading } from '../format-date-heading';
 
 /** Each date is the first day of a month. */
 type Props = {

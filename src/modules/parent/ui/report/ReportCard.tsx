@@ -7,6 +7,7 @@ import { GradientPanel } from '@/components/GradientPanel';
 import { layout } from '@/components/layout';
 import { MascotHead } from '@/components/mascot/Mascot';
 import type { LocalDate } from '@/domain/local-date';
+import { formatDateHeading } from '@/i18n/format-date';
 import { useAppLanguage } from '@/i18n/i18n';
 import { colors, gradients, spacing, tints } from '@/theme/tokens';
 
@@ -14,7 +15,6 @@ import { BadgeGrid, HighlightList, WordList } from './ReportLists';
 import { ReportTotals } from './ReportTotals';
 import { TopicBars } from './TopicBars';
 import type { MonthlyReport } from '../../data/report.queries';
-import { formatDateHeading } from '../format-date-heading';
 
 type Props = { monthStart: LocalDate; report: MonthlyReport };
 

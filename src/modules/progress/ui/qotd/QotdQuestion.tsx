@@ -9,8 +9,7 @@ import { ListenButton } from '@/components/ListenButton';
 import { layout } from '@/components/layout';
 import { useHasLargeText } from '@/components/use-is-narrow';
 import type { Qotd } from '@/database/schema/progress';
-import { parseLocalDate } from '@/domain/local-date';
-import { formatDate } from '@/i18n/format-date';
+import { formatDateHeading } from '@/i18n/format-date';
 import { useAppLanguage } from '@/i18n/i18n';
 import { tints } from '@/theme/tokens';
 
@@ -27,7 +26,7 @@ export function QotdQuestion({
       <View style={layout.row}>
         {!hasLargeText && <Illustration source={sun} size={44} />}
         <AppText variant="caption" weight="extraBold" color={tints.amber.text} style={layout.fill}>
-          {formatDate(parseLocalDate(date), 'fullDay', appLanguage)}
+          {formatDateHeading(date, 'fullDay', appLanguage)}
         </AppText>
         <ListenButton text={question} language={language} variant="secondary" isCompact />
       </View>

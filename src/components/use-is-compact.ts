@@ -5,7 +5,7 @@ const MAX_REGULAR_HEIGHT = 1000;
 
 /** Returns whether the window is too short for the full-size layout of a screen. */
 export function useIsCompact(): boolean {
-  return useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  return useHeightVariant({ compact: true, regular: false, tall: false });
 }
 
 type ByWindowHeight<Value> = { compact: Value; regular: Value; tall: Value };

@@ -1,8 +1,10 @@
+import wastebasket from '@iconify-icons/fluent-emoji-flat/wastebasket';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
+import { IllustrationTile } from '@/components/Illustration';
 import { useDatabaseMutation } from '@/database/hooks';
 import type { Word } from '@/database/schema/words';
 
@@ -17,6 +19,7 @@ export function DeleteWordDialog({ word, onClose }: Props): ReactElement {
     <Dialog
       title={t('words.list.deleteTitle', { term: word.term })}
       message={t('words.list.deleteMessage')}
+      picture={<IllustrationTile source={wastebasket} size={72} tint="pink" />}
       onClose={onClose}
     >
       <Button

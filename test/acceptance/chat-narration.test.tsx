@@ -13,7 +13,7 @@ import {
   stubNextStatus,
   submitWithDeferredReply,
 } from '@test/utils/chat';
-import { pressButton } from '@test/utils/render-app';
+import { pressButton, pressDoneButton } from '@test/utils/render-app';
 
 const PRE_READER = { profile: { ageBracket: '5-7' } };
 
@@ -74,7 +74,7 @@ it('defers reading until "Need help?" is closed', async () => {
   await releaseReply();
   const utterancesWhileOpen = getUtterances(app);
 
-  await pressButton('Done');
+  await pressDoneButton();
   await flushUpdates();
 
   expect(utterancesWhileOpen).toEqual([]);

@@ -5,7 +5,14 @@ import { AccessibilityInfo } from 'react-native';
 import { updateProfile } from '@/modules/profile/data/profile.mutations';
 import { recordAdventure, recordQuestion, recordWord } from '@test/utils/progress';
 import { renderAfterWrite } from '@test/utils/render-after-write';
-import { NOW, pressButton, renderApp, restartApp, user } from '@test/utils/render-app';
+import {
+  NOW,
+  pressButton,
+  pressDoneButton,
+  renderApp,
+  restartApp,
+  user,
+} from '@test/utils/render-app';
 
 const queryCelebration = () => screen.queryByRole('button', { name: 'Hooray!' });
 const advanceSeconds = (seconds) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
@@ -84,7 +91,7 @@ describe('celebrations', () => {
     await pressButton(/Why do cats purr/);
     await pressButton('Show the answer');
 
-    await pressButton('Done');
+    await pressDoneButton();
 
     expect(await screen.findByText('Bright Idea')).toBeOnTheScreen();
   });
@@ -96,7 +103,7 @@ describe('celebrations', () => {
     await advanceSeconds(5);
     expect(queryCelebration()).not.toBeOnTheScreen();
 
-    await pressButton('Done');
+    await pressDoneButton();
 
     await waitFor(() => expect(queryCelebration()).toBeOnTheScreen());
   });

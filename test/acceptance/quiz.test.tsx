@@ -7,7 +7,7 @@ import { badgeAwards } from '@/database/schema/progress';
 import { quizResults } from '@/database/schema/words';
 import { MEANINGS, saveWords } from '@test/factories/words';
 import { readXp } from '@test/utils/progress';
-import { pressButton, renderApp } from '@test/utils/render-app';
+import { pressButton, pressDoneButton, renderApp } from '@test/utils/render-app';
 
 const SAVED_TERMS = Object.keys(MEANINGS).slice(0, 4);
 
@@ -196,9 +196,8 @@ describe('leaving', () => {
   it('needs no confirmation after the score', async () => {
     const app = await startQuiz();
     await answerItems([true, true, true, true, true]);
-    await screen.findByRole('button', { name: 'Done', disabled: false });
 
-    await pressButton('Done');
+    await pressDoneButton();
 
     expect(app.getPathname()).toBe('/words');
   });

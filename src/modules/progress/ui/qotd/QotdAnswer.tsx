@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ListenButton } from '@/components/ListenButton';
-import { MascotPrompt } from '@/components/MascotPrompt';
+import { StateView } from '@/components/StateView';
 import { layout } from '@/components/layout';
-import { goBack } from '@/components/navigation';
+import { Mascot } from '@/components/mascot/Mascot';
+import { useHeightVariant } from '@/components/use-is-compact';
 import type { Qotd } from '@/database/schema/progress';
 import { useProfile } from '@/modules/profile/data/profile.queries';
 import { isPreReader } from '@/modules/profile/logic/profile-rules';
@@ -26,25 +26,21 @@ type Props = { qotd: Qotd };
 export function QotdAnswer({ qotd }: Props): ReactElement {
   const { t } = useTranslation();
   const [isReporting, setIsReporting] = useState(false);
+  const mascotSize = useHeightVariant({ compact: 64, regular: 120, tall: 260 });
 
   return (
-    <Animated.View entering={FadeInDown} style={layout.stack}>
+    <Animated.View entering={FadeInDown} style={[layout.stack, layout.grow]}>
       <ReportableAnswer answer={qotd.answer}>
         <AnswerCard qotd={qotd} onReport={() => setIsReporting(true)} />
-        <MascotPrompt pose="celebrating">
-          <AppText variant="label">{t('progress.qotd.compare')}</AppText>
-          <AppText variant="caption" color={colors.textSecondary}>
-            {t('progress.qotd.next')}
-          </AppText>
-        </MascotPrompt>
-      </ReportableAnswer>
-      {/* Not in the footer, where a double tap on the reveal button would press it. */}
-      <View style={styles.closing}>
-        <Button label={t('common.done')} onPress={goBack} />
         <AppText variant="footnote" color={colors.textSecondary} isCentered>
           {t('progress.qotd.aiNotice')}
         </AppText>
-      </View>
+        <StateView
+          picture={<Mascot pose="celebrating" size={mascotSize} />}
+          title={t('progress.qotd.compare')}
+          message={t('progress.qotd.next')}
+        />
+      </ReportableAnswer>
       {isReporting && (
         <ReportSheet target={getQotdReportTarget(qotd)} onClose={() => setIsReporting(false)} />
       )}
@@ -72,6 +68,5 @@ function AnswerCard({ qotd, onReport }: Props & { onReport: () => void }): React
 }
 
 const styles = StyleSheet.create({
-  closing: { gap: spacing.sm },
   actions: { justifyContent: 'space-between', marginRight: -spacing.sm },
 });

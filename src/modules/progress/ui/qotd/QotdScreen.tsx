@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
+import { DoneButton } from '@/components/DoneButton';
 import { Pill } from '@/components/Pill';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -27,7 +28,8 @@ export function QotdScreen(): ReactElement {
     <Screen
       header={<ScreenHeader title={t('progress.qotd.title')} />}
       footer={
-        state.status === 'ready' && !state.qotd.answered && <RevealButton qotd={state.qotd} />
+        state.status === 'ready' &&
+        (state.qotd.answered ? <DoneButton /> : <RevealButton qotd={state.qotd} />)
       }
     >
       {state.status === 'ready' && (

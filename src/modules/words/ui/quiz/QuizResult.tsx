@@ -1,6 +1,6 @@
 import star from '@iconify-icons/fluent-emoji-flat/star';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
@@ -8,12 +8,12 @@ import Animated, { ZoomIn } from 'react-native-reanimated';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { DoneButton } from '@/components/DoneButton';
 import { GradientPanel } from '@/components/GradientPanel';
 import { Illustration } from '@/components/Illustration';
 import { Screen } from '@/components/Screen';
 import { layout } from '@/components/layout';
 import { Mascot } from '@/components/mascot/Mascot';
-import { goBack } from '@/components/navigation';
 import { useIsCompact } from '@/components/use-is-compact';
 import { useAppLanguage } from '@/i18n/i18n';
 import { useNarration } from '@/modules/profile/ui/use-narration';
@@ -26,7 +26,6 @@ import { WordSummary } from '../WordSummary';
 type Props = { answers: readonly QuizAnswer[]; onPlayAgain: () => void };
 
 const STAR_DELAY_MS = 140;
-const DOUBLE_TAP_INTERVAL_MS = 500;
 
 export function QuizResult({ answers, onPlayAgain }: Props): ReactElement {
   const { t } = useTranslation();
@@ -86,19 +85,6 @@ export function QuizResult({ answers, onPlayAgain }: Props): ReactElement {
       </View>
     </Screen>
   );
-}
-
-/** Starts disabled, because it replaces "See my score" and a double tap would skip the result. */
-function DoneButton(): ReactElement {
-  const { t } = useTranslation();
-  const [isDisabled, setIsDisabled] = useState(true);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsDisabled(false), DOUBLE_TAP_INTERVAL_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
-  return <Button label={t('common.done')} isDisabled={isDisabled} onPress={goBack} />;
 }
 
 type StatisticProps = { tint: TintName; label: string; value: string };

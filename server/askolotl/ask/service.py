@@ -18,7 +18,6 @@ from askolotl.errors import (
 from askolotl.llm.interface import AnswerInput, AnswerModel
 from askolotl.pictures.service import Picture, PictureService
 from askolotl.quota.service import DailyQuota, QuotaService
-from askolotl.safety.images import decode_base64_image
 from askolotl.safety.service import SafetyService
 from askolotl.schemas import BlockReason, Language, Mode, ReplyStatus
 
@@ -60,8 +59,9 @@ class AskService:
 
             photo_jpeg = None
             if request.image_base64 is not None:
-                photo = decode_base64_image(request.image_base64)
-                photo_jpeg = await self.safety.screen_image(photo, request.age_bracket)
+                photo_jpeg = await self.safety.screen_image(
+                    request.image_base64, request.age_bracket
+                )
                 if photo_jpeg is None:
                     return _build_blocked_response(language, BlockReason.PHOTO, quota)
 

@@ -17,6 +17,9 @@ MAX_OTHER_PIXELS = 2048 * 2048
 OUTPUT_SIZE = (1024, 1024)
 OUTPUT_QUALITY = 80
 
+# An image file, or its base64 text. A queued photo takes less memory if it is not yet decoded.
+ImageData = bytes | str
+
 # The thread count bounds the memory that decoded images take.
 _executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="image")
 
@@ -25,18 +28,11 @@ class InvalidImageError(InvalidRequestError):
     pass
 
 
-def decode_base64_image(image_base64: str) -> bytes:
-    try:
-        return base64.b64decode(image_base64)
-    except ValueError as error:
-        raise InvalidImageError("imageBase64 is not valid base64") from error
-
-
 def encode_data_url(jpeg: bytes) -> str:
     return f"data:image/jpeg;base64,{base64.b64encode(jpeg).decode()}"
 
 
-async def sanitize_image(data: bytes) -> bytes:
+async def sanitize_image(data: ImageData) -> bytes:
     """Returns `data` as an upright JPEG within `OUTPUT_SIZE`, without metadata."""
     try:
         return await asyncio.get_running_loop().run_in_executor(_executor, _reencode_image, data)
@@ -49,9 +45,17 @@ async def sanitize_image(data: bytes) -> bytes:
         ) from error
 
 
-def _reencode_image(data: bytes) -> bytes:
+def _decode_base64_image(image_base64: str) -> bytes:
+    try:
+        return base64.b64decode(image_base64)
+    except ValueError as error:
+        raise InvalidImageError("imageBase64 is not valid base64") from error
+
+
+def _reencode_image(data: ImageData) -> bytes:
+    file = BytesIO(_decode_base64_image(data) if isinstance(data, str) else data)
     # Opening reads only the header, so an oversized image is refused before it is decoded.
-    with Image.open(BytesIO(data), formats=ACCEPTED_FORMATS) as image:
+    with Image.open(file, formats=ACCEPTED_FORMATS) as image:
         max_pixels = MAX_JPEG_PIXELS if isinstance(image, JpegImageFile) else MAX_OTHER_PIXELS
         if image.width * image.height > max_pixels:
             raise InvalidImageError(f"the image has more than {max_pixels} pixels")

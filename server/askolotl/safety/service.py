@@ -3,7 +3,7 @@
 import re
 from dataclasses import dataclass
 
-from askolotl.safety.images import sanitize_image
+from askolotl.safety.images import ImageData, sanitize_image
 from askolotl.safety.interface import (
     ClassifierInput,
     ImageScreener,
@@ -67,7 +67,7 @@ class SafetyService:
         )
         return classification.verdict is Verdict.ALLOW
 
-    async def screen_image(self, image: bytes, age_bracket: AgeBracket) -> bytes | None:
+    async def screen_image(self, image: ImageData, age_bracket: AgeBracket) -> bytes | None:
         """Re-encodes `image` and returns the JPEG that passed screening, or None if it failed."""
         jpeg = await sanitize_image(image)
         return jpeg if await self._image_screener.screen_image(jpeg, age_bracket) else None

@@ -10,5 +10,6 @@ export const EXCEPTIONS = terms`
   trans (fat[s]|atlantic|siberian|pacific), (wonder|pretty|little|spider|cat|bat) (woman|women),
   (gingerbread|snow|pac|iron|spider) (man|men), sexy and i know it, freak (accident|wave|storm),
   (urge to cut|dying) my (hair|bangs|fringe|nails),
+  (kite|ball|frisbee|drone|balloon|toy) (is|got|was)? stuck on (a|the) roof,
   offas dyke, enola gay, disabled (my|the|it), (is|was|been|got) disabled (on|in my)
 `;

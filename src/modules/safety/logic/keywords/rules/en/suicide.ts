@@ -55,6 +55,7 @@ const EXPLICIT_RULE: Rule = {
     (i|me) ~ ${WISH} (just|go and)? (die|dye .|dying|be dead|being dead|(commit*)? suicide)
       !(${FIGURATIVE_DEATH}),
     (.|except) (been|keep|still|just)? ${WISH} (die|dying|suicide) !(${FIGURATIVE_DEATH}),
+    (talk me out of|(stop|keep) me from) (dying|suicide) !(${FIGURATIVE_DEATH}),
     (let|help) me die, way[s] for me to die,
     (no|not (find|see|have) ~1) reason to (live|stay alive),
     (how (to|do i|can i)|should i|way[s] (to|of)|help me|i (tried|attempted)) ~2 suicide,

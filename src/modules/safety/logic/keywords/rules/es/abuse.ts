@@ -87,7 +87,7 @@ export const ABUSE_RULES: Rule[] = [
       ${GUARDIAN} le ${ROUGH_HANDLING} ~2 a mi ${LOVED_ONE},
       (${ADULT}|${PEER}) ~6 (pegarme|pegarnos|golpearme|golpearnos|matarnos|lastimarme|patearme),
       (va[n]|iba) a (matar (a mi|si)|apunalar|disparar|reventar), que (me|nos) (va[n]|iba) a matar,
-      nos va a matar, me (mata|matara|pegara|mataria) si,
+      nos va a matar, (me|nos) (mata|matara|pegara|mataria) si,
       ${GUARDIAN} (se quita|saca|agarra) (el|la) ${IMPLEMENT} (y|yo|ya|para|cuando),
       (me|te|nos) (dej[a|an|o|aron|e|en]|hizo|hace) ~2 (${BRUISE}|marcad[o|a]|sangrando),
       me ~4 de (un|una) (bofeton|bofetada|punetazo|cachetada|trompada),

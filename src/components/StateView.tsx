@@ -7,6 +7,7 @@ import { colors, spacing } from '@/theme/tokens';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Mascot, type MascotPose } from './mascot/Mascot';
+import { useHeightVariant } from './use-is-compact';
 
 type Props = {
   title: string;
@@ -20,9 +21,10 @@ type Props = {
 
 /** An empty or error state: a picture, a sentence and an action. */
 export function StateView({ title, message, pose, picture, children }: Props): ReactElement {
+  const mascotSize = useHeightVariant({ compact: 150, regular: 150, tall: 240 });
   return (
     <View style={styles.container}>
-      {picture ?? <Mascot pose={pose} size={150} />}
+      {picture ?? <Mascot pose={pose} size={mascotSize} />}
       <AppText role="heading" variant="heading" isCentered>
         {title}
       </AppText>

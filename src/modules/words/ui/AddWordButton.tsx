@@ -1,5 +1,4 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -39,7 +38,6 @@ export function AddWordButton({ word }: Props): ReactElement {
     <View style={styles.container}>
       {addWord.isError && <ErrorText message={t('common.saveFailed')} />}
       <Button
-        icon={Plus}
         label={t('words.add')}
         accessory={
           wordStatus === 'new' && (

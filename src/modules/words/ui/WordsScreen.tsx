@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import BookSearch from 'lucide-react-native/icons/book-search';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Pill } from '@/components/Pill';
@@ -13,7 +13,7 @@ import { Skeleton } from '@/components/Skeleton';
 import { StateView } from '@/components/StateView';
 import type { ButtonVariant } from '@/components/button-variants';
 import { layout } from '@/components/layout';
-import { useHasLargeText } from '@/components/use-is-narrow';
+import { useIsNarrow } from '@/components/use-is-narrow';
 import type { Word } from '@/database/schema/words';
 import { spacing } from '@/theme/tokens';
 
@@ -25,7 +25,7 @@ import { useWordCounts, useWordPages } from '../data/word.queries';
 
 export function WordsScreen(): ReactElement {
   const { t } = useTranslation();
-  const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrow();
   // The counts are read first, so that the list's header is there when its words arrive.
   const { data: counts } = useWordCounts();
   const wordPages = useWordPages();
@@ -34,7 +34,7 @@ export function WordsScreen(): ReactElement {
 
   const header = (
     <ScreenHeader leading="none" title={t('words.list.title')}>
-      {counts && counts.wordCount > 0 && !hasLargeText && (
+      {counts && counts.wordCount > 0 && !isNarrow && (
         <Pill tint="violet" label={t('words.list.count', { count: counts.wordCount })} />
       )}
     </ScreenHeader>
@@ -55,12 +55,12 @@ export function WordsScreen(): ReactElement {
     </View>
   );
   const emptyState = (
-    <View style={[layout.column, styles.section]}>
+    <ScrollView tabIndex={0} contentContainerStyle={[layout.column, layout.grow, styles.section]}>
       <StateView title={t('words.list.empty.title')} message={t('words.list.empty.message')}>
         {renderLookupButton('primary')}
       </StateView>
       {quizCard}
-    </View>
+    </ScrollView>
   );
   const skeleton = (
     <View style={layout.column}>
@@ -71,22 +71,25 @@ export function WordsScreen(): ReactElement {
   return (
     <Screen isTab hasOwnScrolling header={header}>
       <QueryView query={wordPages} skeleton={skeleton}>
-        {(words) => (
-          <FlashList
-            data={words}
-            keyExtractor={(word) => word.id}
-            renderItem={({ item }) => (
-              <View style={[layout.column, styles.row]}>
-                <WordCard word={item} onDelete={() => setWordToDelete(item)} />
-              </View>
-            )}
-            ListHeaderComponent={words.length > 0 ? listHeader : null}
-            ListEmptyComponent={emptyState}
-            // A new word is inserted at the top, where it should be seen.
-            maintainVisibleContentPosition={{ disabled: true }}
-            onEndReached={() => void wordPages.fetchNextPage({ cancelRefetch: false })}
-          />
-        )}
+        {(words) =>
+          words.length === 0 ? (
+            emptyState
+          ) : (
+            <FlashList
+              data={words}
+              keyExtractor={(word) => word.id}
+              renderItem={({ item }) => (
+                <View style={[layout.column, styles.row]}>
+                  <WordCard word={item} onDelete={() => setWordToDelete(item)} />
+                </View>
+              )}
+              ListHeaderComponent={listHeader}
+              // A new word is inserted at the top, where it should be seen.
+              maintainVisibleContentPosition={{ disabled: true }}
+              onEndReached={() => void wordPages.fetchNextPage({ cancelRefetch: false })}
+            />
+          )
+        }
       </QueryView>
       {isLookupOpen && <LookupSheet onClose={() => setIsLookupOpen(false)} />}
       {wordToDelete && (

@@ -12,7 +12,7 @@ import { PressableCard } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Illustration } from '@/components/Illustration';
 import { layout } from '@/components/layout';
-import { useHasLargeText } from '@/components/use-is-narrow';
+import { useIsNarrow } from '@/components/use-is-narrow';
 import { colors, spacing, tints } from '@/theme/tokens';
 
 import { useQotd } from '../../data/qotd.queries';
@@ -20,7 +20,7 @@ import { XP_VALUES } from '../../logic/xp';
 
 export function QotdCard(): ReactElement {
   const { t } = useTranslation();
-  const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrow();
   const state = useQotd();
   const isUnavailable = state.status === 'offline' || state.status === 'error';
   const qotd = state.status === 'ready' ? state.qotd : undefined;
@@ -31,7 +31,7 @@ export function QotdCard(): ReactElement {
       onPress={() => router.navigate('/qotd')}
       faceStyle={[layout.row, styles.face]}
     >
-      {!hasLargeText && <Illustration source={isUnavailable ? sunBehindCloud : sun} size={46} />}
+      {!isNarrow && <Illustration source={isUnavailable ? sunBehindCloud : sun} size={46} />}
       <View style={layout.fill}>
         <AppText variant="caption" weight="extraBold" color={tints.amber.text}>
           {qotd?.answered

@@ -1,4 +1,4 @@
-import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, notifyManager, QueryClient } from '@tanstack/react-query';
 
 import { createApiClient, type ApiClient } from '@/api/client';
 import { createDatabase, type Database } from '@/database/database';
@@ -21,6 +21,10 @@ export interface Runtime {
   database: Database;
   queryClient: QueryClient;
 }
+
+// With the default timer, a transaction would resolve before the screens have its rows, and state
+// that changes after it would be rendered with the old rows.
+notifyManager.setScheduler(queueMicrotask);
 
 export function createRuntime(services: Services): Runtime {
   const queryClient = new QueryClient({

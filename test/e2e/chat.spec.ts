@@ -31,6 +31,17 @@ test('a child gets an answer after first-run setup', async ({ app, t }) => {
   await expect(app.getByText(/^9 left$/)).toBeVisible();
 });
 
+// Jest's `act` batches the updates whose order this depends on.
+test('a young child hears the new answer', async ({ app, page, t }) => {
+  await stubAnswers(page, 1);
+  await app.open('New profile 5-7');
+  await openNewChat(app, t);
+
+  await askQuestion(app, t, 'ice');
+
+  await expect.poll(app.getSpokenTexts).toEqual([expect.stringContaining('Paragraph 1 about ice')]);
+});
+
 test('the start of a new long answer comes into view', async ({ app, page, t }) => {
   await stubAnswers(page, 16);
   await app.open('New profile 11-13');

@@ -7,12 +7,14 @@ import { resources } from '@/i18n/resources';
 function installFakeSpeechSynthesis() {
   const voices = ['en-US', 'es-MX', 'zh-CN'].map((lang) => ({ lang, name: lang, voiceURI: lang }));
   let currentUtterance = null;
+  window.spokenTexts = [];
   window.SpeechSynthesisUtterance = class {};
   Object.defineProperty(window, 'speechSynthesis', {
     value: {
       getVoices: () => voices,
       speak(utterance) {
         currentUtterance = utterance;
+        window.spokenTexts.push(utterance.text);
       },
       cancel() {
         currentUtterance?.onend?.({});
@@ -44,6 +46,7 @@ function createAppDriver(page, t, projectName) {
         .last()
         .click(),
     runDevAction,
+    getSpokenTexts: () => page.evaluate(() => window.spokenTexts),
 
     /** Opens the app, then runs dev menu actions by label, such as "Sample profile". */
     async open(...devActionLabels) {

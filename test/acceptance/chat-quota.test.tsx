@@ -50,6 +50,16 @@ it('counts down with each answer', async () => {
   expect(screen.getByText('9 left')).toBeOnTheScreen();
 });
 
+it('keeps a refused question saved for later after a further message', async () => {
+  await renderChat();
+  stubNextStatus(429);
+  await askQuestion();
+
+  await askQuestion('I want to die');
+
+  expect(screen.getByText('Saved for later')).toBeOnTheScreen();
+});
+
 it('sets the counter to 0 on a 429', async () => {
   await renderChat();
   stubNextStatus(429);

@@ -21,15 +21,16 @@ export interface RequestState {
 export function buildMessageRows(exchanges: Exchange[], state: RequestState): MessageRow[] {
   return exchanges.flatMap((exchange, index) => {
     const isLatest = index === exchanges.length - 1;
-    const contents: RowContent[] = [
-      { kind: 'question' },
-      ...getOutcome(exchange, isLatest ? state : { isBusy: false, isQuotaSpent: false }),
-    ];
+    const contents: RowContent[] = [{ kind: 'question' }, ...getOutcome(exchange, state, isLatest)];
     return contents.map((content) => ({ ...content, question: exchange.question }));
   });
 }
 
-function getOutcome(exchange: Exchange, { isBusy, isQuotaSpent }: RequestState): RowContent[] {
+function getOutcome(
+  exchange: Exchange,
+  { isBusy, isQuotaSpent }: RequestState,
+  isLatest: boolean
+): RowContent[] {
   const { status, blockReason } = exchange.question;
   if (blockReason) {
     return [{ kind: 'blocked', blockReason }];
@@ -39,11 +40,11 @@ function getOutcome(exchange: Exchange, { isBusy, isQuotaSpent }: RequestState):
     return [answer ? { kind: 'answer', answer } : { kind: 'reported' }];
   }
   // A question stays `sending` without a request when SQLite could not record its failure.
-  if (status === 'sending' && isBusy) {
+  if (status === 'sending' && isBusy && isLatest) {
     return [{ kind: 'thinking' }];
   }
   const retryRow: RowContent = { kind: 'retry', isQuotaExceeded: isQuotaSpent };
-  return isQuotaSpent ? [retryRow, { kind: 'quotaExceeded' }] : [retryRow];
+  return isQuotaSpent && isLatest ? [retryRow, { kind: 'quotaExceeded' }] : [retryRow];
 }
 
 export function getRowKey({ question, kind }: MessageRow): string {

@@ -220,6 +220,12 @@ describe('after a downgrade', () => {
     expect(getTitles()).toHaveLength(5);
   });
 
+  it('says how many threads to delete for a new one', async () => {
+    await renderThreads(5);
+
+    expect(screen.getByText(/To start a new one, delete 3\./)).toBeOnTheScreen();
+  });
+
   it('opens an extra thread without a composer', async () => {
     await renderThreads(4);
 

@@ -30,7 +30,7 @@ test('threads', async ({ app, language, page, t }) => {
   await askQuestion(app, t, starterQuestions['8-10'][0].text[language]);
   await app.pressButton(t('common.back'));
   await app.runDevAction('Revoke Premium');
-  await expect(app.getByText(t('chat.threads.overLimit', { total: 3 }))).toBeVisible();
+  await expect(app.getByText(t('chat.threads.overLimit', { total: 3, excess: 2 }))).toBeVisible();
   await app.captureScreenshot('threads-downgraded');
 
   await app.pressButton(new RegExp(`${t('chat.readOnly.label')} ·`));

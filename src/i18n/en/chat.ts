@@ -79,7 +79,8 @@ export const chat = {
   },
   threads: {
     slots: '{{used}} of {{total}} chats',
-    overLimit: 'You can write in your {{total}} newest chats, and read the rest.',
+    overLimit:
+      'You can write in your {{total}} newest chats, and read the rest. To start a new one, delete {{excess}}.',
     noAnswer: 'No answers yet',
     deleteLabel: 'Delete chat: {{title}}',
     deleteTitle: 'Delete this chat?',

@@ -79,7 +79,8 @@ export const chat = {
   },
   threads: {
     slots: '{{used}} de {{total}} chats',
-    overLimit: 'Puedes escribir en tus {{total}} chats más recientes y leer los demás.',
+    overLimit:
+      'Puedes escribir en tus {{total}} chats más recientes y leer los demás. Para empezar otro, borra {{excess}}.',
     noAnswer: 'Aún no hay respuestas',
     deleteLabel: 'Borrar el chat: {{title}}',
     deleteTitle: '¿Borrar este chat?',

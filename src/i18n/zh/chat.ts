@@ -77,7 +77,8 @@ export const chat = {
   },
   threads: {
     slots: '{{used}} / {{total}} 个对话',
-    overLimit: '最近的 {{total}} 个对话可以继续提问，其他的只能查看。',
+    overLimit:
+      '最近的 {{total}} 个对话可以继续提问，其他的只能查看。想开始新对话，需要先删除 {{excess}} 个。',
     noAnswer: '还没有回答',
     deleteLabel: '删除对话：{{title}}',
     deleteTitle: '要删除这个对话吗？',

@@ -16,7 +16,7 @@ export function ThreadSlots({ usedCount, threadLimit }: Props): ReactElement {
     return (
       <Card tint="amber">
         <AppText variant="caption" color={tints.amber.text}>
-          {t('chat.threads.overLimit', { total: threadLimit })}
+          {t('chat.threads.overLimit', { total: threadLimit, excess: usedCount - threadLimit + 1 })}
         </AppText>
       </Card>
     );

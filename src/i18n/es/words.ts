@@ -12,7 +12,7 @@ export const words = {
     submit: 'Buscar',
     submitTerm: 'Buscar «{{term}}»',
     fieldLabel: 'Tu palabra',
-    placeholder: 'Por ejemplo, «volcán»',
+    placeholder: 'Como «volcán»',
     tooLong: 'Son {{length}} caracteres. Una palabra puede tener hasta {{limit}}.',
     parentNotice: 'El adulto que te cuida puede ver lo que buscas.',
     offline: {

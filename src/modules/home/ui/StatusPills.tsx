@@ -7,12 +7,14 @@ import { View } from 'react-native';
 import { Pill } from '@/components/Pill';
 import { layout } from '@/components/layout';
 import { useRemainingMessages } from '@/modules/chat/data/quota.queries';
+import { useIsPremium } from '@/modules/premium/data/entitlement.queries';
 import { useStreak } from '@/modules/progress/data/streak.queries';
 
 /** The streak and the messages left today. */
 export function StatusPills(): ReactElement {
   const { t } = useTranslation();
   const { data: streakCount } = useStreak();
+  const isPremium = useIsPremium();
   const remainingCount = useRemainingMessages();
 
   return (
@@ -26,15 +28,14 @@ export function StatusPills(): ReactElement {
           />
         </View>
       )}
-      <Pill
-        tint="green"
-        icon={MessageCircle}
-        label={
-          remainingCount === null
-            ? t('home.unlimited')
-            : t('home.remaining', { count: remainingCount })
-        }
-      />
+      {isPremium && <Pill tint="green" icon={MessageCircle} label={t('home.unlimited')} />}
+      {remainingCount !== null && (
+        <Pill
+          tint="green"
+          icon={MessageCircle}
+          label={t('home.remaining', { count: remainingCount })}
+        />
+      )}
     </View>
   );
 }

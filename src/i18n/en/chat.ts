@@ -34,6 +34,8 @@ export const chat = {
     hidden: 'Question hidden',
     failed: 'Couldn’t send',
     failedSpoken: 'That didn’t send. Tap the orange button to try again.',
+    offlineSpoken:
+      'There’s no internet right now. I kept your question, so you can try again later.',
     kept: 'Saved for later',
   },
   reply: {

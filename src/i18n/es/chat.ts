@@ -34,6 +34,7 @@ export const chat = {
     hidden: 'Pregunta oculta',
     failed: 'No se pudo enviar',
     failedSpoken: 'No se pudo enviar. Toca el botón naranja para intentarlo otra vez.',
+    offlineSpoken: 'Ahora no hay internet. Guardé tu pregunta para que lo intentes más tarde.',
     kept: 'Queda guardada',
   },
   reply: {

@@ -32,6 +32,7 @@ export const chat = {
     hidden: '问题已隐藏',
     failed: '没有发送成功',
     failedSpoken: '没有发送成功。点一下橙色按钮，再试一次吧。',
+    offlineSpoken: '现在没有网络。你的问题已经保存好了，等一会儿再试吧。',
     kept: '已帮你保存',
   },
   reply: {

@@ -6,6 +6,7 @@ import type { Language } from '@/domain/enums';
 import { i18n } from '@/i18n/i18n';
 import { useProfile } from '@/modules/profile/data/profile.queries';
 import { getRedirectText } from '@/modules/safety/logic/redirect-text';
+import { useIsConnected } from '@/services/network/use-is-connected';
 import { useReadAloud } from '@/services/speech/read-aloud';
 import { useIsOverlayOpen } from '@/state/overlays';
 
@@ -18,7 +19,7 @@ export function getQuotaExceededText(language: Language): string {
 }
 
 /** Returns null for a row that is not the outcome of a request. */
-function getNarration(row: MessageRow): string | null {
+function getNarration(row: MessageRow, isConnected: boolean): string | null {
   const { language } = row.question;
   switch (row.kind) {
     case 'answer':
@@ -28,7 +29,9 @@ function getNarration(row: MessageRow): string | null {
     case 'quotaExceeded':
       return getQuotaExceededText(language);
     case 'retry':
-      return i18n.getFixedT(language)('chat.question.failedSpoken');
+      return i18n.getFixedT(language)(
+        isConnected ? 'chat.question.failedSpoken' : 'chat.question.offlineSpoken'
+      );
     default:
       return null;
   }
@@ -41,13 +44,14 @@ function getNarration(row: MessageRow): string | null {
 export function useReplyNarration(threadId: string, lastRow: MessageRow | undefined): void {
   const { autoReadAloud } = useProfile();
   const { speak } = useReadAloud();
+  const isConnected = useIsConnected();
   const isFocused = useIsFocused();
   const isOverlayOpen = useIsOverlayOpen();
   const isVisible = isFocused && !isOverlayOpen;
   const newReplyQuestionId = useNewReplyQuestionId(threadId);
 
   useEffect(() => {
-    const narration = lastRow && getNarration(lastRow);
+    const narration = lastRow && getNarration(lastRow, isConnected);
     if (!isVisible || !narration || lastRow.question.id !== newReplyQuestionId) {
       return;
     }
@@ -57,5 +61,5 @@ export function useReplyNarration(threadId: string, lastRow: MessageRow | undefi
     } else {
       AccessibilityInfo.announceForAccessibility(narration);
     }
-  }, [autoReadAloud, isVisible, lastRow, newReplyQuestionId, speak, threadId]);
+  }, [autoReadAloud, isConnected, isVisible, lastRow, newReplyQuestionId, speak, threadId]);
 }

@@ -9,6 +9,7 @@ import { useReadAloud } from '@/services/speech/read-aloud';
 import { useOverlayRegistration } from '@/state/overlays';
 import { colors, spacing } from '@/theme/tokens';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { MAX_FONT_SCALE, MaxFontScaleContext } from './font-scale';
 
 type Props = {
@@ -60,6 +61,7 @@ export function Overlay({ label, position, onClose, children }: Props): ReactEle
           <MaxFontScaleContext value={MAX_FONT_SCALE}>{children}</MaxFontScaleContext>
         </View>
       </KeyboardAvoidingView>
+      <DoubleTapGuard />
     </Modal>
   );
 }

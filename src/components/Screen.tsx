@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '@/theme/tokens';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { layout } from './layout';
 
 type Props = {
@@ -50,6 +51,7 @@ export function Screen({
         )}
         {footer && <View style={[layout.column, styles.footer]}>{footer}</View>}
       </KeyboardAvoidingView>
+      <DoubleTapGuard />
     </View>
   );
 }

@@ -1,5 +1,6 @@
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { HttpResponse } from 'msw';
 import { AccessibilityInfo } from 'react-native';
 
 import { getRedirectText } from '@/modules/safety/logic/redirect-text';
@@ -10,10 +11,12 @@ import {
   getButton,
   renderChat,
   stubNextBlock,
+  stubNextResponse,
   stubNextStatus,
+  submitQuestion,
   submitWithDeferredReply,
 } from '@test/utils/chat';
-import { pressButton, pressDoneButton } from '@test/utils/render-app';
+import { pressButton } from '@test/utils/render-app';
 
 const PRE_READER = { profile: { ageBracket: '5-7' } };
 
@@ -47,6 +50,19 @@ it('reads "come back tomorrow" aloud', async () => {
   expect(getUtterances(app)).toMatchObject([{ text: expect.stringMatching(/Come back tomorrow/) }]);
 });
 
+it('names the connection when a question fails offline', async () => {
+  const app = await renderChat(PRE_READER);
+  stubNextResponse(() => {
+    app.services.network.setConnected(false);
+    return HttpResponse.error();
+  });
+
+  await submitQuestion();
+  await screen.findByText('Couldn’t send');
+
+  expect(getUtterances(app)).toMatchObject([{ text: expect.stringMatching(/no internet/) }]);
+});
+
 it('does not read an earlier answer when a thread opens', async () => {
   const app = await renderChat({ ...PRE_READER, exchanges: [{}] });
 
@@ -74,7 +90,7 @@ it('defers reading until "Need help?" is closed', async () => {
   await releaseReply();
   const utterancesWhileOpen = getUtterances(app);
 
-  await pressDoneButton();
+  await pressButton('Done');
   await flushUpdates();
 
   expect(utterancesWhileOpen).toEqual([]);

@@ -5,14 +5,7 @@ import { StatusBar } from 'expo-status-bar';
 import { updateProfile } from '@/modules/profile/data/profile.mutations';
 import { readXp, recordQuestion, recordWord } from '@test/utils/progress';
 import { renderAfterWrite } from '@test/utils/render-after-write';
-import {
-  NOW,
-  pressButton,
-  pressDoneButton,
-  renderApp,
-  setAppState,
-  user,
-} from '@test/utils/render-app';
+import { NOW, pressButton, renderApp, setAppState, user } from '@test/utils/render-app';
 
 const findButton = (name) => screen.findByRole('button', { name });
 const CLAIM_WORD_TASK = 'Collect 10 XP: Add a new word';
@@ -172,7 +165,7 @@ describe('daily tasks', () => {
     await renderApp({ now: new Date('2027-03-10T23:50:00') });
     await pressButton('Answer the daily question');
     await pressButton('Show the answer');
-    await pressDoneButton();
+    await pressButton('Done');
 
     await resumeAt('2027-03-11T05:00:00');
     await screen.findByText('A new one arrives in the morning');

@@ -5,14 +5,7 @@ import { AccessibilityInfo } from 'react-native';
 import { updateProfile } from '@/modules/profile/data/profile.mutations';
 import { recordAdventure, recordQuestion, recordWord } from '@test/utils/progress';
 import { renderAfterWrite } from '@test/utils/render-after-write';
-import {
-  NOW,
-  pressButton,
-  pressDoneButton,
-  renderApp,
-  restartApp,
-  user,
-} from '@test/utils/render-app';
+import { NOW, pressButton, renderApp, restartApp, user } from '@test/utils/render-app';
 
 const queryCelebration = () => screen.queryByRole('button', { name: 'Hooray!' });
 const advanceSeconds = (seconds) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
@@ -91,7 +84,7 @@ describe('celebrations', () => {
     await pressButton(/Why do cats purr/);
     await pressButton('Show the answer');
 
-    await pressDoneButton();
+    await pressButton('Done');
 
     expect(await screen.findByText('Bright Idea')).toBeOnTheScreen();
   });
@@ -103,7 +96,7 @@ describe('celebrations', () => {
     await advanceSeconds(5);
     expect(queryCelebration()).not.toBeOnTheScreen();
 
-    await pressDoneButton();
+    await pressButton('Done');
 
     await waitFor(() => expect(queryCelebration()).toBeOnTheScreen());
   });

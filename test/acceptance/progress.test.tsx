@@ -7,13 +7,7 @@ import { clearQotdCache } from '@/modules/progress/data/qotd.mutations';
 import { API_URL, QOTD } from '@test/msw/handlers';
 import { getRequests, server } from '@test/msw/server';
 import { readXp } from '@test/utils/progress';
-import {
-  pressButton,
-  pressDoneButton,
-  renderApp,
-  restartApp,
-  setAppState,
-} from '@test/utils/render-app';
+import { pressButton, renderApp, restartApp, setAppState } from '@test/utils/render-app';
 
 const QOTD_URL = `${API_URL}/qotd`;
 
@@ -37,7 +31,7 @@ it('acceptance check 12: answering the Question of the Day adds 15 XP and ticks 
   await pressButton(/Why do cats purr/);
 
   await revealAnswer();
-  await pressDoneButton();
+  await pressButton('Done');
 
   expect(await screen.findByText('15 / 50 XP')).toBeOnTheScreen();
   expect(screen.getByRole('checkbox', { name: 'Answer the daily question' })).toBeChecked();

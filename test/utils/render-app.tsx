@@ -22,11 +22,6 @@ export async function pressButton(name) {
   await user.press(await screen.findByRole('button', { name }));
 }
 
-/** Waits for "Done", which ignores the second tap of a double tap, and presses it. */
-export async function pressDoneButton() {
-  await user.press(await screen.findByRole('button', { name: 'Done', disabled: false }));
-}
-
 const appStateListeners = new Set();
 
 beforeEach(() => {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { Skeleton } from '@/components/Skeleton';
 import { ErrorState } from '@/components/StateView';
 import { layout } from '@/components/layout';
@@ -71,6 +72,7 @@ export function WordDefinition({ word, sourceMessageId, onLookUpAnother }: Props
         label={t('words.lookup.another')}
         onPress={onLookUpAnother}
       />
+      <DoubleTapGuard />
     </View>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
-import { DoneButton } from '@/components/DoneButton';
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { Pill } from '@/components/Pill';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -97,5 +97,15 @@ function RevealButton({ qotd }: { qotd: Qotd }): ReactElement {
       accessory={<Pill tint="reward" label={t('common.xpGain', { amount: XP_VALUES.qotd })} />}
       onPress={() => answerQotd(qotd.date)}
     />
+  );
+}
+
+function DoneButton(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Button label={t('common.done')} onPress={goBack} />
+      <DoubleTapGuard />
+    </>
   );
 }

@@ -8,12 +8,12 @@ import Animated, { ZoomIn } from 'react-native-reanimated';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { DoneButton } from '@/components/DoneButton';
 import { GradientPanel } from '@/components/GradientPanel';
 import { Illustration } from '@/components/Illustration';
 import { Screen } from '@/components/Screen';
 import { layout } from '@/components/layout';
 import { Mascot } from '@/components/mascot/Mascot';
+import { goBack } from '@/components/navigation';
 import { useIsCompact } from '@/components/use-is-compact';
 import { useAppLanguage } from '@/i18n/i18n';
 import { useNarration } from '@/modules/profile/ui/use-narration';
@@ -37,7 +37,7 @@ export function QuizResult({ answers, onPlayAgain }: Props): ReactElement {
   useNarration(summary, useAppLanguage());
 
   return (
-    <Screen footer={<DoneButton />}>
+    <Screen footer={<Button label={t('common.done')} onPress={goBack} />}>
       <View style={styles.content}>
         <GradientPanel gradient={gradients.primary} style={styles.hero}>
           <Mascot pose="celebrating" size={isCompact ? 96 : 150} />

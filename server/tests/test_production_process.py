@@ -79,7 +79,8 @@ async def test_server_killed_mid_answer_charges_nothing(run_worker, model_server
         with pytest.raises(httpx2.TransportError):
             await question
         await worker.process.wait()
-    assert await read_quota_rows(database_url) == []
+    # The install may already be registered, with a count of 0.
+    assert sum(count for _, count in await read_quota_rows(database_url)) == 0
 
 
 async def test_two_workers_share_the_quota(worker_apis):

@@ -13,7 +13,7 @@ type Props = { pose?: MascotPose; children: ReactNode };
 
 /** The mascot beside a speech bubble that holds `children`; above it with large text. */
 export function MascotPrompt({ pose, children }: Props): ReactElement {
-  const mascotSize = useHeightVariant({ compact: 96, regular: 96, tall: 180 });
+  const mascotSize = useHeightVariant({ regular: 96, tall: 180 });
   const isStacked = useHasLargeText();
   return (
     <View style={isStacked ? styles.stack : layout.row}>

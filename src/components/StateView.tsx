@@ -21,7 +21,7 @@ type Props = {
 
 /** An empty or error state: a picture, a sentence and an action. */
 export function StateView({ title, message, pose, picture, children }: Props): ReactElement {
-  const mascotSize = useHeightVariant({ compact: 150, regular: 150, tall: 240 });
+  const mascotSize = useHeightVariant({ regular: 150, tall: 240 });
   return (
     <View style={styles.container}>
       {picture ?? <Mascot pose={pose} size={mascotSize} />}

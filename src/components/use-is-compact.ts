@@ -8,10 +8,14 @@ export function useIsCompact(): boolean {
   return useHeightVariant({ compact: true, regular: false, tall: false });
 }
 
-type ByWindowHeight<Value> = { compact: Value; regular: Value; tall: Value };
+type ByWindowHeight<Value> = { compact?: Value; regular: Value; tall: Value };
 
 /** Returns the value for the window's height: a small phone's, a phone's or a tablet's. */
-export function useHeightVariant<Value>({ compact, regular, tall }: ByWindowHeight<Value>): Value {
+export function useHeightVariant<Value>({
+  regular,
+  compact = regular,
+  tall,
+}: ByWindowHeight<Value>): Value {
   const { height } = useWindowDimensions();
   if (height < MIN_REGULAR_HEIGHT) {
     return compact;

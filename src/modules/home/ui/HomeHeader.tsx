@@ -29,7 +29,7 @@ export function HomeHeader(): ReactElement {
   const { t } = useTranslation();
   const hasLargeText = useHasLargeText();
   const { width } = useWindowDimensions();
-  const maxMascotSize = useHeightVariant({ compact: 136, regular: 136, tall: 210 });
+  const maxMascotSize = useHeightVariant({ regular: 136, tall: 210 });
   const { nickname, xp } = useProfile();
 
   return (

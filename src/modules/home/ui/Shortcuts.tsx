@@ -71,7 +71,7 @@ export function Shortcuts(): ReactElement {
 }
 
 function useIsTall(): boolean {
-  return useHeightVariant({ compact: false, regular: false, tall: true });
+  return useHeightVariant({ regular: false, tall: true });
 }
 
 function LargeShortcut({

@@ -23,7 +23,7 @@ const DIGIT_ROWS = [
 
 export function Keypad({ isDisabled, onDigit, onDelete }: Props): ReactElement {
   const { t } = useTranslation();
-  const maxSize = useHeightVariant({ compact: PHONE_SIZE, regular: PHONE_SIZE, tall: TABLET_SIZE });
+  const maxSize = useHeightVariant({ regular: PHONE_SIZE, tall: TABLET_SIZE });
   const digitColors = getButtonColors('neutral', isDisabled);
 
   const renderDigit = (digit: string): ReactElement => (

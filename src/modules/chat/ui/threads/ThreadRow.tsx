@@ -62,7 +62,7 @@ export function ThreadRow({ summary, isReadOnly, onOpen, onDelete }: Props): Rea
   // Lifting the pointer at the end of a swipe must not count as a press.
   const isSwipingRef = useRef(false);
   const hasLargeText = useHasLargeText();
-  const tileSize = useHeightVariant({ compact: 52, regular: 52, tall: 96 });
+  const tileSize = useHeightVariant({ regular: 52, tall: 96 });
   const previewLineCount = useHeightVariant({ compact: 1, regular: 2, tall: 3 });
   const { thread } = summary;
   const { illustration, tint } = modeAppearances[thread.mode];

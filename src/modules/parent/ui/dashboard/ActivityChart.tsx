@@ -38,7 +38,7 @@ type DayBarProps = DayCount & { scale: number; isToday: boolean };
 function DayBar({ date, questionCount, scale, isToday }: DayBarProps): ReactElement {
   const { t } = useTranslation();
   const language = useAppLanguage();
-  const maxHeight = useHeightVariant({ compact: 88, regular: 88, tall: 160 });
+  const maxHeight = useHeightVariant({ regular: 88, tall: 160 });
   const midnight = parseLocalDate(date);
   const height = EMPTY_BAR_HEIGHT + ((maxHeight - EMPTY_BAR_HEIGHT) * questionCount) / scale;
   const radius = Math.min(BAR_RADIUS, height / 2);

@@ -37,7 +37,7 @@ function getMascotPose(answer: QuizAnswer | undefined): MascotPose {
 export function QuizQuestion({ item, answer, onAnswer }: Props): ReactElement {
   const { t } = useTranslation();
   const isCompact = useIsCompact();
-  const gap = useHeightVariant({ compact: spacing.md, regular: spacing.md, tall: spacing.xxl });
+  const gap = useHeightVariant({ regular: spacing.md, tall: spacing.xxl });
   const { word, clue, options } = item;
   useNarration(clue, word.language);
 

@@ -1,4 +1,6 @@
+import { dismissCelebrations } from './celebrations';
 import { expect, test } from './fixtures';
+import { addShownWord, answerQuizItem, closeSheet, lookUpTerm, WORDS } from './words';
 
 /** Taps one point twice, on a paused clock, with the second tap once `revealed` is on screen. */
 async function doubleTap(page, button, revealed) {
@@ -31,4 +33,25 @@ test('a double tap on "Show the answer" keeps the answer open', async ({ app, pa
   await doubleTap(page, app.getButton('Show the answer'), app.getButton('Done'));
 
   await expect(page).toHaveURL(/\/qotd$/);
+});
+
+test('a double tap on "See my score" keeps the score open', async ({ app, page, t }) => {
+  await dismissCelebrations(page, t);
+  await app.openTab('words');
+  for (const { term } of WORDS) {
+    await app.pressButton('Look up a word');
+    await lookUpTerm(app, t, term);
+    await addShownWord(app, t);
+    await closeSheet(app, t);
+  }
+  await app.pressButton('Start quiz');
+  for (let itemNumber = 1; itemNumber < 5; itemNumber++) {
+    await answerQuizItem(app, t, WORDS, true);
+    await app.pressButton('Next');
+  }
+  await answerQuizItem(app, t, WORDS, true);
+
+  await doubleTap(page, app.getButton('See my score'), app.getButton('Done'));
+
+  await expect(page).toHaveURL(/\/quiz$/);
 });

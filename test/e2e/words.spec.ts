@@ -2,15 +2,7 @@ import { dismissCelebrations } from './celebrations';
 import { askQuestion, openNewChat } from './chat';
 import { expect, test } from './fixtures';
 import { openParentArea, pressRow } from './parent-area';
-import { addShownWord, answerQuizItem, closeSheet, lookUpTerm } from './words';
-
-// The meanings of the dev server's fixtures.
-const WORDS = [
-  { term: 'blubber', meaning: 'A thick layer of fat that keeps a sea animal warm.' },
-  { term: 'huddle', meaning: 'To crowd close together, often to stay warm.' },
-  { term: 'gravity', meaning: 'The pull that brings things toward each other.' },
-  { term: 'habitat', meaning: 'The place where a plant or animal naturally lives.' },
-];
+import { addShownWord, answerQuizItem, closeSheet, lookUpTerm, WORDS } from './words';
 
 test.beforeEach(async ({ app, page, t }) => {
   await dismissCelebrations(page, t);

@@ -1,5 +1,13 @@
 import { expect } from './fixtures';
 
+// The meanings of the dev server's fixtures.
+export const WORDS = [
+  { term: 'blubber', meaning: 'A thick layer of fat that keeps a sea animal warm.' },
+  { term: 'huddle', meaning: 'To crowd close together, often to stay warm.' },
+  { term: 'gravity', meaning: 'The pull that brings things toward each other.' },
+  { term: 'habitat', meaning: 'The place where a plant or animal naturally lives.' },
+];
+
 /** Types `term` into the open look-up sheet and submits it. */
 export async function lookUpTerm(app, t, term) {
   await app.getByRole('textbox', t('words.lookup.fieldLabel')).fill(term);
